@@ -1,0 +1,117 @@
+import { z } from 'zod';
+
+import type { Entry } from './entry';
+import { DamagedPackError, PACK_FILES, packRangeSchema, parsePackJson } from './packFormat';
+
+/**
+ * The entry table has one line per entry, sorted by id: the id, a tab and a JSON array. Lines are
+ * parsed on first use, so opening a pack costs one `split`.
+ */
+
+const { file, offset, length } = packRangeSchema.shape;
+
+const contentSchema = z.tuple([
+  z.string(),
+  z.tuple([z.string()], z.string()),
+  z.tuple([file, offset, length]),
+  z.tuple([offset, length]),
+]);
+
+const rowSchema = z.tuple([
+  z.string(),
+  z.string(),
+  z.boolean(),
+  z.enum(['free', 'full']),
+  contentSchema.nullable(),
+]);
+
+function encodeLine(entry: Entry): string {
+  const content: z.infer<typeof contentSchema> | null = entry.isLocked
+    ? null
+    : [
+        entry.pos,
+        entry.senses,
+        [entry.clip.file, entry.clip.offset, entry.clip.length],
+        [entry.details.offset, entry.details.length],
+      ];
+  const row = [entry.hanzi, entry.reading, entry.isPhrase, entry.tier, content];
+  return `${entry.id}\t${JSON.stringify(row)}`;
+}
+
+function decodeLine(line: string): Entry {
+  const [id = '', json = ''] = line.split('\t');
+  const [hanzi, reading, isPhrase, tier, content] = parsePackJson(
+    PACK_FILES.entries,
+    json,
+    rowSchema,
+  );
+  const headword = { id, hanzi, reading, isPhrase, tier };
+  if (!content) return { ...headword, isLocked: true };
+  const [pos, senses, [clipFile, clipOffset, clipLength], [detailsOffset, detailsLength]] = content;
+  return {
+    ...headword,
+    isLocked: false,
+    pos,
+    senses,
+    clip: { file: clipFile, offset: clipOffset, length: clipLength },
+    details: { file: PACK_FILES.details, offset: detailsOffset, length: detailsLength },
+  };
+}
+
+/** The table's row order: by the UTF-16 code units of the id. */
+export function compareEntryIds(first: { id: string }, second: { id: string }): number {
+  return Number(first.id > second.id) - Number(first.id < second.id);
+}
+
+/** `entries` must be sorted with `compareEntryIds`. */
+export function encodeEntryTable(entries: readonly Entry[]): string {
+  return entries.map(encodeLine).join('\n');
+}
+
+export class EntryTable {
+  private readonly lines: string[];
+  private readonly decodedEntries = new Map<number, Entry>();
+
+  constructor(text: string) {
+    this.lines = text.split('\n');
+  }
+
+  get rowCount(): number {
+    return this.lines.length;
+  }
+
+  getByRow(rowIndex: number): Entry {
+    const line = this.lines[rowIndex];
+    if (line === undefined) throw new DamagedPackError(PACK_FILES.entries);
+    const entry = this.decodedEntries.get(rowIndex) ?? decodeLine(line);
+    this.decodedEntries.set(rowIndex, entry);
+    return entry;
+  }
+
+  findById(id: string): Entry | undefined {
+    return this.findByLinePrefix(`${id}\t`)[0];
+  }
+
+  /** Returns every reading of a headword. `hanzi` must not contain punctuation. */
+  findByHanzi(hanzi: string): Entry[] {
+    return this.findByLinePrefix(`${hanzi}:`);
+  }
+
+  private findByLinePrefix(prefix: string): Entry[] {
+    const entries: Entry[] = [];
+    let rowIndex = this.findFirstRowNotBefore(prefix);
+    while (this.lines[rowIndex]?.startsWith(prefix)) entries.push(this.getByRow(rowIndex++));
+    return entries;
+  }
+
+  private findFirstRowNotBefore(text: string): number {
+    let low = 0;
+    let high = this.lines.length;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if ((this.lines[middle] ?? '') < text) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+}
