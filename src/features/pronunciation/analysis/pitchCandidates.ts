@@ -1,0 +1,67 @@
+import { Autocorrelator } from 'pitchy';
+
+import { hertzToSemitones } from './units';
+
+export const PITCH_SAMPLE_RATE = 3200;
+/** 40 ms: two periods of the lowest pitch. */
+export const WINDOW_LENGTH = 128;
+
+const MIN_LAG = 5; // 640 Hz
+const MAX_LAG = 66; // 48 Hz
+const MIN_CLARITY = 0.25;
+const MAX_CANDIDATE_COUNT = 5;
+/** Every multiple of a period is a period too, so a longer lag has to be clearer to win. */
+const COST_PER_OCTAVE = 0.04;
+
+export interface PitchCandidate {
+  semitones: number;
+  /** The normalised autocorrelation at this pitch: 1 for a perfectly periodic window. */
+  clarity: number;
+  score: number;
+}
+
+const autocorrelator = Autocorrelator.forNumberArray(WINDOW_LENGTH);
+const correlation = new Array<number>(WINDOW_LENGTH).fill(0);
+
+/** Returns McLeod's normalised square difference function, valid until the next call. */
+function computeNormalizedCorrelation(window: Float32Array): number[] {
+  autocorrelator.autocorrelate(window, correlation);
+  let energy = 2 * correlation[0]!;
+  for (let lag = 0; lag <= MAX_LAG + 1; lag++) {
+    correlation[lag] = energy > 0 ? (2 * correlation[lag]!) / energy : 0;
+    const first = window[lag]!;
+    const last = window[WINDOW_LENGTH - 1 - lag]!;
+    energy -= first * first + last * last;
+  }
+  return correlation;
+}
+
+/** Fits a cosine through a peak and its neighbours. A parabola underestimates peaks this narrow. */
+function refinePeak(lag: number, before: number, peak: number, after: number): PitchCandidate {
+  const frequency = Math.acos(Math.max(-0.9, (before + after) / (2 * peak)));
+  const phase = Math.atan2(after - before, 2 * peak * Math.sin(frequency));
+  const period = lag + (frequency > 0 ? phase / frequency : 0);
+  const clarity = Math.min(1, peak / Math.cos(phase));
+  return {
+    semitones: hertzToSemitones(PITCH_SAMPLE_RATE / period),
+    clarity,
+    score: clarity - COST_PER_OCTAVE * Math.log2(period / MIN_LAG),
+  };
+}
+
+/** Returns the likeliest pitches of WINDOW_LENGTH samples at PITCH_SAMPLE_RATE, best first. */
+export function findPitchCandidates(window: Float32Array): PitchCandidate[] {
+  const values = computeNormalizedCorrelation(window);
+  const candidates: PitchCandidate[] = [];
+  let hasCrossedZero = false;
+  for (let lag = 1; lag <= MAX_LAG; lag++) {
+    const value = values[lag]!;
+    // Ripples before the first zero crossing come from rumble, not from a period.
+    if (value < 0) hasCrossedZero = true;
+    if (!hasCrossedZero || lag < MIN_LAG || value < MIN_CLARITY) continue;
+    const before = values[lag - 1]!;
+    const after = values[lag + 1]!;
+    if (value > before && value >= after) candidates.push(refinePeak(lag, before, value, after));
+  }
+  return candidates.sort((a, b) => b.score - a.score).slice(0, MAX_CANDIDATE_COUNT);
+}

@@ -1,0 +1,34 @@
+import { NEUTRAL_TONE, type Tone } from '@/src/pinyin/reading';
+
+export type FullTone = Exclude<Tone, typeof NEUTRAL_TONE>;
+
+export const FULL_TONES: readonly FullTone[] = [1, 2, 3, 4];
+
+export type ToneVerdict =
+  | { kind: 'match' }
+  | { kind: 'differentTone'; heardTone: FullTone }
+  | { kind: 'unsure' }
+  | { kind: 'ungraded' };
+
+export interface VerdictThresholds {
+  /** The probability above which a tone counts as heard. At least 0.5, so only one tone can be. */
+  minHeardProbability: number;
+  /** The expected tone's probability has to be below this before another tone is reported. */
+  maxRejectedProbability: number;
+}
+
+/** `probabilities` has one value for each of FULL_TONES, or is null for an unvoiced syllable. */
+export function decideVerdict(
+  probabilities: readonly number[] | null,
+  expectedTone: Tone,
+  thresholds: VerdictThresholds = { minHeardProbability: 0.6, maxRejectedProbability: 0.05 },
+): ToneVerdict {
+  if (expectedTone === NEUTRAL_TONE) return { kind: 'ungraded' };
+  if (!probabilities) return { kind: 'unsure' };
+  const heardTone = FULL_TONES.find(
+    (tone) => probabilities[tone - 1]! > thresholds.minHeardProbability,
+  );
+  if (heardTone === expectedTone) return { kind: 'match' };
+  const isRejected = probabilities[expectedTone - 1]! < thresholds.maxRejectedProbability;
+  return heardTone && isRejected ? { kind: 'differentTone', heardTone } : { kind: 'unsure' };
+}
