@@ -1,0 +1,67 @@
+import { translateWord } from 'american-british-english-translator';
+
+/** Model-written: spellings that the translator package lacks and no suffix rule gives. */
+const IRREGULAR_SPELLINGS = {
+  cheque: 'check',
+  doughnut: 'donut',
+  enquire: 'inquire',
+  enquiry: 'inquiry',
+  kerb: 'curb',
+  maths: 'math',
+  mum: 'mom',
+  storey: 'story',
+  whisky: 'whiskey',
+};
+
+/** Model-written: everyday British words, each with the American word that senses use. */
+export const BRITISH_WORDS: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    aubergine: 'eggplant',
+    biscuit: 'cookie',
+    chemist: 'pharmacy',
+    coriander: 'cilantro',
+    courgette: 'zucchini',
+    film: 'movie',
+    flat: 'apartment',
+    football: 'soccer',
+    holiday: 'vacation',
+    jumper: 'sweater',
+    lift: 'elevator',
+    loo: 'toilet',
+    lorry: 'truck',
+    motorbike: 'motorcycle',
+    motorway: 'expressway',
+    nappy: 'diaper',
+    pavement: 'sidewalk',
+    petrol: 'gasoline',
+    prawn: 'shrimp',
+    rubbish: 'trash',
+    rucksack: 'backpack',
+    sweets: 'candy',
+    takeaway: 'takeout',
+    torch: 'flashlight',
+    trainers: 'sneakers',
+    trousers: 'pants',
+    underground: 'subway',
+  }),
+);
+
+function translateSpelling(word: string, dialect: 'american' | 'british'): string | undefined {
+  const translations = translateWord(word, { [dialect]: true, spelling: true, showall: true });
+  return Object.values(translations)[0]?.details;
+}
+
+/** Maps British spellings to American ones, for each of `words` that has two spellings. */
+export function buildAmericanSpellings(words: ReadonlySet<string>): Map<string, string> {
+  const spellings = new Map(Object.entries(IRREGULAR_SPELLINGS));
+  for (const word of words) {
+    const american = translateSpelling(word, 'british');
+    // The suffix -ize is productive, so no list holds every verb that has it.
+    const british =
+      translateSpelling(word, 'american') ??
+      word.replace(/(?<=.{3})iz(e[dsr]?|ing|ations?)$/, 'is$1');
+    if (american) spellings.set(word, american);
+    else if (british !== word) spellings.set(british, word);
+  }
+  return spellings;
+}

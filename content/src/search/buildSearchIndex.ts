@@ -1,0 +1,55 @@
+import type { Posting } from '@/src/features/search/posting';
+import {
+  KEY_TABLE_NAMES,
+  type KeyTableName,
+  SECTION_SEPARATOR,
+} from '@/src/features/search/searchIndex';
+
+import { collectIndexContent, type IndexContent, type IndexedEntry } from './collectIndexContent';
+import type { CompiledEntry } from '../dictionary/compiledDictionary';
+
+/** The contents of `PACK_FILES.searchKeys` and `PACK_FILES.searchPostings`. */
+export interface SearchIndexFiles {
+  keys: string;
+  postings: Uint8Array;
+}
+
+function buildKeyTable(entries: readonly IndexedEntry[], name: KeyTableName) {
+  const postingsByKey = new Map<string, Posting[]>();
+  for (const [key, posting] of entries.flatMap((entry) => entry.postings[name])) {
+    const postings = postingsByKey.get(key) ?? [];
+    postings.push(posting);
+    postingsByKey.set(key, postings);
+  }
+  const sortedKeys = [...postingsByKey.keys()].sort();
+  const postingLists = sortedKeys.map((key) =>
+    (postingsByKey.get(key) ?? []).sort((first, second) => first - second),
+  );
+  let offset = 0;
+  const endOffsets = postingLists.map((postings) => (offset += postings.length));
+  return { sortedKeys, integers: [0, ...endOffsets, ...postingLists.flat()] };
+}
+
+/** Lays `content` out in the order that `decodeSearchIndex` reads it. */
+export function encodeSearchIndex(content: IndexContent): SearchIndexFiles {
+  const tables = KEY_TABLE_NAMES.map((name) => buildKeyTable(content.entries, name));
+  const sections = [
+    content.entries.map((entry) => entry.matchText),
+    content.standardFormLines,
+    content.baseFormLines,
+    ...tables.map((table) => table.sortedKeys),
+  ];
+  const integers = [
+    ...content.entries.map((entry) => entry.rowIndex),
+    ...tables.flatMap((table) => table.integers),
+  ];
+  return {
+    keys: sections.map((lines) => lines.join('\n')).join(SECTION_SEPARATOR),
+    postings: new Uint8Array(Uint32Array.from(integers).buffer),
+  };
+}
+
+/** `entries` must be in the order of the entry table. */
+export function buildSearchIndex(entries: readonly CompiledEntry[]): SearchIndexFiles {
+  return encodeSearchIndex(collectIndexContent(entries));
+}

@@ -1,0 +1,21 @@
+declare module 'wink-lemmatizer' {
+  const lemmatizer: Record<'adjective' | 'noun' | 'verb', (word: string) => string>;
+  export default lemmatizer;
+}
+
+declare module 'wink-lexicon' {
+  /** WordNet's irregular forms, each with its base form. */
+  const lexicon: Record<
+    'wnAdjectiveExceptions' | 'wnNounExceptions' | 'wnVerbExceptions',
+    Record<string, string>
+  >;
+  export default lexicon;
+}
+
+declare module 'american-british-english-translator' {
+  /** `details` is the other dialect's spelling of a word spelled in the dialect of `options`. */
+  export function translateWord(
+    word: string,
+    options: { american?: boolean; british?: boolean; spelling: boolean; showall: boolean },
+  ): Record<string, { details: string }>;
+}

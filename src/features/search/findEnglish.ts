@@ -1,0 +1,98 @@
+import {
+  createGlossKey,
+  findBaseWordings,
+  getContentWords,
+  isInfinitive,
+  VERB_KEY_PREFIX,
+} from './parseEnglish';
+import { addPenalty, getCommonnessRank, type Posting } from './posting';
+import type { SearchIndex } from './searchIndex';
+import { type Candidates, collectMatches, type Match } from './sortMatches';
+
+/** A word with a meaning of its own keeps it: "meeting" is 会议 before it is 见面 "to meet". */
+export const BASE_FORM_PENALTY = 5;
+/** "To book" asks for a verb, so 书 ranks below 预订. */
+const NON_VERB_PENALTY = 12;
+
+function mergePostings(lists: readonly { postings: Uint32Array; penalty: number }[]): Uint32Array {
+  const merged = new Uint32Array(lists.reduce((sum, list) => sum + list.postings.length, 0));
+  let offset = 0;
+  for (const { postings, penalty } of lists) {
+    merged.set(
+      penalty ? postings.map((posting) => addPenalty(posting, penalty)) : postings,
+      offset,
+    );
+    offset += postings.length;
+  }
+  return merged.sort();
+}
+
+/** Finds the entries that have `words` as a whole gloss. */
+function findGlossPostings(index: SearchIndex, words: readonly string[]): Uint32Array {
+  const { glosses } = index.tables;
+  const contentWords = getContentWords(words);
+  const keys = [
+    { key: createGlossKey(contentWords), penalty: 0 },
+    ...findBaseWordings(index, contentWords).map((wording) => ({
+      key: createGlossKey(wording),
+      penalty: BASE_FORM_PENALTY,
+    })),
+  ];
+  // Compounds are written open or closed ("tooth brush"), and Pinyin keyboards space out letters.
+  if (words.length > 1) keys.push({ key: words.join(''), penalty: BASE_FORM_PENALTY });
+  const nonVerbPenalty = isInfinitive(words) ? NON_VERB_PENALTY : 0;
+  return mergePostings(
+    keys.flatMap(({ key, penalty }) => [
+      { postings: glosses.findExact(VERB_KEY_PREFIX + key), penalty },
+      { postings: glosses.findExact(key), penalty: penalty + nonVerbPenalty },
+    ]),
+  );
+}
+
+function findWordPostings(index: SearchIndex, word: string): Uint32Array {
+  return mergePostings(
+    [word, ...index.findBaseForms(word)].map((form) => ({
+      postings: index.tables.words.findExact(form),
+      penalty: form === word ? 0 : BASE_FORM_PENALTY,
+    })),
+  );
+}
+
+/** Keeps the entries that are in both lists, each graded by the weaker of its two matches. */
+function intersectPostings(first: Uint32Array, second: Uint32Array): Uint32Array {
+  if (first.length === 0 || second.length === 0) return new Uint32Array(0);
+  const firstByRank = new Map<number, Posting>();
+  for (const posting of first) {
+    const rank = getCommonnessRank(posting);
+    if (!firstByRank.has(rank)) firstByRank.set(rank, posting);
+  }
+  const shared: Posting[] = [];
+  for (const posting of second) {
+    const other = firstByRank.get(getCommonnessRank(posting));
+    if (other !== undefined) shared.push(Math.max(posting, other));
+  }
+  return Uint32Array.from(shared).sort();
+}
+
+function* findTiers(index: SearchIndex, words: readonly string[]): Generator<Candidates> {
+  const contentWords = getContentWords(words);
+  const term = { language: 'en', words: contentWords } as const;
+  const lastWord = contentWords.at(-1) ?? '';
+  const leadingLists = contentWords.slice(0, -1).map((word) => findWordPostings(index, word));
+  const leading = leadingLists.length > 0 ? leadingLists.reduce(intersectPostings) : undefined;
+  const requireLeadingWords = (postings: Uint32Array) =>
+    leading ? intersectPostings(leading, postings) : postings;
+
+  const wholeWordPostings = mergePostings([
+    { postings: findGlossPostings(index, words), penalty: 0 },
+    { postings: requireLeadingWords(findWordPostings(index, lastWord)), penalty: 0 },
+  ]);
+  yield { postings: wholeWordPostings, term, isWholeWord: true };
+  const prefixPostings = requireLeadingWords(index.tables.words.findByPrefix(lastWord));
+  yield { postings: prefixPostings, term, isWholeWord: false };
+}
+
+/** Finds entries whose senses hold all of `words`, then those where the last is half-typed. */
+export function findEnglish(index: SearchIndex, words: readonly string[]): Match[] {
+  return words.length === 0 ? [] : collectMatches(findTiers(index, words));
+}

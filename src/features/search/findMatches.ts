@@ -1,0 +1,83 @@
+import { isHanzi } from '@/src/pinyin/reading';
+import { hasTone, type TypedSymbol } from '@/src/pinyin/typedPinyin';
+
+import { findChinese, parseChinese } from './findChinese';
+import {
+  findByEnglishTypo,
+  findByInitials,
+  findByPinyinTypo,
+  findBySimilarSound,
+} from './findCloseMatches';
+import { findEnglish } from './findEnglish';
+import { mergeLanguages } from './mergeLanguages';
+import { normalizeText } from './normalizeText';
+import { parseEnglish } from './parseEnglish';
+import { getCommonnessRank } from './posting';
+import type { SearchIndex } from './searchIndex';
+import type { ResultKind, SearchDirection } from './searchOutcome';
+import type { Match } from './sortMatches';
+import { splitSentence } from './splitSentence';
+
+export interface MatchList {
+  kind: ResultKind;
+  matches: Match[];
+}
+
+interface ParsedQuery {
+  /** The normalized query, or nothing when the direction excludes Chinese. */
+  chineseText: string;
+  symbols: TypedSymbol[];
+  words: string[];
+}
+
+/** About the vocabulary of HSK 1 to 5. */
+const EVERYDAY_WORD_COUNT = 3000;
+
+function parseQuery(index: SearchIndex, query: string, direction: SearchDirection): ParsedQuery {
+  const text = normalizeText(query);
+  const chineseText = direction === 'en-zh' ? '' : text;
+  return {
+    chineseText,
+    symbols: parseChinese(index, chineseText),
+    words: direction === 'zh-en' || isHanzi(text) ? [] : parseEnglish(index, text),
+  };
+}
+
+function findAsTyped(index: SearchIndex, { symbols, words }: ParsedQuery): Match[] {
+  const chinese = findChinese(index, symbols);
+  // A tone mark makes lóng Pinyin. Café has one too, but matches no reading.
+  if (chinese.length > 0 && symbols.some(hasTone)) return chinese;
+  return mergeLanguages(chinese, findEnglish(index, words));
+}
+
+function findAlternatives(index: SearchIndex, query: ParsedQuery): MatchList {
+  const { chineseText, symbols, words } = query;
+  const split: MatchList = { kind: 'split', matches: splitSentence(index, chineseText) };
+  if (isHanzi(chineseText)) return split;
+
+  const initials = findByInitials(index, symbols);
+  if (initials.length > 0) return { kind: 'close', matches: initials };
+
+  const similarSounds = findBySimilarSound(index, symbols);
+  const corrections = mergeLanguages(
+    similarSounds.length > 0 ? similarSounds : findByPinyinTypo(index, symbols),
+    findByEnglishTypo(index, words),
+  );
+  // Nearly every syllable is a word, so most slips can also be split: zongguo into 总 and 过.
+  const isSlipLikelier =
+    similarSounds.length > 0 ||
+    corrections.some(({ posting }) => getCommonnessRank(posting) < EVERYDAY_WORD_COUNT);
+  if (split.matches.length > 0 && !isSlipLikelier) return split;
+  return { kind: 'close', matches: corrections };
+}
+
+/** Finds and ranks the matches of `query` from the index alone, without reading any entry. */
+export function findMatches(
+  index: SearchIndex,
+  query: string,
+  direction: SearchDirection,
+): MatchList {
+  const parsedQuery = parseQuery(index, query, direction);
+  const matches = findAsTyped(index, parsedQuery);
+  return matches.length > 0 ? { kind: 'matches', matches } : findAlternatives(index, parsedQuery);
+}

@@ -1,0 +1,52 @@
+/** Finds postings by key. Both methods return them sorted, which is best first. */
+export interface KeyTable {
+  findExact(key: string): Uint32Array;
+  findByPrefix(prefix: string): Uint32Array;
+}
+
+/** Finds the values stored under a key. */
+export type AliasTable = (key: string) => string[];
+
+/** Sorts after every character of a key. */
+const LAST_CODE_UNIT = '\uffff';
+const NO_POSTINGS = new Uint32Array(0);
+
+function findLowerBound(sortedKeys: readonly string[], key: string): number {
+  let start = 0;
+  let end = sortedKeys.length;
+  while (start < end) {
+    const middle = (start + end) >>> 1;
+    if ((sortedKeys[middle] ?? '') < key) start = middle + 1;
+    else end = middle;
+  }
+  return start;
+}
+
+/** The sorted postings of `sortedKeys[i]` run from `offsets[i]` to `offsets[i + 1]`. */
+export function createKeyTable(
+  sortedKeys: readonly string[],
+  offsets: Uint32Array,
+  postings: Uint32Array,
+): KeyTable {
+  return {
+    findExact(key) {
+      const keyIndex = findLowerBound(sortedKeys, key);
+      if (sortedKeys[keyIndex] !== key) return NO_POSTINGS;
+      return postings.subarray(offsets[keyIndex], offsets[keyIndex + 1]);
+    },
+    findByPrefix(prefix) {
+      const startIndex = findLowerBound(sortedKeys, prefix);
+      const endIndex = findLowerBound(sortedKeys, prefix + LAST_CODE_UNIT);
+      return postings.slice(offsets[startIndex], offsets[endIndex]).sort();
+    },
+  };
+}
+
+/** Each of `sortedLines` is a key and its values, separated by tabs. */
+export function createAliasTable(sortedLines: readonly string[]): AliasTable {
+  return (key) => {
+    const prefix = `${key}\t`;
+    const line = sortedLines[findLowerBound(sortedLines, prefix)];
+    return line?.startsWith(prefix) ? line.split('\t').slice(1) : [];
+  };
+}
