@@ -1,0 +1,37 @@
+import { compareEntryIds } from '@/src/features/dictionary/entryTable';
+
+import { loadGlyphCoverage } from '../fonts/glyphCoverage';
+import { buildCatalog } from './buildCatalog';
+import { type Cedict, loadCedict } from './cedict/loadCedict';
+import type { CompiledDictionary, CompiledEntry } from './compiledDictionary';
+import { compilePhrases } from './compilePhrases';
+import { compileWords } from './compileWords';
+import { attachExamples } from './examples/attachExamples';
+import { linkEntries } from './linkEntries';
+import { type ContentTables, loadTables } from './tables/loadTables';
+import { findEntryErrors, findFreeCountErrors } from './validateEntries';
+import { createWordIndex } from './wordIndex';
+
+/** Returns the entries in row order, without validating them. */
+export function compileEntries(tables: ContentTables, cedict: Cedict): CompiledEntry[] {
+  const words = compileWords(tables, cedict);
+  const wordIndex = createWordIndex(words);
+  const phrases = compilePhrases(tables.categories, wordIndex);
+  const phraseIds = new Set(phrases.map((phrase) => phrase.id));
+  const entries = [...words.filter((word) => !phraseIds.has(word.id)), ...phrases];
+  return attachExamples(linkEntries(entries, wordIndex), tables.examples).sort(compareEntryIds);
+}
+
+/**
+ * Compiles the text of every entry, and throws when a validation fails. With a null
+ * `sourcesDirectory` the entries are the same, but have no Tatoeba examples.
+ */
+export async function compileDictionary(_options: {
+  sourcesDirectory: string | null;
+}): Promise<CompiledDictionary> {
+  const tables = loadTables();
+  const entries = compileEntries(tables, await loadCedict());
+  const errors = [...findEntryErrors(entries, loadGlyphCoverage()), ...findFreeCountErrors(entries)];
+  if (errors.length > 0) throw new Error(`Invalid dictionary content:\n${errors.join('\n')}`);
+  return { entries, catalog: buildCatalog(entries, tables) };
+}

@@ -1,0 +1,109 @@
+import { isHanzi } from '@/src/pinyin/reading';
+
+import type { Cedict } from '../cedict/loadCedict';
+import { GB2312_HANZI, hasOnlyStandardHanzi, isTraditional } from '../characterSets';
+import { groupBy } from '../groupBy';
+import { parseSentence } from '../sentence';
+import { type ContentTables, getRowId, indexRowsById } from '../tables/loadTables';
+import type { HeadwordRow, WordKey } from '../tables/rowSchemas';
+import type { WordLists } from './readWordLists';
+import { type ReadingContext, selectReadings } from './selectReadings';
+import { addWordSpacing } from './wordSpacing';
+
+/** The number of distinct headwords that keeps the full pack under 75 MB. */
+const HEADWORD_BUDGET = 17_400;
+const COMMONEST_WORD_COUNT = 2500;
+const HSK_ADVANCED_LEVEL = 7;
+
+/** In Zipf units: a word of the HSK band 7-9 is preferred to an equally frequent other word. */
+const HSK_ADVANCED_BONUS = 0.5;
+
+/** The frequency list predates words such as 扫码, so extra words get at least this frequency. */
+const MIN_EXTRA_WORD_FREQUENCY = 3;
+
+function isSimplifiedWord(text: string): boolean {
+  return Array.from(text).every((character) => isHanzi(character) && !isTraditional(character));
+}
+
+function listRequiredWords(tables: ContentTables, lists: WordLists, cedict: Cedict): string[] {
+  const sentences = [...tables.categories.flatMap(({ phrases }) => phrases), ...tables.examples];
+  const tableWords = [...tables.freeWords, ...tables.reviews, ...sentences.flatMap(parseSentence)];
+  const isDictionaryWord = (hanzi: string) => cedict.has(hanzi) && isSimplifiedWord(hanzi);
+  return [
+    ...GB2312_HANZI,
+    ...lists.recordedWords,
+    ...[...lists.hskWords]
+      .filter(([, { hsk2, hsk3 }]) => hsk2 !== undefined || hsk3 !== HSK_ADVANCED_LEVEL)
+      .map(([hanzi]) => hanzi),
+    ...[...lists.frequencies.keys()].filter(isDictionaryWord).slice(0, COMMONEST_WORD_COUNT),
+    ...tableWords.map((word) => word.hanzi),
+    // A phrase that is also a dictionary word gets that word's senses.
+    ...sentences.map((row) => parseSentence(row).map((word) => word.hanzi).join('')),
+  ].filter(isDictionaryWord);
+}
+
+/** Adds the commonest everyday words to `words` until it reaches the budget. */
+function fillBudget(words: Set<string>, lists: WordLists, context: ReadingContext): void {
+  const getPriority = (hanzi: string) =>
+    (lists.frequencies.get(hanzi) ?? 0) + (lists.hskWords.has(hanzi) ? HSK_ADVANCED_BONUS : 0);
+  const candidates = [...lists.frequencies.keys()]
+    .filter((hanzi) => context.cedict.has(hanzi) && isSimplifiedWord(hanzi) && hasOnlyStandardHanzi(hanzi))
+    .sort((first, second) => getPriority(second) - getPriority(first));
+  for (const hanzi of candidates) {
+    if (words.size >= HEADWORD_BUDGET) return;
+    const sense = selectReadings(hanzi, context)[0]?.leadingSense;
+    const isPlaceName = sense?.kind === 'name' && /^[A-Z]\w+( [A-Z]\w+)?($|, capital of)/.test(sense.text);
+    if (sense?.kind === 'everyday' || isPlaceName) words.add(hanzi);
+  }
+}
+
+/** Returns the rows of headwords.tsv, sorted by characters with the main reading first. */
+export function selectHeadwords(tables: ContentTables, lists: WordLists, cedict: Cedict): HeadwordRow[] {
+  const definedWords = [...tables.extraWords, ...tables.supplementaryWords, ...tables.publisherWords];
+  const context: ReadingContext = {
+    cedict,
+    lists,
+    sharesById: new Map(tables.readingShares.map((row) => [getRowId(row), row.share])),
+    requiredIds: new Set([...tables.reviews, ...tables.freeWords].map(getRowId)),
+  };
+  const definedWordsByHanzi = groupBy(definedWords, (word) => word.hanzi);
+  const requiredWords = [...listRequiredWords(tables, lists, cedict), ...definedWordsByHanzi.keys()];
+  const words = new Set([...requiredWords, ...requiredWords.join('')]);
+  fillBudget(words, lists, context);
+
+  const spacings = indexRowsById('word-spacing.tsv', tables.wordSpacings);
+  const hskReadings = groupBy(tables.hskReadings, (row) => row.hanzi);
+  const extraWords = new Set(tables.extraWords.map((word) => word.hanzi));
+  const getFrequency = (hanzi: string) => cedict.has(hanzi) ? (lists.frequencies.get(hanzi) ?? 0) : undefined;
+
+  const listReadings = (hanzi: string): WordKey[] => {
+    const tableRows = definedWordsByHanzi.get(hanzi) ?? [];
+    // A word table's reading replaces those of CC-CEDICT, which may differ by a neutral tone.
+    const cedictReadings = selectReadings(hanzi, context)
+      .filter(({ id }) => tableRows.length === 0 || hanzi.length === 1 || context.requiredIds.has(id) || context.sharesById.has(id))
+      .map(({ id, reading, leadingSense }) => ({
+        hanzi,
+        reading: spacings.get(id)?.reading ?? addWordSpacing({ hanzi, reading }, leadingSense, getFrequency),
+      }));
+    return [...new Map([...cedictReadings, ...tableRows].map((row) => [getRowId(row), row])).values()];
+  };
+
+  return [...words].sort().flatMap((hanzi) =>
+    listReadings(hanzi).map((word, index): HeadwordRow => {
+      // The HSK list has no readings. Its data belongs to the main one, unless a table says otherwise.
+      const hskWord = index === 0 ? lists.hskWords.get(hanzi) : undefined;
+      const levels = hskReadings.has(hanzi)
+        ? hskReadings.get(hanzi)?.find((row) => getRowId(row) === getRowId(word))
+        : hskWord;
+      const minFrequency = extraWords.has(hanzi) ? MIN_EXTRA_WORD_FREQUENCY : 0;
+      return {
+        hanzi,
+        reading: word.reading,
+        hsk2: levels?.hsk2,
+        hsk3: levels?.hsk3,
+        source_pos: hskWord?.tags ?? [],
+        frequency: Math.max(lists.frequencies.get(hanzi) ?? 0, minFrequency),
+      };
+    }),
+  );
+}

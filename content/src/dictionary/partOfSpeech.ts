@@ -1,0 +1,94 @@
+import { groupBy } from './groupBy';
+import { removeParentheticals, splitGlosses } from './senses/glosses';
+import type { PartOfSpeech } from './tables/rowSchemas';
+
+export interface PosEvidence {
+  hanzi: string;
+  /** The first sense, then the other everyday senses. */
+  senses: readonly string[];
+  /** The HSK list's tags, which are noisy and not specific to a reading. */
+  sourceTags: readonly PartOfSpeech[];
+  isProperName: boolean;
+  isIdiom: boolean;
+}
+
+/** The part of speech that an English gloss usually translates. */
+export type GlossLexicon = ReadonlyMap<string, PartOfSpeech>;
+
+/** Wording that states the part of speech. */
+const EXPLICIT_PATTERNS: [PartOfSpeech, RegExp][] = [
+  ['measure word', /^(\([^)]*\) )?\(?measure word\b/],
+  ['name', /^surname [A-Z]/],
+  ['onomatopoeia', /\(sound\b|^(the )?sound of /],
+  ['particle', /\b(modal|final|grammatical|question|initial|introductory) particle|^\(?particle (\w+ing|used|for)/],
+  ['interjection', /\b(interjection|exclamation (of|expressing))\b/],
+  ['suffix', /^\(?(\w+ )?suffix\b./],
+  ['prefix', /^\(?(\w+ )?prefix\b./],
+];
+
+/** Forms of an English gloss, used when neither tags nor the lexicon decide. */
+const FORM_PATTERNS: [PartOfSpeech, RegExp][] = [
+  ['expression', /[!?]$|^(I|you|it|it's|don't|there is|please|how|what|why)\b/],
+  ['verb', /^(cannot|can't|can|unable to|not to|must|should) /],
+  ['number', /^([\d,]+|(twen|thir|for|fif|six|seven|eigh|nine)(ty|teen)|fourteen|eleven|twelve)$/],
+  ['adverb', /^(\w{3,}(?<!fami|f|supp|assemb|jel|bel|li)ly|(in|at|on|by|for|from|with|without|as|all|every|once|after) .*)$/],
+  ['adjective', /^(very|not|too) |^[\w-]{2,}(ous|ful|less|ive|[ai]ble|(?<!f|d)ish|[^e]ed|ical|ic)$/],
+];
+
+/** Languages, peoples, currencies and the like are capitalized, but are common nouns. */
+const CAPITALIZED_NOUN_PATTERN = /.[语文话人币元菜餐教徒族字医药剧服装历式茶]$|^(星期|礼拜|周).$|月$/;
+
+function getBareGlosses(sense: string): string[] {
+  return splitGlosses(removeParentheticals(sense));
+}
+
+function isVerbGloss(gloss: string): boolean {
+  return /^to (?!(the|a|an|some|one's|this|that|what) )/.test(gloss);
+}
+
+/** Learns the lexicon from the non-verb glosses of words whose first tag is not `verb`. */
+export function buildGlossLexicon(words: readonly PosEvidence[]): GlossLexicon {
+  const votes = words.flatMap(({ senses, sourceTags: [tag] }) =>
+    tag === 'noun' || tag === 'adjective' || tag === 'adverb'
+      ? senses.slice(0, 4).flatMap(getBareGlosses).map((gloss) => ({ gloss, tag }))
+      : [],
+  );
+  const lexicon = new Map<string, PartOfSpeech>();
+  for (const [gloss, glossVotes] of groupBy(votes, (vote) => vote.gloss)) {
+    const [majority] = [...groupBy(glossVotes, (vote) => vote.tag)].sort(
+      ([, first], [, second]) => second.length - first.length,
+    );
+    if (majority) lexicon.set(gloss, majority[0]);
+  }
+  return lexicon;
+}
+
+function classifySense(
+  sense: string,
+  sourceTags: readonly PartOfSpeech[],
+  lexicon: GlossLexicon,
+): PartOfSpeech {
+  const explicitPos = EXPLICIT_PATTERNS.find(([, pattern]) => pattern.test(sense))?.[0];
+  if (explicitPos) return explicitPos;
+  const glosses = getBareGlosses(sense);
+  const [firstGloss = ''] = glosses;
+  if (isVerbGloss(firstGloss)) return 'verb';
+
+  const formPos =
+    glosses.map((gloss) => lexicon.get(gloss)).find(Boolean) ??
+    FORM_PATTERNS.find(([, pattern]) => pattern.test(firstGloss))?.[0];
+  const possibleTags = sourceTags.filter((tag) => tag !== 'verb' && tag !== 'measure word');
+  return possibleTags.find((tag) => tag === formPos) ?? possibleTags[0] ?? formPos ?? 'noun';
+}
+
+/** Returns the part of speech of the first sense, and a second one that tags and senses agree on. */
+export function inferPartsOfSpeech(word: PosEvidence, lexicon: GlossLexicon): PartOfSpeech[] {
+  if (word.isIdiom && word.hanzi.length >= 4) return ['idiom'];
+  if (word.isProperName) return [CAPITALIZED_NOUN_PATTERN.test(word.hanzi) ? 'noun' : 'name'];
+  const [firstPos = 'noun', ...otherPos] = word.senses.map((sense) =>
+    classifySense(sense, word.sourceTags, lexicon),
+  );
+  if (firstPos === 'expression' && word.hanzi.length === 1) return ['interjection'];
+  const secondPos = otherPos.find((pos) => pos !== firstPos && word.sourceTags.includes(pos));
+  return secondPos ? [firstPos, secondPos] : [firstPos];
+}

@@ -1,0 +1,54 @@
+import type { DefinedWordRow, ReviewRow } from '../tables/rowSchemas';
+import { createFirstSense } from './firstSense';
+import { removeRepeatedGlosses } from './glosses';
+import type { Sense } from './resolveSenses';
+
+export interface WordDefinition {
+  senses: string[];
+  /** The first sense and the other everyday senses, which determine the part of speech. */
+  mainSenses: string[];
+  isBoundForm: boolean;
+  isIdiom: boolean;
+}
+
+/** Returns the sense from which the first sense is derived: slang only when there is no other. */
+export function findLeadingSense(senses: readonly Sense[]): Sense | undefined {
+  return senses.find((sense) => sense.kind !== 'slang') ?? senses[0];
+}
+
+/** Merges a word's senses. The review comes first, then the table row, then CC-CEDICT. */
+export function defineWord(
+  hanzi: string,
+  cedictSenses: readonly Sense[],
+  { tableRow, review }: { tableRow?: DefinedWordRow; review?: ReviewRow },
+): WordDefinition {
+  const leadingSense = findLeadingSense(cedictSenses);
+  const candidates = cedictSenses
+    .filter((sense) => sense.kind === leadingSense?.kind)
+    .map((sense) => sense.text);
+  const writtenSense = review?.first_sense ?? tableRow?.senses[0];
+  const firstSense = writtenSense ?? createFirstSense(candidates);
+  const isBoundForm = review?.bound
+    ? review.bound === 'bound'
+    : hanzi.length === 1 && isBoundInCedict(cedictSenses, writtenSense !== undefined);
+  const tableSenses = [...(firstSense ? [firstSense] : []), ...(tableRow?.senses ?? [])];
+  const otherSenses = cedictSenses.map(({ text }) =>
+    isBoundForm ? text.replace('(in compounds) ', '') : text,
+  );
+  return {
+    senses: removeRepeatedGlosses([...tableSenses, ...otherSenses]),
+    mainSenses: [...tableSenses, ...candidates],
+    isBoundForm,
+    isIdiom: leadingSense?.isIdiom ?? false,
+  };
+}
+
+/** A written first sense may correspond to any everyday sense, so then all of them must be bound. */
+function isBoundInCedict(senses: readonly Sense[], hasWrittenSense: boolean): boolean {
+  const leadingSense = findLeadingSense(senses);
+  if (!leadingSense?.isBoundForm) return false;
+  return (
+    !hasWrittenSense ||
+    senses.every((sense) => sense.kind !== leadingSense.kind || sense.isBoundForm)
+  );
+}

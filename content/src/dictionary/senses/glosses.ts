@@ -1,0 +1,56 @@
+/** A sense is an optional usage label and one or more glosses: `(informal) dad; father`. */
+
+const LEADING_LABELS_PATTERN = /^(\([^()]*\) )+/;
+const PARENTHETICAL_PATTERN = /\s*\((?:[^()]|\([^()]*\))*\)/g;
+
+/** Splits `sense` at the semicolons that are outside parentheses. */
+export function splitGlosses(sense: string): string[] {
+  return sense.split(/; (?![^()]*\))/);
+}
+
+export function splitLabel(sense: string): { label: string; body: string } {
+  const label = LEADING_LABELS_PATTERN.exec(sense)?.[0] ?? '';
+  return { label, body: sense.slice(label.length) };
+}
+
+/** Removes the parentheticals of `text` for which `shouldRemove` is true; by default all. */
+export function removeParentheticals(
+  text: string,
+  shouldRemove: (parenthetical: string) => boolean = () => true,
+): string {
+  return text.replace(PARENTHETICAL_PATTERN, (match) => (shouldRemove(match) ? '' : match)).trim();
+}
+
+function normalizeGloss(gloss: string): string {
+  return gloss
+    .toLowerCase()
+    .replace(/^(an?|the) (?!(few|little)\b)/, '')
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Removes each gloss that an earlier sense contains, and each sense that has no gloss left. */
+export function removeRepeatedGlosses(senses: readonly string[]): string[] {
+  const seenGlosses = new Set<string>();
+  return senses.flatMap((sense) => {
+    const { label, body } = splitLabel(sense);
+    const newGlosses: string[] = [];
+    for (const gloss of splitGlosses(body)) {
+      const key = normalizeGloss(gloss);
+      if (!seenGlosses.has(key)) newGlosses.push(gloss);
+      seenGlosses.add(key);
+    }
+    return newGlosses.length > 0 ? [label + newGlosses.join('; ')] : [];
+  });
+}
+
+const STOP_WORDS = new Set(
+  `the and for with from that this into one someone something etc used word measure especially
+  compounds figurative figuratively literally literary informal kind type very make have`.split(/\s+/),
+);
+
+/** Returns crude stems of the English content words of `text`, for comparing meanings. */
+export function extractStems(text: string): string[] {
+  return (text.toLowerCase().match(/[a-z]{3,}/g) ?? [])
+    .filter((word) => !STOP_WORDS.has(word))
+    .map((word) => word.replace(/(?<=.{3})(ing|ed|ly|es|e|s)$/, '').slice(0, 6));
+}

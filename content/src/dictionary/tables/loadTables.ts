@@ -1,0 +1,68 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import type { z } from 'zod';
+
+import { createEntryId } from '@/src/features/dictionary/entry';
+
+import { TABLES_DIRECTORY } from '../../sources/contentPaths';
+import { readTable } from './readTable';
+import {
+  categoryRowSchema,
+  creditRowSchema,
+  definedWordRowSchema,
+  exampleRowSchema,
+  headwordRowSchema,
+  hskReadingRowSchema,
+  phraseRowSchema,
+  readingShareRowSchema,
+  reviewRowSchema,
+  type WordKey,
+  wordKeySchema,
+} from './rowSchemas';
+
+export type ContentTables = ReturnType<typeof loadTables>;
+
+export function loadTables() {
+  const readRows = <Row>(fileName: string, schema: z.ZodType<Row>) =>
+    readTable(path.join(TABLES_DIRECTORY, fileName), schema);
+  return {
+    headwords: readRows('headwords.tsv', headwordRowSchema),
+    hskReadings: readRows('hsk-readings.tsv', hskReadingRowSchema),
+    wordSpacings: readRows('word-spacing.tsv', wordKeySchema),
+    extraWords: readRows('extra-words.tsv', definedWordRowSchema),
+    supplementaryWords: readRows('supplementary-words.tsv', definedWordRowSchema),
+    publisherWords: readRows('publisher-words.tsv', definedWordRowSchema),
+    freeWords: readRows('free-words.tsv', wordKeySchema),
+    readingShares: readRows('reading-shares.tsv', readingShareRowSchema),
+    reviews: readdirSync(path.join(TABLES_DIRECTORY, 'word-reviews'))
+      .filter((fileName) => fileName.endsWith('.tsv'))
+      .sort()
+      .flatMap((fileName) => readRows(`word-reviews/${fileName}`, reviewRowSchema)),
+    examples: readRows('examples.tsv', exampleRowSchema),
+    supplementaryExamples: readRows('supplementary-examples.tsv', exampleRowSchema),
+    categories: readRows('phrase-categories.tsv', categoryRowSchema).map((category) => ({
+      ...category,
+      phrases: readRows(`phrases/${category.id}.tsv`, phraseRowSchema),
+    })),
+    credits: readRows('credits.tsv', creditRowSchema),
+  };
+}
+
+export function getRowId({ hanzi, reading }: WordKey): string {
+  return createEntryId(hanzi, reading);
+}
+
+/** Indexes `rows` by entry id. Throws when `tableName` lists an id twice. */
+export function indexRowsById<Row extends WordKey>(
+  tableName: string,
+  rows: readonly Row[],
+): Map<string, Row> {
+  const rowsById = new Map<string, Row>();
+  for (const row of rows) {
+    const id = getRowId(row);
+    if (rowsById.has(id)) throw new Error(`${id}: repeated id in ${tableName}`);
+    rowsById.set(id, row);
+  }
+  return rowsById;
+}
