@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
-
 import { FULL_EDITION_PRODUCT_ID } from '@/src/api/schemas';
 import type { Billing, Purchase } from '@/src/device/billing';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { LOCAL_RECEIPT } from './standIns/localReceipt';
 

@@ -1,10 +1,9 @@
-import { pino } from 'pino';
-
 import { migrateDatabase } from '@/server/src/database/migrateDatabase';
 import { createPostgresPurchaseRepository } from '@/server/src/database/postgresPurchaseRepository';
 import { exitWithError } from '@/server/src/exitWithError';
 import { parseSettings, settingsSchema } from '@/server/src/settings';
 import { registerShutdownHandlers, startServer } from '@/server/src/startServer';
+import { pino } from 'pino';
 
 import { createLocalAppOptions } from './standIns/localAppOptions';
 

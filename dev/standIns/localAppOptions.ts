@@ -1,9 +1,8 @@
 import path from 'node:path';
 
-import { pino } from 'pino';
-
 import type { AppOptions } from '@/server/src/app';
 import { getSameOriginPackBaseUrl } from '@/server/src/packs/packRoutes';
+import { pino } from 'pino';
 
 import { verifyLocalReceipt } from './localReceiptVerifier';
 import { createMemoryPurchaseRepository } from './memoryPurchaseRepository';

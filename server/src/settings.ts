@@ -40,7 +40,8 @@ function createFileSchema<Parsed>(description: string, parseFile: (contents: Buf
 
 function validatePrivateKey(pem: string, expectedType: 'ec' | 'rsa'): string {
   const keyType = createPrivateKey(pem).asymmetricKeyType;
-  if (keyType !== expectedType) throw new Error(`Expected key type ${expectedType}, got ${keyType}`);
+  if (keyType !== expectedType)
+    throw new Error(`Expected key type ${expectedType}, got ${keyType}`);
   return pem;
 }
 

@@ -30,6 +30,7 @@ interface EnvironmentClients {
 const ENABLE_ONLINE_CHECKS = false;
 
 const receiptClaimsSchema = z.object({
+  bundleId: z.literal(APP_ID),
   // The API client inserts this value into a URL path without encoding it.
   transactionId: z.string().regex(/^\d+$/),
   // The library skips signature checks in its Xcode and LocalTesting environments.

@@ -1,13 +1,12 @@
-import express, { Router } from 'express';
-import { stdSerializers } from 'pino';
-import { z } from 'zod';
-
 import {
   FULL_EDITION_PRODUCT_ID,
   type VerifyRequest,
   verifyRequestSchema,
   type VerifyResponse,
 } from '@/src/api/schemas';
+import express, { Router } from 'express';
+import { stdSerializers } from 'pino';
+import { z } from 'zod';
 
 import type { PurchaseRepository } from './purchaseRepository';
 import type { ReceiptVerifier } from './receiptVerifier';

@@ -19,6 +19,8 @@ interface PurchaseKey {
 }
 
 const REQUEST_TIMEOUT_MS = 5_000;
+/** URL normalization removes these path segments, which would change the requested endpoint. */
+const DOT_SEGMENT_PATTERN = /^\.\.?$/;
 const PURCHASE_STATE_PURCHASED = 0;
 const PURCHASE_TYPE_TEST = 0;
 const ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED = 1;
@@ -64,11 +66,11 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): ReceiptVer
   const productsApi = androidpublisher({ version: 'v3', auth: authClient }).purchases.products;
 
   return async ({ productId, receipt }) => {
+    if (DOT_SEGMENT_PATTERN.test(receipt)) return null;
     const purchaseKey = { packageName: APP_ID, productId, token: receipt };
     const purchase = await fetchPurchase(productsApi, purchaseKey);
     if (purchase?.purchaseState !== PURCHASE_STATE_PURCHASED) return null;
     if (purchase.productId && purchase.productId !== productId) return null;
-    if (purchase.refundableQuantity === 0) return null;
 
     if (purchase.acknowledgementState !== ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED) {
       await acknowledgePurchase(productsApi, purchaseKey);

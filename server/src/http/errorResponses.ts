@@ -6,7 +6,11 @@ import { z } from 'zod';
 const RETRY_AFTER_SECONDS = 5;
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
-export function sendError(response: Response, status: number, message = STATUS_CODES[status]): void {
+export function sendError(
+  response: Response,
+  status: number,
+  message = STATUS_CODES[status],
+): void {
   // A failed file transfer has already set the file's own headers.
   response.removeHeader('ETag');
   response.status(status).type('json').set('Cache-Control', 'no-store').json({ error: message });

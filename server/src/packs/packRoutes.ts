@@ -1,6 +1,5 @@
-import { type Request, Router } from 'express';
-
 import type { PackInfo } from '@/src/api/schemas';
+import { type Request, Router } from 'express';
 
 import { ARCHIVE_NAME_PATTERN, getArchiveName, openPackDirectory } from './packDirectory';
 import { sendError, sendUnavailable } from '../http/errorResponses';
