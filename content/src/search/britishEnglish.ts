@@ -2,14 +2,12 @@ import { translateWord } from 'american-british-english-translator';
 
 /** Model-written: spellings that the translator package lacks and no suffix rule gives. */
 const IRREGULAR_SPELLINGS = {
-  cheque: 'check',
   doughnut: 'donut',
   enquire: 'inquire',
   enquiry: 'inquiry',
   kerb: 'curb',
   maths: 'math',
   mum: 'mom',
-  storey: 'story',
   whisky: 'whiskey',
 };
 
@@ -18,6 +16,7 @@ export const BRITISH_WORDS: ReadonlyMap<string, string> = new Map(
   Object.entries({
     aubergine: 'eggplant',
     biscuit: 'cookie',
+    cheque: 'check',
     chemist: 'pharmacy',
     coriander: 'cilantro',
     courgette: 'zucchini',
@@ -37,6 +36,7 @@ export const BRITISH_WORDS: ReadonlyMap<string, string> = new Map(
     prawn: 'shrimp',
     rubbish: 'trash',
     rucksack: 'backpack',
+    storey: 'floor',
     sweets: 'candy',
     takeaway: 'takeout',
     torch: 'flashlight',

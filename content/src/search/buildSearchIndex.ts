@@ -1,4 +1,3 @@
-import type { Posting } from '@/src/features/search/posting';
 import {
   KEY_TABLE_NAMES,
   type KeyTableName,
@@ -7,6 +6,7 @@ import {
 
 import { collectIndexContent, type IndexContent, type IndexedEntry } from './collectIndexContent';
 import type { CompiledEntry } from '../dictionary/compiledDictionary';
+import { groupBy } from '../dictionary/groupBy';
 
 /** The contents of `PACK_FILES.searchKeys` and `PACK_FILES.searchPostings`. */
 export interface SearchIndexFiles {
@@ -15,15 +15,15 @@ export interface SearchIndexFiles {
 }
 
 function buildKeyTable(entries: readonly IndexedEntry[], name: KeyTableName) {
-  const postingsByKey = new Map<string, Posting[]>();
-  for (const [key, posting] of entries.flatMap((entry) => entry.postings[name])) {
-    const postings = postingsByKey.get(key) ?? [];
-    postings.push(posting);
-    postingsByKey.set(key, postings);
-  }
-  const sortedKeys = [...postingsByKey.keys()].sort();
+  const pairsByKey = groupBy(
+    entries.flatMap((entry) => entry.postings[name]),
+    ([key]) => key,
+  );
+  const sortedKeys = [...pairsByKey.keys()].sort();
   const postingLists = sortedKeys.map((key) =>
-    (postingsByKey.get(key) ?? []).sort((first, second) => first - second),
+    (pairsByKey.get(key) ?? [])
+      .map(([, posting]) => posting)
+      .sort((first, second) => first - second),
   );
   let offset = 0;
   const endOffsets = postingLists.map((postings) => (offset += postings.length));
@@ -36,7 +36,7 @@ export function encodeSearchIndex(content: IndexContent): SearchIndexFiles {
   const sections = [
     content.entries.map((entry) => entry.matchText),
     content.standardFormLines,
-    content.baseFormLines,
+    content.irregularFormLines,
     ...tables.map((table) => table.sortedKeys),
   ];
   const integers = [

@@ -1,5 +1,5 @@
+import type { Lexicon } from '@/src/features/search/lexicon';
 import type { MatchSyllable } from '@/src/features/search/matchText';
-import type { Lexicon } from '@/src/features/search/searchIndex';
 import {
   extractHanzi,
   isErhuaSuffix,
@@ -67,9 +67,7 @@ export function listSpellings(
     return { ...syllable, letters: 'er', tones: [NEUTRAL_TONE, 2] };
   });
   const traditional = traditionalForms.map((form) => {
-    const characters = extractHanzi(form).map(
-      (character) => lexicon.findStandardForms(character)[0] ?? character,
-    );
+    const characters = extractHanzi(form).map(lexicon.getStandardForm);
     return main.map((syllable, index) => ({
       ...syllable,
       hanzi: characters[index] ?? syllable.hanzi,

@@ -1,9 +1,9 @@
+import { createLexicon, removeRegularEnding } from '@/src/features/search/lexicon';
 import { formatMatchText } from '@/src/features/search/matchText';
 import { normalizeText } from '@/src/features/search/normalizeText';
 import { parseEnglish } from '@/src/features/search/parseEnglish';
 import { encodePosting, MAX_COMMONNESS_RANK, type Posting } from '@/src/features/search/posting';
-import { type KeyTableName, type Lexicon, mapKeyTables } from '@/src/features/search/searchIndex';
-import { createAliasTable } from '@/src/features/search/sortedTables';
+import { type KeyTableName, mapKeyTables } from '@/src/features/search/searchIndex';
 import { extractHanzi } from '@/src/pinyin/reading';
 
 import { buildAmericanSpellings } from './britishEnglish';
@@ -13,6 +13,7 @@ import { buildBaseForms } from './englishBaseForms';
 import { listEnglishKeys } from './englishKeys';
 import type { IndexKey } from './indexKey';
 import { buildSimplifiedCharacters } from './simplifiedCharacters';
+import { measureTranslationShares } from './translationShares';
 import type { CompiledEntry } from '../dictionary/compiledDictionary';
 
 export interface IndexedEntry {
@@ -27,10 +28,10 @@ export interface IndexContent {
   /** Sorted by commonness rank. */
   entries: IndexedEntry[];
   standardFormLines: string[];
-  baseFormLines: string[];
+  irregularFormLines: string[];
 }
 
-const EMPTY_LEXICON: Lexicon = { findStandardForms: () => [], findBaseForms: () => [] };
+const EMPTY_LEXICON = createLexicon([], []);
 
 function formatAliasLines(aliases: Iterable<[string, string | string[]]>): string[] {
   return Array.from(aliases, (alias) => alias.flat().join('\t')).sort();
@@ -48,7 +49,9 @@ function buildAliasLines(entries: readonly CompiledEntry[]): Omit<IndexContent, 
       ...buildSimplifiedCharacters(entries),
       ...buildAmericanSpellings(new Set([...senseWords, ...baseForms.keys()])),
     ]),
-    baseFormLines: formatAliasLines(baseForms),
+    irregularFormLines: formatAliasLines(
+      [...baseForms].filter(([form, bases]) => bases.join() !== removeRegularEnding(form)),
+    ),
   };
 }
 
@@ -76,14 +79,15 @@ export function collectIndexContent(entries: readonly CompiledEntry[]): IndexCon
     .sort((first, second) => second.commonness - first.commonness);
   const rankedEntries = rankedRows.map(({ entry }) => entry);
   const aliasLines = buildAliasLines(rankedEntries);
-  const lexicon: Lexicon = {
-    findStandardForms: createAliasTable(aliasLines.standardFormLines),
-    findBaseForms: createAliasTable(aliasLines.baseFormLines),
-  };
+  const lexicon = createLexicon(aliasLines.standardFormLines, aliasLines.irregularFormLines);
+  const getTranslationShare = measureTranslationShares(entries, lexicon);
   const citationTones = collectCitationTones(rankedEntries);
   const indexedEntries = rankedRows.map(({ entry, rowIndex }, commonnessRank) => {
     const spellings = listSpellings(entry, lexicon, citationTones);
-    const keys = [...listChineseKeys(spellings), ...listEnglishKeys(entry, lexicon)];
+    const keys = [
+      ...listChineseKeys(spellings),
+      ...listEnglishKeys(entry, lexicon, getTranslationShare),
+    ];
     const postings = createPostings(entry, commonnessRank, keys);
     return { rowIndex, matchText: formatMatchText(spellings), postings };
   });

@@ -16,7 +16,7 @@ function listRegularForms(word: string): string[] {
 }
 
 /**
- * Maps every inflected form of the words in `vocabulary` to its base forms. The lemmatizer knows
+ * Maps the words of `vocabulary` and their inflected forms to base forms. The lemmatizer knows
  * each word's class, so "corner" is not a form of "corn", nor "news" of "new".
  */
 export function buildBaseForms(vocabulary: ReadonlySet<string>): Map<string, string[]> {
@@ -36,6 +36,7 @@ export function buildBaseForms(vocabulary: ReadonlySet<string>): Map<string, str
       (baseForm) => baseForm !== form && baseForm.length > 1 && vocabulary.has(baseForm),
     );
     if (baseForms.length > 0) baseFormsByForm.set(form, baseForms);
+    else if (vocabulary.has(form)) baseFormsByForm.set(form, [form]);
   }
   return baseFormsByForm;
 }

@@ -1,49 +1,46 @@
-import { BASE_FORM_PENALTY } from '@/src/features/search/findEnglish';
-import { normalizeText } from '@/src/features/search/normalizeText';
-import {
-  createGlossKey,
-  findBaseWordings,
-  getContentWords,
-  isInfinitive,
-  parseEnglish,
-  VERB_KEY_PREFIX,
-} from '@/src/features/search/parseEnglish';
-import type { Lexicon } from '@/src/features/search/searchIndex';
+import type { Lexicon } from '@/src/features/search/lexicon';
+import { createGlossKey, VERB_KEY_PREFIX } from '@/src/features/search/parseEnglish';
 
 import { getCommonness } from './commonness';
+import { listEnglishTerms } from './englishTerms';
 import type { IndexKey } from './indexKey';
+import type { GetTranslationShare } from './translationShares';
 import type { CompiledEntry } from '../dictionary/compiledDictionary';
 
-export function listEnglishKeys(entry: CompiledEntry, lexicon: Lexicon): IndexKey[] {
-  const keys: IndexKey[] = [];
-  const entryGrade =
-    Math.round(Math.max(0, 7 - Math.max(2, getCommonness(entry))) * 3) +
-    (entry.details.isBoundForm ? 6 : 0);
-  const addWords = (words: readonly string[], grade: number) => {
-    for (const word of words) {
-      keys.push({ table: 'words', key: word, grade });
-      for (const key of lexicon.findBaseForms(word)) {
-        keys.push({ table: 'words', key, grade: grade + BASE_FORM_PENALTY });
-      }
-    }
-  };
-  entry.senses.forEach((sense, senseIndex) => {
-    const senseGrade = entryGrade + (senseIndex === 0 ? 0 : 4 + Math.min(senseIndex, 4));
-    addWords(parseEnglish(lexicon, normalizeText(sense)), senseGrade + 20);
-    const glosses = sense.replace(/\([^)]*\)/g, ' ').split(';');
-    glosses.forEach((gloss, glossIndex) => {
-      const words = parseEnglish(lexicon, normalizeText(gloss));
-      if (words.length === 0) return;
-      const contentWords = getContentWords(words);
-      const grade = senseGrade + Math.min(glossIndex * 2, 3);
-      const prefix = isInfinitive(words) ? VERB_KEY_PREFIX : '';
-      keys.push({ table: 'glosses', key: prefix + createGlossKey(contentWords), grade });
-      for (const wording of findBaseWordings(lexicon, contentWords)) {
-        const key = prefix + createGlossKey(wording);
-        keys.push({ table: 'glosses', key, grade: grade + BASE_FORM_PENALTY });
-      }
-      addWords(contentWords, grade + (contentWords.length === 1 ? 0 : 12));
-    });
+/** Words at least this common are equally everyday; see `getCommonness`. */
+const EVERYDAY_COMMONNESS = 7;
+const PENALTY_PER_ZIPF_UNIT = 3;
+const BOUND_FORM_PENALTY = 6;
+/** Most modern words have two characters. One that no HSK list has is rarely used alone. */
+const UNLISTED_CHARACTER_PENALTY = 3;
+const LISTED_CHARACTER_PENALTY = 1;
+/** For an entry that no example uses as the translation of the words. */
+const UNATTESTED_PENALTY = 12;
+
+/** How far the headword is from an everyday word that stands alone, in grades. */
+function getHeadwordPenalty(entry: CompiledEntry): number {
+  const { isBoundForm, hsk2Level, hsk3Level } = entry.details;
+  const rarityPenalty =
+    Math.max(0, EVERYDAY_COMMONNESS - getCommonness(entry)) * PENALTY_PER_ZIPF_UNIT;
+  if (isBoundForm) return rarityPenalty + BOUND_FORM_PENALTY;
+  if (entry.hanzi.length > 1) return rarityPenalty;
+  const isListed = hsk2Level !== undefined || hsk3Level !== undefined;
+  return rarityPenalty + (isListed ? LISTED_CHARACTER_PENALTY : UNLISTED_CHARACTER_PENALTY);
+}
+
+export function listEnglishKeys(
+  entry: CompiledEntry,
+  lexicon: Lexicon,
+  getTranslationShare: GetTranslationShare,
+): IndexKey[] {
+  const headwordPenalty = getHeadwordPenalty(entry);
+  return listEnglishTerms(entry, lexicon).flatMap(({ words, isVerb, penalty }) => {
+    const usagePenalty = UNATTESTED_PENALTY * (1 - Math.sqrt(getTranslationShare(entry.id, words)));
+    const grade = Math.round(penalty + headwordPenalty + usagePenalty);
+    const key = createGlossKey(words);
+    const keys: IndexKey[] = words.length === 1 ? [{ table: 'words', key, grade }] : [];
+    if (isVerb) keys.push({ table: 'glosses', key: VERB_KEY_PREFIX + key, grade });
+    else if (words.length > 1) keys.push({ table: 'glosses', key, grade });
+    return keys;
   });
-  return keys;
 }

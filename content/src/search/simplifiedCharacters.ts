@@ -1,6 +1,5 @@
-import { Converter } from 'opencc-js';
-
 import { extractHanzi } from '@/src/pinyin/reading';
+import { Converter } from 'opencc-js';
 
 import type { CompiledEntry } from '../dictionary/compiledDictionary';
 

@@ -1,8 +1,9 @@
 import { hasTone, joinSymbols, parseTypedPinyin, type TypedSymbol } from '@/src/pinyin/typedPinyin';
 
+import type { Lexicon } from './lexicon';
 import { createMatchPattern, type MatchExtent } from './matchText';
 import { getCommonnessRank } from './posting';
-import type { Lexicon, SearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 import { type Candidates, collectMatches, type Match } from './sortMatches';
 
 /** The index gives an entry's other spellings grade 1, so the extents are two grades apart. */
@@ -16,10 +17,9 @@ const ADDED_ERHUA_PENALTY = 8;
 
 /** Parses normalized `text` as Chinese, with traditional characters simplified. */
 export function parseChinese(lexicon: Lexicon, text: string): TypedSymbol[] {
-  return parseTypedPinyin(text).map((symbol) => {
-    const [simplified] = symbol.isHanzi ? lexicon.findStandardForms(symbol.character) : [];
-    return simplified ? { ...symbol, character: simplified } : symbol;
-  });
+  return parseTypedPinyin(text).map((symbol) =>
+    symbol.isHanzi ? { ...symbol, character: lexicon.getStandardForm(symbol.character) } : symbol,
+  );
 }
 
 function findPostings({ tables }: SearchIndex, key: string, extent: MatchExtent): Uint32Array {

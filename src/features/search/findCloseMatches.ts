@@ -79,7 +79,9 @@ export function findByPinyinTypo(index: SearchIndex, symbols: readonly TypedSymb
 /** Corrects the one word of `words` that no sense holds. */
 export function findByEnglishTypo(index: SearchIndex, words: readonly string[]): Match[] {
   const isKnown = (word: string) =>
-    index.tables.words.findExact(word).length > 0 || index.findBaseForms(word).length > 0;
+    [word, ...index.findBaseForms(word)].some(
+      (form) => index.tables.words.findExact(form).length > 0,
+    );
   const [unknownWord, ...otherUnknownWords] = words.filter((word) => !isKnown(word));
   if (!unknownWord || otherUnknownWords.length > 0) return [];
   const matches = listTypos(unknownWord)

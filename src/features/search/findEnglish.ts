@@ -10,7 +10,7 @@ import type { SearchIndex } from './searchIndex';
 import { type Candidates, collectMatches, type Match } from './sortMatches';
 
 /** A word with a meaning of its own keeps it: "meeting" is 会议 before it is 见面 "to meet". */
-export const BASE_FORM_PENALTY = 5;
+const BASE_FORM_PENALTY = 5;
 /** "To book" asks for a verb, so 书 ranks below 预订. */
 const NON_VERB_PENALTY = 12;
 
@@ -28,7 +28,11 @@ function mergePostings(lists: readonly { postings: Uint32Array; penalty: number 
 }
 
 /** Finds the entries that have `words` as a whole gloss. */
-function findGlossPostings(index: SearchIndex, words: readonly string[]): Uint32Array {
+function findGlossPostings(
+  index: SearchIndex,
+  words: readonly string[],
+  nonVerbPenalty: number,
+): Uint32Array {
   const { glosses } = index.tables;
   const contentWords = getContentWords(words);
   const keys = [
@@ -40,7 +44,6 @@ function findGlossPostings(index: SearchIndex, words: readonly string[]): Uint32
   ];
   // Compounds are written open or closed ("tooth brush"), and Pinyin keyboards space out letters.
   if (words.length > 1) keys.push({ key: words.join(''), penalty: BASE_FORM_PENALTY });
-  const nonVerbPenalty = isInfinitive(words) ? NON_VERB_PENALTY : 0;
   return mergePostings(
     keys.flatMap(({ key, penalty }) => [
       { postings: glosses.findExact(VERB_KEY_PREFIX + key), penalty },
@@ -83,9 +86,10 @@ function* findTiers(index: SearchIndex, words: readonly string[]): Generator<Can
   const requireLeadingWords = (postings: Uint32Array) =>
     leading ? intersectPostings(leading, postings) : postings;
 
+  const nonVerbPenalty = isInfinitive(words) ? NON_VERB_PENALTY : 0;
   const wholeWordPostings = mergePostings([
-    { postings: findGlossPostings(index, words), penalty: 0 },
-    { postings: requireLeadingWords(findWordPostings(index, lastWord)), penalty: 0 },
+    { postings: findGlossPostings(index, words, nonVerbPenalty), penalty: 0 },
+    { postings: requireLeadingWords(findWordPostings(index, lastWord)), penalty: nonVerbPenalty },
   ]);
   yield { postings: wholeWordPostings, term, isWholeWord: true };
   const prefixPostings = requireLeadingWords(index.tables.words.findByPrefix(lastWord));

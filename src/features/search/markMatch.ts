@@ -1,10 +1,10 @@
 import { extractHanzi } from '@/src/pinyin/reading';
 import type { TypedSymbol } from '@/src/pinyin/typedPinyin';
 
+import type { Lexicon } from './lexicon';
 import { createMatchPattern } from './matchText';
 import { normalizeText } from './normalizeText';
 import { parseEnglish } from './parseEnglish';
-import type { Lexicon } from './searchIndex';
 import type { SearchRow } from './searchOutcome';
 
 /** From `start` up to but not including `end`. */

@@ -1,4 +1,4 @@
-import type { Lexicon } from './searchIndex';
+import type { Lexicon } from './lexicon';
 
 /** Senses and queries go through the same steps, so that their keys agree. */
 
@@ -17,6 +17,8 @@ const CONTRACTIONS: readonly [RegExp, string][] = [
 
 /** Articles, and the placeholders of dictionary style: "to brush one's teeth", "to tell sb". */
 const FILLER_WORDS = new Set(['a', 'an', 'the', 'sb', 'sbs', 'sth', 'ones']);
+/** The article is part of these: "a little" is not "little". */
+const QUANTIFIERS = new Set(['bit', 'few', 'little', 'lot', 'while']);
 
 export const VERB_KEY_PREFIX = 'to:';
 
@@ -27,7 +29,7 @@ export function parseEnglish(lexicon: Lexicon, text: string): string[] {
     text,
   );
   const words = uncontracted.replace(/[\u0300-\u036f']/g, '').match(/[^ -]+/g) ?? [];
-  return words.map((word) => lexicon.findStandardForms(word)[0] ?? word);
+  return words.map((word) => lexicon.getStandardForm(word));
 }
 
 export function isInfinitive(words: readonly string[]): boolean {
@@ -38,7 +40,9 @@ export function isInfinitive(words: readonly string[]): boolean {
 export function getContentWords(words: readonly string[]): readonly string[] {
   const verb = isInfinitive(words) ? words.slice(1) : words;
   const predicate = verb.length > 1 && verb[0] === 'be' ? verb.slice(1) : verb;
-  const contentWords = predicate.filter((word) => !FILLER_WORDS.has(word));
+  const contentWords = predicate.filter(
+    (word, index) => !FILLER_WORDS.has(word) || QUANTIFIERS.has(predicate[index + 1] ?? ''),
+  );
   return contentWords.length > 0 ? contentWords : predicate;
 }
 

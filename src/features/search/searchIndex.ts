@@ -4,14 +4,15 @@ import {
   type PackReader,
 } from '@/src/features/dictionary/packFormat';
 
+import { createLexicon, type Lexicon } from './lexicon';
 import { isPhrasePosting } from './posting';
-import { type AliasTable, createAliasTable, createKeyTable, type KeyTable } from './sortedTables';
+import { createKeyTable, type KeyTable } from './sortedTables';
 
 /**
  * - `headwords`: the characters and the toneless Pinyin of each entry.
  * - `suffixes`: the same from each later character on, so a prefix lookup finds substrings.
  * - `initials`: the first letter of each syllable.
- * - `glosses`: each English gloss as a whole; see `createGlossKey`.
+ * - `glosses`: each English verb and each gloss of several words; see `createGlossKey`.
  * - `words`: each English word of the senses.
  */
 export const KEY_TABLE_NAMES = ['headwords', 'suffixes', 'initials', 'glosses', 'words'] as const;
@@ -20,13 +21,6 @@ export type KeyTableName = (typeof KEY_TABLE_NAMES)[number];
 
 /** Separates the sections of the keys file. docs/search.md describes both files. */
 export const SECTION_SEPARATOR = '\f';
-
-export interface Lexicon {
-  /** Traditional characters to simplified ones, and British spellings to American ones. */
-  findStandardForms: AliasTable;
-  /** Inflected English words to their base forms, and British words to American ones. */
-  findBaseForms: AliasTable;
-}
 
 export interface SearchIndex extends Lexicon {
   tables: Record<KeyTableName, KeyTable>;
@@ -63,8 +57,7 @@ export function decodeSearchIndex(keys: string, postings: Uint8Array): SearchInd
   const index = {
     matchTexts,
     rowIndexes: readIntegers(matchTexts.length),
-    findStandardForms: createAliasTable(readLines()),
-    findBaseForms: createAliasTable(readLines()),
+    ...createLexicon(readLines(), readLines()),
     tables: mapKeyTables(() => {
       const sortedKeys = readLines();
       const offsets = readIntegers(sortedKeys.length + 1);

@@ -5,7 +5,7 @@ export interface KeyTable {
 }
 
 /** Finds the values stored under a key. */
-export type AliasTable = (key: string) => string[];
+export type AliasTable = (key: string) => string[] | undefined;
 
 /** Sorts after every character of a key. */
 const LAST_CODE_UNIT = '\uffff';
@@ -47,6 +47,6 @@ export function createAliasTable(sortedLines: readonly string[]): AliasTable {
   return (key) => {
     const prefix = `${key}\t`;
     const line = sortedLines[findLowerBound(sortedLines, prefix)];
-    return line?.startsWith(prefix) ? line.split('\t').slice(1) : [];
+    return line?.startsWith(prefix) ? line.split('\t').slice(1) : undefined;
   };
 }
