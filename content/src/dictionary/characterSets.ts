@@ -1,8 +1,8 @@
 import { Converter } from 'opencc-js/t2cn';
 
-import { extractHanzi } from '@/src/pinyin/reading';
+import { extractHanzi, isHanzi } from '@/src/pinyin/reading';
 
-const convertToSimplified = Converter({ from: 't', to: 'cn' });
+export const convertToSimplified = Converter({ from: 't', to: 'cn' });
 
 /** OpenCC converts these, but each is also a simplified character in one reading: 乾 qián. */
 const SHARED_CHARACTERS = '乾薹吒徵夥於袷拚';
@@ -18,13 +18,19 @@ function decodeGb2312Hanzi(): string[] {
 /** The 6,763 Chinese characters of GB 2312. */
 export const GB2312_HANZI: ReadonlySet<string> = new Set(decodeGb2312Hanzi());
 
+function isConvertedByOpenCc(character: string): boolean {
+  return convertToSimplified(character) !== character;
+}
+
+const STANDARD_HANZI: ReadonlySet<string> = new Set(
+  [...GB2312_HANZI].filter((character) => !isConvertedByOpenCc(character) || SHARED_CHARACTERS.includes(character)),
+);
+
 export function isTraditional(character: string): boolean {
-  return convertToSimplified(character) !== character && !SHARED_CHARACTERS.includes(character);
+  return !STANDARD_HANZI.has(character) && isHanzi(character) && isConvertedByOpenCc(character);
 }
 
 /** True when every Chinese character of `text` is a simplified character of GB 2312. */
 export function hasOnlyStandardHanzi(text: string): boolean {
-  return extractHanzi(text).every(
-    (character) => GB2312_HANZI.has(character) && !isTraditional(character),
-  );
+  return extractHanzi(text).every((character) => STANDARD_HANZI.has(character));
 }

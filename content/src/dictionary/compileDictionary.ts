@@ -7,31 +7,41 @@ import type { CompiledDictionary, CompiledEntry } from './compiledDictionary';
 import { compilePhrases } from './compilePhrases';
 import { compileWords } from './compileWords';
 import { attachExamples } from './examples/attachExamples';
+import { readTatoeba, type SentencePair } from './examples/readTatoeba';
+import { indexSentences } from './examples/selectSentences';
+import { createSentenceLexicon } from './examples/sentenceLexicon';
 import { linkEntries } from './linkEntries';
 import { type ContentTables, loadTables } from './tables/loadTables';
 import { findEntryErrors, findFreeCountErrors } from './validateEntries';
 import { createWordIndex } from './wordIndex';
 
 /** Returns the entries in row order, without validating them. */
-export function compileEntries(tables: ContentTables, cedict: Cedict): CompiledEntry[] {
+export function compileEntries(tables: ContentTables, cedict: Cedict, sentencePairs: readonly SentencePair[] = []): CompiledEntry[] {
   const words = compileWords(tables, cedict);
   const wordIndex = createWordIndex(words);
   const phrases = compilePhrases(tables.categories, wordIndex);
   const phraseIds = new Set(phrases.map((phrase) => phrase.id));
   const entries = [...words.filter((word) => !phraseIds.has(word.id)), ...phrases];
-  return attachExamples(linkEntries(entries, wordIndex), tables.examples).sort(compareEntryIds);
+  return attachExamples(
+ linkEntries(entries, wordIndex),
+ [...tables.examples, ...tables.supplementaryExamples],
+ indexSentences(sentencePairs, createSentenceLexicon(wordIndex, cedict)),
+ ).sort(compareEntryIds);
 }
 
 /**
  * Compiles the text of every entry, and throws when a validation fails. With a null
  * `sourcesDirectory` the entries are the same, but have no Tatoeba examples.
  */
-export async function compileDictionary(_options: {
+export async function compileDictionary({ sourcesDirectory }: {
   sourcesDirectory: string | null;
 }): Promise<CompiledDictionary> {
+  const pendingCedict = loadCedict();
   const tables = loadTables();
-  const entries = compileEntries(tables, await loadCedict());
-  const errors = [...findEntryErrors(entries, loadGlyphCoverage()), ...findFreeCountErrors(entries)];
+  const hasGlyph = loadGlyphCoverage();
+  const sentencePairs = sourcesDirectory === null ? [] : readTatoeba(sourcesDirectory);
+  const entries = compileEntries(tables, await pendingCedict, sentencePairs);
+  const errors = [...findEntryErrors(entries, hasGlyph), ...findFreeCountErrors(entries)];
   if (errors.length > 0) throw new Error(`Invalid dictionary content:\n${errors.join('\n')}`);
   return { entries, catalog: buildCatalog(entries, tables) };
 }

@@ -1,47 +1,103 @@
 import type { EntryComponent } from '@/src/features/dictionary/entryDetails';
-import { extractHanzi, isErhuaSuffix, parseReading } from '@/src/pinyin/reading';
+import { extractHanzi, parseReading } from '@/src/pinyin/reading';
 
+import { isProperName } from './cedict/loadCedict';
 import type { CompiledEntry } from './compiledDictionary';
+import { findMode, groupBy } from './groupBy';
 import { shortenGloss } from './senses/firstSense';
-import { extractStems, removeParentheticals, splitGlosses } from './senses/glosses';
+import { extractSenseStems, extractStems, removeParentheticals, splitGlosses } from './senses/glosses';
 import { findWord, type WordIndex } from './wordIndex';
 
 const MAX_TILE_GLOSS_LENGTH = 24;
 
-function listTileGlosses(senses: readonly string[]): string[] {
-  return senses.flatMap(splitGlosses).map((gloss) => removeParentheticals(gloss) || gloss);
+/** The number of leading senses of a word that its characters' glosses are compared with. */
+const COMPARED_SENSE_COUNT = 3;
+
+/** The number of words that must share a gloss for it to replace the character's first gloss. */
+const MIN_USUAL_GLOSS_COUNT = 2;
+
+/** Unstressed at the end of a word, these have no meaning of their own. */
+const SUFFIX_GLOSSES: Record<string, string> = { 儿r5: '(suffix)', 子zi5: '(suffix)', 头tou5: '(suffix)' };
+
+interface TileGloss {
+  text: string;
+  stems: string[];
+}
+
+/** One character in one word. */
+interface CharacterUse {
+  word: CompiledEntry;
+  hanzi: string;
+  reading: string;
+  character?: CompiledEntry;
+  /** The character's earliest gloss that is also a meaning of the word. */
+  matchingGloss?: string;
+}
+
+function listTileGlosses({ senses }: CompiledEntry): TileGloss[] {
+  return senses.flatMap(splitGlosses).map((gloss) => {
+    const text = removeParentheticals(gloss) || gloss;
+    return { text, stems: text.length <= MAX_TILE_GLOSS_LENGTH ? extractStems(text) : [] };
+  });
+}
+
+function getFirstGloss(entry: CompiledEntry): string {
+  const [gloss = ''] = splitGlosses(entry.senses[0]);
+  return shortenGloss(removeParentheticals(gloss) || gloss, MAX_TILE_GLOSS_LENGTH);
+}
+
+function listCharacterUses(words: readonly CompiledEntry[], wordIndex: WordIndex): CharacterUse[] {
+  const characterEntries = [...wordIndex.values()].flat().filter(({ hanzi }) => hanzi.length === 1);
+  const glossesById = new Map(characterEntries.map((entry) => [entry.id, listTileGlosses(entry)]));
+  return words.flatMap((word) => {
+    const characters = extractHanzi(word.hanzi);
+    if (characters.length < 2) return [];
+    const wordStems = new Set(extractSenseStems(word.senses.slice(0, COMPARED_SENSE_COUNT)));
+    return parseReading(word.reading.toLowerCase()).map(({ letters, tone }, index) => {
+      const key = { hanzi: characters[index] ?? '', reading: `${letters}${tone}` };
+      const character = findWord(wordIndex, key) ?? wordIndex.get(key.hanzi)?.[0];
+      const matchingGloss = glossesById
+        .get(character?.id ?? '')
+        ?.find(({ stems }) => stems.length > 0 && stems.every((stem) => wordStems.has(stem)));
+      return { word, ...key, character, matchingGloss: matchingGloss?.text };
+    });
+  });
+}
+
+/** Returns the gloss that `character` matches most often in `uses`, or else its first gloss. */
+function findUsualGloss(character: CompiledEntry, uses: readonly CharacterUse[]): string {
+  const firstGloss = getFirstGloss(character);
+  // A gloss such as "not" or "one" has no stem to match, so it cannot be outvoted fairly.
+  if (extractStems(firstGloss).length === 0) return firstGloss;
+  const votes = uses.flatMap((use) => (isProperName(use.word.reading) ? [] : (use.matchingGloss ?? [])));
+  const firstGlossVotes = Array<string>(MIN_USUAL_GLOSS_COUNT - 1).fill(firstGloss);
+  return findMode([...firstGlossVotes, ...votes]) ?? firstGloss;
 }
 
 /**
- * Selects the earliest gloss of a character whose content words all occur in the senses of the word
- * (行 in 银行: "bank"), or else its first gloss.
+ * Returns the character tiles of each of `words` by entry id. A tile shows the character's meaning
+ * that the word shares (机 in 机会: "opportunity"), or else its usual meaning in compounds.
  */
-export function selectCharacterGloss(
-  characterSenses: readonly string[],
-  wordSenses: readonly string[],
-): string {
-  const wordStems = new Set(listTileGlosses(wordSenses.slice(0, 4)).flatMap(extractStems));
-  const glosses = listTileGlosses(characterSenses);
-  const matchingGloss = glosses.find((gloss) => {
-    const stems = gloss.length <= MAX_TILE_GLOSS_LENGTH ? extractStems(gloss) : [];
-    return stems.length > 0 && stems.every((stem) => wordStems.has(stem));
+export function createCharacterTiles(
+  words: readonly CompiledEntry[],
+  wordIndex: WordIndex,
+): Map<string, EntryComponent[]> {
+  const uses = listCharacterUses(words, wordIndex);
+  const usualGlosses = new Map(
+    Array.from(groupBy(uses, (use) => use.character), ([character, characterUses]) => [
+      character,
+      character && findUsualGloss(character, characterUses),
+    ]),
+  );
+  const createTile = ({ hanzi, reading, character, matchingGloss }: CharacterUse) => ({
+    hanzi,
+    reading,
+    gloss: SUFFIX_GLOSSES[hanzi + reading] ?? matchingGloss ?? usualGlosses.get(character) ?? '',
+    entryId: character?.id,
   });
-  return matchingGloss ?? shortenGloss(glosses[0] ?? '', MAX_TILE_GLOSS_LENGTH);
-}
-
-/** Returns a tile for each character of a word of two or more characters. */
-export function createCharacterTiles(word: CompiledEntry, wordIndex: WordIndex): EntryComponent[] {
-  const characters = extractHanzi(word.hanzi);
-  if (characters.length < 2) return [];
-  return parseReading(word.reading).map((syllable, index) => {
-    const hanzi = characters[index] ?? '';
-    const reading = `${syllable.letters.toLowerCase()}${syllable.tone}`;
-    const entry = findWord(wordIndex, { hanzi, reading }) ?? wordIndex.get(hanzi)?.[0];
-    const gloss = isErhuaSuffix(syllable)
-      ? '(suffix)'
-      : selectCharacterGloss(entry?.senses ?? [], word.senses);
-    return { hanzi, reading, gloss, entryId: entry?.id };
-  });
+  return new Map(
+    Array.from(groupBy(uses, (use) => use.word.id), ([id, wordUses]) => [id, wordUses.map(createTile)]),
+  );
 }
 
 /** Links a measure word to its entry, and glosses it with what it counts: "for books". */
@@ -49,10 +105,8 @@ export function linkMeasureWord(measureWord: EntryComponent, wordIndex: WordInde
   const entry = findWord(wordIndex, measureWord);
   if (!entry) return measureWord;
   const usage = entry.senses
-    .map((sense) => /general measure word|(?<=measure word )for [^,;:()]+/.exec(sense)?.[0])
+    .map((sense) => /general measure word|(?<=measure word )for [^;:()]+/.exec(sense)?.[0])
     .find(Boolean);
-  const gloss = usage
-    ? shortenGloss(usage.trim(), MAX_TILE_GLOSS_LENGTH)
-    : selectCharacterGloss(entry.senses, []);
+  const gloss = usage ? shortenGloss(usage.trim(), MAX_TILE_GLOSS_LENGTH) : getFirstGloss(entry);
   return { ...measureWord, gloss, entryId: entry.id };
 }

@@ -57,13 +57,14 @@ export function linkEntries(entries: readonly CompiledEntry[], wordIndex: WordIn
     (phrase) => phrase.details.components.flatMap((component) => component.entryId ?? []),
     MAX_PHRASE_COUNT,
   );
+  const characterTiles = createCharacterTiles(entries.filter((entry) => entry.details.components.length === 0), wordIndex);
   return entries.map((entry) => {
     const { components, measureWords } = entry.details;
     return {
       ...entry,
       details: {
         ...entry.details,
-        components: components.length > 0 ? components : createCharacterTiles(entry, wordIndex),
+        components: characterTiles.get(entry.id) ?? components,
         measureWords: measureWords.map((measureWord) => linkMeasureWord(measureWord, wordIndex)),
         compoundIds: getCompoundIds(entry.id),
         phraseIds: getPhraseIds(entry.id),

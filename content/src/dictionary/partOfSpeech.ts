@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { findMode, groupBy } from './groupBy';
 import { removeParentheticals, splitGlosses } from './senses/glosses';
 import type { PartOfSpeech } from './tables/rowSchemas';
 
@@ -25,6 +25,8 @@ const EXPLICIT_PATTERNS: [PartOfSpeech, RegExp][] = [
   ['suffix', /^\(?(\w+ )?suffix\b./],
   ['prefix', /^\(?(\w+ )?prefix\b./],
 ];
+
+const NOUN_FORM_PATTERN = /^\w{3,}(tion|sion|ness|ment|ity|ance|ence|ship|ism)$|^(an? )?(kind|type|name|species) of /;
 
 /** Forms of an English gloss, used when neither tags nor the lexicon decide. */
 const FORM_PATTERNS: [PartOfSpeech, RegExp][] = [
@@ -55,12 +57,14 @@ export function buildGlossLexicon(words: readonly PosEvidence[]): GlossLexicon {
   );
   const lexicon = new Map<string, PartOfSpeech>();
   for (const [gloss, glossVotes] of groupBy(votes, (vote) => vote.gloss)) {
-    const [majority] = [...groupBy(glossVotes, (vote) => vote.tag)].sort(
-      ([, first], [, second]) => second.length - first.length,
-    );
-    if (majority) lexicon.set(gloss, majority[0]);
+    lexicon.set(gloss, findMode(glossVotes.map((vote) => vote.tag)) ?? 'noun');
   }
   return lexicon;
+}
+
+function classifyGloss(gloss: string, lexicon: GlossLexicon): PartOfSpeech | undefined {
+  if (NOUN_FORM_PATTERN.test(gloss)) return 'noun';
+  return lexicon.get(gloss) ?? FORM_PATTERNS.find(([, pattern]) => pattern.test(gloss))?.[0];
 }
 
 function classifySense(
@@ -74,9 +78,10 @@ function classifySense(
   const [firstGloss = ''] = glosses;
   if (isVerbGloss(firstGloss)) return 'verb';
 
-  const formPos =
-    glosses.map((gloss) => lexicon.get(gloss)).find(Boolean) ??
-    FORM_PATTERNS.find(([, pattern]) => pattern.test(firstGloss))?.[0];
+  const formPos = sense.startsWith('(of ')
+    ? 'adjective'
+    : findMode(glosses.flatMap((gloss) => classifyGloss(gloss, lexicon) ?? []));
+  if (glosses.every((gloss) => NOUN_FORM_PATTERN.test(gloss))) return 'noun';
   const possibleTags = sourceTags.filter((tag) => tag !== 'verb' && tag !== 'measure word');
   return possibleTags.find((tag) => tag === formPos) ?? possibleTags[0] ?? formPos ?? 'noun';
 }

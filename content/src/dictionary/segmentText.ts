@@ -1,4 +1,4 @@
-const MAX_WORD_LENGTH = 7;
+const MAX_WORD_LENGTH = 5;
 
 /** Zipf 9 corresponds to a probability of 1. */
 const MAX_ZIPF_FREQUENCY = 9;
@@ -12,18 +12,25 @@ export function segmentText(
   text: string,
   getFrequency: (word: string) => number | undefined,
 ): string[] | undefined {
-  const bestPaths: ({ cost: number; words: string[] } | undefined)[] = [{ cost: 0, words: [] }];
+  // The cost of the best segmentation of each prefix, and the start index of its last word.
+  const costs = [0, ...Array<number>(text.length).fill(Infinity)];
+  const startIndexes = Array<number>(text.length + 1).fill(0);
   for (let end = 1; end <= text.length; end++) {
     for (let start = Math.max(0, end - MAX_WORD_LENGTH); start < end; start++) {
-      const prefixPath = bestPaths[start];
-      const word = text.slice(start, end);
-      const frequency = getFrequency(word);
-      if (!prefixPath || frequency === undefined) continue;
-      const cost = prefixPath.cost + MAX_ZIPF_FREQUENCY - frequency;
-      if (cost < (bestPaths[end]?.cost ?? Infinity)) {
-        bestPaths[end] = { cost, words: [...prefixPath.words, word] };
+      const frequency = getFrequency(text.slice(start, end));
+      if (frequency === undefined) continue;
+      const cost = (costs[start] ?? Infinity) + MAX_ZIPF_FREQUENCY - frequency;
+      if (cost < (costs[end] ?? Infinity)) {
+        costs[end] = cost;
+        startIndexes[end] = start;
       }
     }
   }
-  return bestPaths[text.length]?.words;
+  if (costs[text.length] === Infinity) return undefined;
+
+  const words: string[] = [];
+  for (let end = text.length; end > 0; end = startIndexes[end] ?? 0) {
+    words.unshift(text.slice(startIndexes[end], end));
+  }
+  return words;
 }

@@ -1,5 +1,4 @@
-import { extractHanzi, isHanzi, parseReading } from '@/src/pinyin/reading';
-import { formatReading } from '@/src/pinyin/spelling';
+import { extractHanzi, parseReading } from '@/src/pinyin/reading';
 
 import type { GlyphCoverage } from '../fonts/glyphCoverage';
 import { isTraditional } from './characterSets';
@@ -17,23 +16,25 @@ function listChineseTexts(entry: CompiledEntry): WordKey[] {
   return [entry, ...taiwanTexts, ...examples, ...components, ...measureWords];
 }
 
-/** Returns the distinct characters that the entry displays, in any script. */
-export function listDisplayedCharacters(entry: CompiledEntry): string[] {
+/** Returns all text that the entry displays, except readings, whose letters are a fixed set. */
+export function getDisplayedText(entry: CompiledEntry): string {
   const { examples, components, measureWords, usageNote } = entry.details;
   const texts = [
-    ...listChineseTexts(entry).map(({ hanzi, reading }) => hanzi + formatReading(reading, 'marks')),
+    ...listChineseTexts(entry).map(({ hanzi }) => hanzi),
     ...entry.senses,
     ...examples.flatMap((example) => [example.english, example.credit]),
     ...[...components, ...measureWords].map((component) => component.gloss),
     usageNote,
   ];
-  return [...new Set(texts.join(''))];
+  return texts.join('');
 }
 
-function findCharacterErrors(entry: CompiledEntry, hasGlyph: GlyphCoverage): string[] {
-  return listDisplayedCharacters(entry).flatMap((character) => {
-    if (isHanzi(character) && isTraditional(character)) return `traditional character ${character}`;
-    return hasGlyph(character) ? [] : `no glyph for "${character}"; run npm run content:fonts`;
+/** Returns the characters of `text` that must not be displayed, each with the reason. */
+function findInvalidCharacters(text: string, hasGlyph: GlyphCoverage) {
+  return [...new Set(text)].flatMap((character) => {
+    if (isTraditional(character)) return { character, message: `traditional character ${character}` };
+    if (hasGlyph(character)) return [];
+    return { character, message: `no glyph for "${character}"; run npm run content:fonts` };
   });
 }
 
@@ -59,10 +60,11 @@ function findDanglingLinks({ details }: CompiledEntry, ids: ReadonlySet<string>)
 export function findEntryErrors(entries: readonly CompiledEntry[], hasGlyph: GlyphCoverage): string[] {
   const entriesById = groupBy(entries, (entry) => entry.id);
   const ids = new Set(entriesById.keys());
+  const invalidCharacters = findInvalidCharacters(entries.map(getDisplayedText).join(''), hasGlyph);
   return entries.flatMap((entry) =>
     [
       ...(entriesById.get(entry.id)?.[0] === entry ? [] : ['repeated id']),
-      ...findCharacterErrors(entry, hasGlyph),
+      ...invalidCharacters.filter(({ character }) => getDisplayedText(entry).includes(character)).map(({ message }) => message),
       ...findSyllableCountErrors(entry),
       ...findDanglingLinks(entry, ids),
     ].map((message) => `${entry.id}: ${message}`),

@@ -6,6 +6,8 @@ import { decode } from '@msgpack/msgpack';
 import { z } from 'zod';
 
 import { readRecordingTables } from '../../sources/recordingTables';
+import { convertToSimplified } from '../characterSets';
+import { readTatoeba } from '../examples/readTatoeba';
 import type { PartOfSpeech } from '../tables/rowSchemas';
 
 export interface HskWord {
@@ -19,6 +21,8 @@ export interface WordLists {
   hskWords: ReadonlyMap<string, HskWord>;
   /** Zipf frequencies, commonest first. */
   frequencies: ReadonlyMap<string, number>;
+  /** The Chinese clauses of Tatoeba, in simplified characters. */
+  everydayClauses: readonly string[];
   recordedWords: ReadonlySet<string>;
   /** Letters and tone digit. */
   recordedSyllables: ReadonlySet<string>;
@@ -71,11 +75,12 @@ export function readWordLists(sourcesDirectory: string): WordLists {
   return {
     hskWords: readHskWords(resolvePath('complete-hsk-vocabulary/complete.min.json')),
     frequencies: readFrequencies(resolvePath('wordfreq/large_zh.msgpack.gz')),
+    everydayClauses: readTatoeba(sourcesDirectory).flatMap(({ chinese }) => convertToSimplified(chinese).match(/\p{Script=Han}+/gu) ?? []),
     recordedWords: new Set(recordings.filter((row) => row.kind === 'word').map((row) => row.text)),
     recordedSyllables: new Set(
       recordings
         .filter((row) => row.kind === 'syllable')
-        .map((row) => row.pinyin.replace(/(?<=[jqxy])v/, 'u').replace('v', 'ü')),
+        .map((row) => row.pinyin.replace('v', 'ü')),
     ),
   };
 }

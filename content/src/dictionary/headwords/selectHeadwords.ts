@@ -16,7 +16,10 @@ const COMMONEST_WORD_COUNT = 2500;
 const HSK_ADVANCED_LEVEL = 7;
 
 /** In Zipf units: a word of the HSK band 7-9 is preferred to an equally frequent other word. */
-const HSK_ADVANCED_BONUS = 0.5;
+const HSK_ADVANCED_BONUS = 0.4;
+
+/** The frequency list leans to news, so a word gains this per doubling of its count in Tatoeba. */
+const EVERYDAY_USE_BONUS = 0.4;
 
 /** The frequency list predates words such as 扫码, so extra words get at least this frequency. */
 const MIN_EXTRA_WORD_FREQUENCY = 3;
@@ -42,10 +45,16 @@ function listRequiredWords(tables: ContentTables, lists: WordLists, cedict: Cedi
   ].filter(isDictionaryWord);
 }
 
+function createFrequencyLookup(lists: WordLists, cedict: Cedict) {
+  return (hanzi: string) => (cedict.has(hanzi) ? (lists.frequencies.get(hanzi) ?? 0) : undefined);
+}
+
 /** Adds the commonest everyday words to `words` until it reaches the budget. */
 function fillBudget(words: Set<string>, lists: WordLists, context: ReadingContext): void {
+  const getFrequency = createFrequencyLookup(lists, context.cedict);
+  const everydayUses = groupBy(lists.everydayClauses.flatMap((clause) => segmentText(clause, getFrequency) ?? []), (hanzi) => hanzi);
   const getPriority = (hanzi: string) =>
-    (lists.frequencies.get(hanzi) ?? 0) + (lists.hskWords.has(hanzi) ? HSK_ADVANCED_BONUS : 0);
+    (lists.frequencies.get(hanzi) ?? 0) + EVERYDAY_USE_BONUS * Math.log2(1 + (everydayUses.get(hanzi)?.length ?? 0)) + (lists.hskWords.has(hanzi) ? HSK_ADVANCED_BONUS : 0);
   const candidates = [...lists.frequencies.keys()]
     .filter((hanzi) => context.cedict.has(hanzi) && isSimplifiedWord(hanzi) && hasOnlyStandardHanzi(hanzi))
     .sort((first, second) => getPriority(second) - getPriority(first));
@@ -74,7 +83,7 @@ export function selectHeadwords(tables: ContentTables, lists: WordLists, cedict:
   const spacings = indexRowsById('word-spacing.tsv', tables.wordSpacings);
   const hskReadings = groupBy(tables.hskReadings, (row) => row.hanzi);
   const extraWords = new Set(tables.extraWords.map((word) => word.hanzi));
-  const getFrequency = (hanzi: string) => cedict.has(hanzi) ? (lists.frequencies.get(hanzi) ?? 0) : undefined;
+  const getFrequency = createFrequencyLookup(lists, cedict);
 
   const listReadings = (hanzi: string): WordKey[] => {
     const tableRows = definedWordsByHanzi.get(hanzi) ?? [];

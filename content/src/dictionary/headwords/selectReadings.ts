@@ -85,6 +85,8 @@ export function selectReadings(hanzi: string, context: ReadingContext): Candidat
     if (requiredIds.has(candidate.id)) return true;
     const hasAudio = hasSyllableRecordings(candidate.reading, lists.recordedSyllables);
     if (candidate === main) return hasAudio || lists.recordedWords.has(hanzi);
+    const isArchaic = ['literary', 'variant'].includes(candidate.leadingSense.kind);
+    if (isArchaic && !sharesById.has(candidate.id)) return false;
     // Each full tone of a single character is kept, because compounds use it.
     const isFullToneCharacter = hanzi.length === 1 && !candidate.reading.endsWith('5');
     return hasAudio && (isFullToneCharacter || !isToneVariant(candidate, main));

@@ -34,7 +34,9 @@ function splitHeadword(hanzi: string, sense: Sense, getFrequency: GetFrequency):
  * words (gāosù gōnglù). Four-character idioms stay joined, and names are already spaced.
  */
 export function addWordSpacing({ hanzi, reading }: WordKey, sense: Sense, getFrequency: GetFrequency): string {
-  const stem = reading.endsWith('r5') && !reading.endsWith('er5') ? hanzi.slice(0, -1) : hanzi;
+  // A two-syllable name is one word (Běidà), unless it ends in a geographic term (Huáng Hé).
+  if (/^.[^江河山湖海]$/.test(hanzi)) return reading.replace(/ ./, (start) => start.trim().toLowerCase());
+  const stem = /\dr5$/.test(reading) ? hanzi.slice(0, -1) : hanzi;
   const words = splitHeadword(stem, sense, getFrequency);
   const startIndexes = words.map((_word, index) => words.slice(0, index).join('').length);
   return replaceSyllables(reading, (syllable, index) => {

@@ -28,15 +28,21 @@ function normalizeGloss(gloss: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Removes each gloss that an earlier sense contains, and each sense that has no gloss left. */
+/**
+ * Removes each gloss that an earlier sense contains, or that differs from a gloss of the first sense
+ * only by a parenthetical. Removes a sense that has no gloss left.
+ */
 export function removeRepeatedGlosses(senses: readonly string[]): string[] {
   const seenGlosses = new Set<string>();
-  return senses.flatMap((sense) => {
+  const getBareKey = (gloss: string) => normalizeGloss(removeParentheticals(gloss) || gloss);
+  const firstSenseKeys = splitGlosses(senses[0] ?? '').map(getBareKey);
+  return senses.flatMap((sense, index) => {
     const { label, body } = splitLabel(sense);
     const newGlosses: string[] = [];
     for (const gloss of splitGlosses(body)) {
       const key = normalizeGloss(gloss);
-      if (!seenGlosses.has(key)) newGlosses.push(gloss);
+      const repeatsFirstSense = index > 0 && firstSenseKeys.includes(getBareKey(gloss));
+      if (!seenGlosses.has(key) && !repeatsFirstSense) newGlosses.push(gloss);
       seenGlosses.add(key);
     }
     return newGlosses.length > 0 ? [label + newGlosses.join('; ')] : [];
@@ -44,7 +50,7 @@ export function removeRepeatedGlosses(senses: readonly string[]): string[] {
 }
 
 const STOP_WORDS = new Set(
-  `the and for with from that this into one someone something etc used word measure especially
+  `the and not for with from that this into one someone something etc used word measure especially
   compounds figurative figuratively literally literary informal kind type very make have`.split(/\s+/),
 );
 
@@ -53,4 +59,9 @@ export function extractStems(text: string): string[] {
   return (text.toLowerCase().match(/[a-z]{3,}/g) ?? [])
     .filter((word) => !STOP_WORDS.has(word))
     .map((word) => word.replace(/(?<=.{3})(ing|ed|ly|es|e|s)$/, '').slice(0, 6));
+}
+
+/** Returns the stems of `senses`, ignoring their labels and explanations. */
+export function extractSenseStems(senses: readonly string[]): string[] {
+  return extractStems(removeParentheticals(senses.join(' ')));
 }

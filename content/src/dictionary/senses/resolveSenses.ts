@@ -117,17 +117,13 @@ function isNameSense({ kind }: Sense): boolean {
   return kind === 'name' || kind === 'surname';
 }
 
-/**
- * Returns the senses of the records of one headword and reading, in display order. Of several
- * traditional spellings, the one with the most definitions is taken as the usual one.
- */
+/** Returns the senses of the records of one headword and reading, in display order. */
 export function resolveSenses(
   cedict: Cedict,
   records: readonly CedictRecord[],
   depth = 0,
 ): Sense[] {
-  const results = [...records]
-    .sort((first, second) => countGlosses(second) - countGlosses(first))
+  const results = records
     .flatMap((record) =>
       record.english.map((definition) => resolveDefinition(cedict, record, definition, depth)),
     );
@@ -139,10 +135,6 @@ export function resolveSenses(
     .filter(({ isFallback }) => !(isFallback && hasOwnSense))
     .flatMap(({ senses }) => senses)
     .sort((first, second) => getSenseRank(first) - getSenseRank(second));
-}
-
-function countGlosses(record: CedictRecord): number {
-  return record.english.flatMap(splitGlosses).length;
 }
 
 function getSenseRank(sense: Sense): number {

@@ -1,0 +1,108 @@
+import type { Example } from '@/src/features/dictionary/entryDetails';
+
+import { isProperName } from '../cedict/loadCedict';
+import type { CompiledEntry } from '../compiledDictionary';
+import { groupBy } from '../groupBy';
+import { extractSenseStems, extractStems } from '../senses/glosses';
+import { formatSentence, type SentenceWord } from '../sentence';
+import { getRowId } from '../tables/loadTables';
+import { annotateSentence } from './annotateSentence';
+import { isSuitableSentence } from './isSuitableSentence';
+import type { SentencePair } from './readTatoeba';
+import type { SentenceLexicon } from './sentenceLexicon';
+
+export interface CandidateSentence {
+  example: Example;
+  englishStems: ReadonlySet<string>;
+  /** Lower is better. */
+  cost: number;
+}
+
+const MAX_EXAMPLE_COUNT = 3;
+const IDEAL_CHARACTER_COUNT = 8;
+const COMMON_WORD_FREQUENCY = 4.5;
+const MAX_SIMILARITY = 0.5;
+
+const COSTS = {
+  perCharacterFromIdeal: 0.25,
+  /** Tom, Mary and other names that are not everyday vocabulary. */
+  personalName: 3,
+  otherSenseTranslated: 2,
+  noSenseTranslated: 4,
+};
+
+/** Translations rarely contain the gloss of a word with one of these parts of speech. */
+const FUNCTION_WORD_PATTERN = /^(particle|measure word|preposition|conjunction|pronoun|adverb|interjection|number)/;
+
+/** Above this Zipf frequency a character on its own is a word, whatever the translation says. */
+const CORE_WORD_FREQUENCY = 5.7;
+
+function computeCost(words: readonly SentenceWord[], lexicon: SentenceLexicon): number {
+  const characterCount = words.reduce((count, word) => count + word.hanzi.length, 0);
+  const wordCosts = words.map(({ hanzi, reading }) => {
+    const word = lexicon(hanzi);
+    const isPersonalName = /汤姆|玛丽/.test(hanzi) || (isProperName(reading) && !word?.isEntry);
+    if (isPersonalName) return COSTS.personalName;
+    return Math.max(0, COMMON_WORD_FREQUENCY - (word?.frequency ?? COMMON_WORD_FREQUENCY));
+  });
+  const lengthCost = Math.abs(characterCount - IDEAL_CHARACTER_COUNT) * COSTS.perCharacterFromIdeal;
+  return wordCosts.reduce((sum, cost) => sum + cost, lengthCost);
+}
+
+/** Returns the usable sentences by the entry id of each word that they contain. */
+export function indexSentences(
+  pairs: readonly SentencePair[],
+  lexicon: SentenceLexicon,
+): Map<string, CandidateSentence[]> {
+  const occurrences = pairs.filter(isSuitableSentence).flatMap((pair) => {
+    const words = annotateSentence(pair, lexicon);
+    if (!words) return [];
+    const example = { ...formatSentence(words), english: pair.english, credit: pair.credit };
+    const englishStems = new Set(extractStems(pair.english));
+    const cost = computeCost(words, lexicon);
+    return Array.from(new Set(words.map(getRowId)), (id) => ({ id, example, englishStems, cost }));
+  });
+  return groupBy(occurrences, (occurrence) => occurrence.id);
+}
+
+/** The share of the smaller set that is also in the larger one. */
+function computeOverlap(first: ReadonlySet<string>, second: ReadonlySet<string>): number {
+  const sharedCount = [...first].filter((item) => second.has(item)).length;
+  return sharedCount / Math.max(1, Math.min(first.size, second.size));
+}
+
+function areNearDuplicates(first: Example, second: Example, headword: string): boolean {
+  const getOtherCharacters = ({ hanzi }: Example) => new Set(hanzi.replace(headword, '').slice(0, -1));
+  return (
+    first.english === second.english ||
+    first.hanzi === second.hanzi ||
+    computeOverlap(getOtherCharacters(first), getOtherCharacters(second)) > MAX_SIMILARITY
+  );
+}
+
+/** Selects up to three dissimilar sentences, preferring those that show the first sense. */
+export function selectSentences(entry: CompiledEntry, candidates: readonly CandidateSentence[]): Example[] {
+  if (candidates.length === 0) return [];
+  const firstSenseStems = extractSenseStems([entry.senses[0]]);
+  const senseStems = extractSenseStems(entry.senses);
+  // Without its meaning in the translation, a lone character may be part of an unlisted word.
+  const needsTranslation =
+    entry.hanzi.length === 1 &&
+    (entry.details.isBoundForm || (entry.frequency < CORE_WORD_FREQUENCY && !FUNCTION_WORD_PATTERN.test(entry.pos)));
+  const getSenseCost = ({ englishStems }: CandidateSentence) => {
+    if (firstSenseStems.some((stem) => englishStems.has(stem))) return 0;
+    if (senseStems.some((stem) => englishStems.has(stem))) return COSTS.otherSenseTranslated;
+    return needsTranslation ? Infinity : COSTS.noSenseTranslated;
+  };
+  const rankedCandidates = candidates
+    .map((candidate) => ({ example: candidate.example, cost: candidate.cost + getSenseCost(candidate) }))
+    .filter(({ cost }) => Number.isFinite(cost))
+    .sort((first, second) => first.cost - second.cost);
+
+  const examples: Example[] = [];
+  for (const { example } of rankedCandidates) {
+    if (examples.length === MAX_EXAMPLE_COUNT) break;
+    if (!examples.some((other) => areNearDuplicates(example, other, entry.hanzi))) examples.push(example);
+  }
+  return examples;
+}
