@@ -30,7 +30,9 @@ export async function buildDevPacks(
     await buildPendingPacks(await openContentSources(reportProgress));
   } catch (error) {
     if (!(error instanceof SourcesUnavailableError)) throw error;
-    reportProgress('Native recordings are unavailable; using a stand-in voice (see docs/packs.md).');
+    reportProgress(
+      'Native recordings are unavailable; using a stand-in voice (see docs/packs.md).',
+    );
     await buildPendingPacks(createStandInSources());
   }
 }

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ContentSources, Recording, Voice } from '@/content/src/sources/contentSources';
-import { hashJson } from '@/content/src/sources/fingerprint';
+import { hashDirectoryMetadata } from '@/content/src/sources/fingerprint';
 
 const STAND_IN_VOICE: Voice = {
   name: 'Stand-in voice',
@@ -25,26 +25,27 @@ const SUBSTITUTED_SYLLABLES: Record<string, string[]> = {
 
 /** Returns sources whose only recordings are the syllables in the `yanyu` package. */
 export function createStandInSources(): ContentSources {
-  const directory = path.join(path.dirname(require.resolve('yanyu/package.json')), 'pinyin-syllables');
+  const directory = path.join(
+    path.dirname(require.resolve('yanyu/package.json')),
+    'pinyin-syllables',
+  );
   const recordings = readdirSync(directory).flatMap((fileName) => {
     const [, letters, tone] = SYLLABLE_FILE_PATTERN.exec(fileName) ?? [];
     if (!letters) return [];
-    return [letters, ...(SUBSTITUTED_SYLLABLES[letters] ?? [])].map(
-      (syllable): Recording => ({
-        file: path.join(directory, fileName),
-        text: '',
-        pinyin: `${syllable}${tone}`,
-        kind: 'syllable',
-        speaker: STAND_IN_VOICE.name,
-        voice: STAND_IN_VOICE,
-        licence: 'MIT',
-      }),
-    );
+    return [letters, ...(SUBSTITUTED_SYLLABLES[letters] ?? [])].map((syllable): Recording => ({
+      file: path.join(directory, fileName),
+      text: '',
+      pinyin: `${syllable}${tone}`,
+      kind: 'syllable',
+      speaker: STAND_IN_VOICE.name,
+      voice: STAND_IN_VOICE,
+      licence: 'MIT',
+    }));
   });
   return {
     directory: null,
     recordings,
-    fingerprint: hashJson(recordings),
+    fingerprint: hashDirectoryMetadata(directory),
     fetchRecordings: () => Promise.resolve(),
     fetchAllRecordings: () => Promise.resolve(),
   };

@@ -32,19 +32,24 @@ export function changeProsody(
   const speed = (input.length - onsetLength) / (outputLength - onsetLength);
   const output = new Float32Array(outputLength);
   let previousCenter = 0;
-  for (let time = 0; time < outputLength; ) {
+  for (let time = 0; time < outputLength;) {
     const inputTime = Math.min(time, onsetLength) + Math.max(0, time - onsetLength) * speed;
     const markIndex = marks.findLastIndex(({ position }) => position <= inputTime);
     const { position, semitones } = marks[markIndex]!;
     const inputPeriod = marks[markIndex + 1]!.position - position;
-    const pitch = isVoiced(semitones) && mapPitch ? mapPitch(inputTime / input.length, semitones) : null;
+    const pitch =
+      isVoiced(semitones) && mapPitch ? mapPitch(inputTime / input.length, semitones) : null;
     const outputPeriod = pitch === null ? inputPeriod : sampleRate / semitonesToHertz(pitch);
 
     // A grain spans at most one recorded period each way, so that it holds one glottal pulse.
     const center = Math.round(time);
     const leftLength = Math.min(center - previousCenter, inputPeriod);
     const rightLength = Math.min(Math.round(time + outputPeriod) - center, inputPeriod);
-    for (let offset = -leftLength; offset < Math.min(rightLength, outputLength - center); offset++) {
+    for (
+      let offset = -leftLength;
+      offset < Math.min(rightLength, outputLength - center);
+      offset++
+    ) {
       const distance = offset < 0 ? -offset / leftLength : offset / rightLength;
       output[center + offset]! += (input[position + offset] ?? 0) * getFadeGain(1 - distance);
     }

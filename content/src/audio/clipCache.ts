@@ -1,11 +1,12 @@
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { hashJson } from '../sources/fingerprint';
+import { writeFileAtomically } from '../sources/writeFileAtomically';
 
 /**
  * Returns the cached bytes for `key`, computing and storing them on a miss. `key` has to cover
- * every input of `computeBytes`, and `directory` has to be specific to the version of its code.
+ * every input of `computeBytes`, including the version of its code.
  */
 export async function getCachedBytes(
   directory: string,
@@ -15,10 +16,7 @@ export async function getCachedBytes(
   const file = path.join(directory, hashJson(key));
   if (existsSync(file)) return readFileSync(file);
   const bytes = Buffer.from(await computeBytes());
-  const temporaryFile = `${file}.${process.pid}.tmp`;
-  mkdirSync(directory, { recursive: true });
-  writeFileSync(temporaryFile, bytes);
-  renameSync(temporaryFile, file);
+  writeFileAtomically(file, bytes);
   return bytes;
 }
 

@@ -49,12 +49,14 @@ function findSyllablePieces(index: RecordingIndex, syllable: SpokenSyllable, let
   const { tone, dictionaryTone } = syllable;
   const isContextualTone = tone === NEUTRAL_TONE || (tone === 2 && dictionaryTone !== 2);
   const targetToneCost = isContextualTone ? 0 : LEXICAL_TONE_REPLACEMENT_COST;
-  return (index.monosyllablesByLetters.get(letters) ?? []).flatMap((recording): CandidatePiece[] => {
-    const recordedTone = recording.syllables[0]!.tone;
-    const replacesTone = recordedTone !== tone;
-    const cost = replacesTone ? TONE_REPLACEMENT_COSTS[recordedTone] + targetToneCost : 0;
-    return [{ recording, syllables: [syllable], replacesTone, cost }];
-  });
+  return (index.monosyllablesByLetters.get(letters) ?? []).flatMap(
+    (recording): CandidatePiece[] => {
+      const recordedTone = recording.syllables[0]!.tone;
+      const replacesTone = recordedTone !== tone;
+      const cost = replacesTone ? TONE_REPLACEMENT_COSTS[recordedTone] + targetToneCost : 0;
+      return [{ recording, syllables: [syllable], replacesTone, cost }];
+    },
+  );
 }
 
 /** Pairs the plain syllable with the same speaker's `er` in the same tone. */

@@ -3,7 +3,10 @@ import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
 import type { IndexedRecording, RecordingIndex } from './recordingIndex';
 
-function hasSameReading(recording: IndexedRecording, syllables: readonly SpokenSyllable[]): boolean {
+function hasSameReading(
+  recording: IndexedRecording,
+  syllables: readonly SpokenSyllable[],
+): boolean {
   const format = (items: readonly SpokenSyllable[]) =>
     items.map(({ letters, dictionaryTone }) => letters + dictionaryTone).join('');
   return format(recording.syllables) === format(syllables);
@@ -29,7 +32,8 @@ function hasMatchingTranscript({ pinyin }: IndexedRecording, syllables: readonly
     transcript.every(({ letters, tone }, index) => {
       const expected = syllables[index]!;
       return (
-        letters === expected.letters && (tone === expected.tone || isOptionalTone(syllables, index, tone))
+        letters === expected.letters &&
+        (tone === expected.tone || isOptionalTone(syllables, index, tone))
       );
     })
   );

@@ -5,6 +5,7 @@ import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
 import { type AudioSegment, concatenateAudio } from './editAudio';
 import { shapePiece } from './shapePiece';
+import { trimToBurst } from './speechBounds';
 
 const LEADING_SILENCE_SECONDS = 0.04;
 const CLAUSE_GAP_SECONDS = 0.28;
@@ -12,6 +13,7 @@ const WORD_GAP_SECONDS = 0.04;
 /** The silent closure that precedes a stop or an affricate, even inside a word. */
 const CLOSURE_SECONDS = 0.02;
 const CLOSURE_INITIAL_PATTERN = /^[bpdtgkjqzc]/;
+const UNASPIRATED_STOP_PATTERN = /^[bdg]/;
 const OVERLAP_SECONDS = 0.025;
 
 export interface AudioPiece {
@@ -37,7 +39,8 @@ function startsClause(piece: AudioPiece | undefined): boolean {
 export function joinPieces(pieces: readonly AudioPiece[], sampleRate: number): PcmAudio {
   const segments = pieces.map((piece, index): AudioSegment => {
     const previousPiece = startsClause(piece) ? undefined : pieces[index - 1];
-    const audio = shapePiece(piece.audio, {
+    const mayBePrevoiced = UNASPIRATED_STOP_PATTERN.test(piece.syllables[0]?.letters ?? '');
+    const audio = shapePiece(mayBePrevoiced ? trimToBurst(piece.audio) : piece.audio, {
       tones: piece.syllables.map(({ tone }) => tone),
       replacesTone: piece.replacesTone,
       previousTone: previousPiece?.syllables.at(-1)?.tone ?? null,

@@ -16,11 +16,14 @@ export function createReadingLookup(
 ): ReadingLookup {
   const entriesByText = groupBy(entries, ({ id }) => id.split(':')[0]);
   return (text) => {
-    const cedictReadings = (cedict.get(text) ?? []).map(
-      ({ pinyin }): KnownReading => ({ reading: convertCedictPinyin(pinyin), readingShare: 'rare' }),
-    );
+    const cedictReadings = (cedict.get(text) ?? []).map(({ pinyin }): KnownReading => ({
+      reading: convertCedictPinyin(pinyin),
+      readingShare: 'rare',
+    }));
     const readings = [...cedictReadings, ...(entriesByText.get(text) ?? [])];
-    const readingsById = new Map(readings.map((known) => [createEntryId(text, known.reading), known]));
+    const readingsById = new Map(
+      readings.map((known) => [createEntryId(text, known.reading), known]),
+    );
     return [...readingsById.values()];
   };
 }

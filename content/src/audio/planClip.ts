@@ -7,7 +7,7 @@ import type { RecordingIndex } from './recordingIndex';
 
 /** Costs are relative to the cost of one piece. */
 const PIECE_COST = 1;
-const SECOND_SPEAKER_COST = 2;
+const SECOND_SPEAKER_COST = 1.5;
 const COST_PER_RANK = 0.25;
 
 interface PieceSequence {
@@ -50,7 +50,10 @@ function selectPieces(
 }
 
 /** Chooses the recordings of an entry's clip: one whole recording, or else the fewest pieces. */
-export function planClip(index: RecordingIndex, entry: { hanzi: string; reading: string }): ClipPlan {
+export function planClip(
+  index: RecordingIndex,
+  entry: { hanzi: string; reading: string },
+): ClipPlan {
   const syllables = getSpokenSyllables(entry.hanzi, entry.reading);
   const recording = findWholeRecording(index, syllables);
   if (recording) return { kind: 'whole', pieces: [{ recording, syllables, replacesTone: false }] };

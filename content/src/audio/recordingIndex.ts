@@ -32,7 +32,9 @@ export function createRecordingIndex(
   const indexedRecordings = recordings
     .flatMap((recording) => {
       const reading = resolveReading(recording, getReadings);
-      return reading ? [{ ...recording, syllables: getSpokenSyllables(recording.text, reading) }] : [];
+      return reading
+        ? [{ ...recording, syllables: getSpokenSyllables(recording.text, reading) }]
+        : [];
     })
     .sort((first, second) => first.voice.rank - second.voice.rank);
   const [principalRecordings] = [...groupBy(recordings, ({ speaker }) => speaker).values()].sort(
@@ -41,7 +43,9 @@ export function createRecordingIndex(
   return {
     byText: groupBy(indexedRecordings, ({ text }) => text),
     monosyllablesByLetters: groupBy(
-      indexedRecordings.filter(({ kind, syllables }) => kind !== 'sentence' && syllables.length === 1),
+      indexedRecordings.filter(
+        ({ kind, syllables }) => kind !== 'sentence' && syllables.length === 1,
+      ),
       ({ syllables }) => syllables[0]!.letters,
     ),
     principalSpeaker: principalRecordings?.[0]?.speaker,

@@ -1,18 +1,14 @@
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
-
-import { type JestWorkerFarm, Worker } from 'jest-worker';
 
 import { type ClipPlan, listPlanRecordings } from './clipPlan';
 import type * as clipWorker from './clipWorker';
-import type { CacheDirectories, ClipJob, RenderedClip } from './clipWorker';
+import type { CacheContext, ClipJob, RenderedClip } from './clipWorker';
 import { selectPitchSamples } from './selectPitchSamples';
+import { awaitClips, runWithWorkers } from './workerPool';
 import { fingerprintCode } from '../pack/fingerprintCode';
 import type { ContentSources, ProgressReporter } from '../sources/contentSources';
 
-const MAX_WORKER_COUNT = 8;
-const MIN_CLIPS_PER_WORKER = 100;
-const PROGRESS_INTERVAL_MS = 10_000;
+const WORKER_FILE = path.join(__dirname, 'clipWorker.ts');
 
 export interface RenderOptions {
   sources: ContentSources;
@@ -20,25 +16,16 @@ export interface RenderOptions {
   reportProgress: ProgressReporter;
 }
 
-async function resolveCacheDirectories(cacheDirectory: string): Promise<CacheDirectories> {
-  const resolveDirectory = async (moduleName: string) => {
-    const fingerprint = await fingerprintCode(path.join(__dirname, moduleName));
-    return path.join(cacheDirectory, moduleName, fingerprint.slice(0, 16));
-  };
+async function createCacheContext(cacheDirectory: string): Promise<CacheContext> {
   return {
-    wholeClips: await resolveDirectory('renderWholeClip'),
-    joinedClips: await resolveDirectory('renderJoinedClip'),
-    measurements: await resolveDirectory('measureClips'),
+    directory: path.join(cacheDirectory, 'clips'),
+    codeFingerprints: {
+      load: await fingerprintCode('content/src/audio/loadRecording.ts'),
+      join: await fingerprintCode('content/src/audio/joinRecordings.ts'),
+      encode: await fingerprintCode('content/src/audio/encodeMp3.ts'),
+      measure: await fingerprintCode('src/features/pronunciation/analysis/createNativeProfile.ts'),
+    },
   };
-}
-
-function startWorkers(clipCount: number): JestWorkerFarm<typeof clipWorker> {
-  const usefulWorkerCount = Math.ceil(clipCount / MIN_CLIPS_PER_WORKER);
-  return new Worker(path.join(__dirname, 'clipWorker.ts'), {
-    numWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT, usefulWorkerCount),
-    exposedMethods: ['renderClip', 'getSpeakerPitch'],
-    forkOptions: { execArgv: ['--require', 'tsx/cjs'], serialization: 'advanced' },
-  }) as JestWorkerFarm<typeof clipWorker>;
 }
 
 /** A job omits the characters, so that homophones share their cache entries. */
@@ -68,31 +55,14 @@ export async function renderClips(
   }));
   await sources.fetchRecordings([...recordings, ...pitchSamples.flatMap(({ samples }) => samples)]);
 
-  const cache = await resolveCacheDirectories(options.cacheDirectory);
-  const workers = startWorkers(plans.length);
-  let renderedCount = 0;
-  const progressTimer = setInterval(
-    () => reportProgress(`${renderedCount} of ${plans.length} clips`),
-    PROGRESS_INTERVAL_MS,
-  );
-  try {
-    const pitchBySpeaker = new Map(
-      await Promise.all(
-        pitchSamples.map(async ({ speaker, samples }) => {
-          const files = samples.map(({ file }) => file);
-          return [speaker, await workers.getSpeakerPitch(files, cache)] as const;
-        }),
-      ),
-    );
-    return await Promise.all(
-      plans.map(async (plan) => {
-        const clip = await workers.renderClip(createJob(plan, pitchBySpeaker), cache);
-        renderedCount++;
-        return clip;
-      }),
-    );
-  } finally {
-    clearInterval(progressTimer);
-    await workers.end();
-  }
+  const cache = await createCacheContext(options.cacheDirectory);
+  return runWithWorkers(WORKER_FILE, plans.length, async (workers: typeof clipWorker) => {
+    const speakerPitches = pitchSamples.map(async ({ speaker, samples }) => {
+      const files = samples.map(({ file }) => file);
+      return [speaker, await workers.measureSpeakerPitch(files, cache)] as const;
+    });
+    const pitchBySpeaker = new Map(await Promise.all(speakerPitches));
+    const clips = plans.map((plan) => workers.renderClip(createJob(plan, pitchBySpeaker), cache));
+    return awaitClips(clips, reportProgress);
+  });
 }

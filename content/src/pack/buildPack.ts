@@ -6,26 +6,28 @@ import { check as isLocked, lock } from 'proper-lockfile';
 import type { PackId } from './encodePack';
 import { fingerprintCode } from './fingerprintCode';
 import { isPackCurrent, publishPack } from './publishPack';
-import { REPOSITORY_ROOT, TABLES_DIRECTORY } from '../sources/contentPaths';
+import { renderPack } from './renderPack';
+import { CACHE_DIRECTORY, REPOSITORY_ROOT, TABLES_DIRECTORY } from '../sources/contentPaths';
 import type { ContentSources, ProgressReporter } from '../sources/contentSources';
 import { hashDirectoryContents, hashFile, hashJson } from '../sources/fingerprint';
 
 const LOCK_OPTIONS = {
   realpath: false,
   /** The lock of a killed build expires after this many milliseconds. */
-  stale: 60_000,
+  stale: 30_000,
   retries: { forever: true, factor: 1, minTimeout: 500 },
 };
 
 async function fingerprintInputs(sources: ContentSources): Promise<string> {
   return hashJson([
-    await fingerprintCode(__filename),
+    await fingerprintCode('content/src/pack/buildPack.ts'),
     // Worker scripts are started by path, so they are not among the imports of this module.
-    await fingerprintCode(path.join(__dirname, '../audio/clipWorker')),
+    await fingerprintCode('content/src/audio/clipWorker.ts'),
     hashDirectoryContents(path.join(REPOSITORY_ROOT, 'content/src'), /\.mjs$/),
     hashFile(path.join(REPOSITORY_ROOT, 'content/package.json')),
     hashDirectoryContents(path.join(REPOSITORY_ROOT, 'assets/fonts')),
     hashDirectoryContents(TABLES_DIRECTORY),
+    sources.recordings,
     sources.fingerprint,
   ]);
 }
@@ -42,16 +44,25 @@ export async function buildPack(options: {
   const fingerprint = await fingerprintInputs(sources);
   if (isPackCurrent(outputDirectory, packId, fingerprint)) return;
 
+  const startTime = performance.now();
+  // Imported on demand, because loading the dictionary's packages takes seconds.
+  const { loadPlannedContent } = await import('./loadPlannedContent');
+  // Compiling blocks the event loop, so it must not run while the lock needs renewing.
+  const content = await loadPlannedContent(sources, fingerprint, reportProgress);
+
   await mkdir(outputDirectory, { recursive: true });
   const packDirectory = path.join(outputDirectory, packId);
   if (await isLocked(packDirectory, LOCK_OPTIONS)) reportProgress('waiting for another build');
   const releaseLock = await lock(packDirectory, LOCK_OPTIONS);
   try {
     if (isPackCurrent(outputDirectory, packId, fingerprint)) return;
-    const startTime = performance.now();
-    // Imported on demand because the dictionary data takes seconds to load.
-    const { assemblePack } = await import('./assemblePack');
-    const pack = await assemblePack(packId, sources, reportProgress);
+    if (packId === 'full') await sources.fetchAllRecordings();
+    reportProgress('rendering clips');
+    const pack = await renderPack(packId, content, {
+      sources,
+      cacheDirectory: CACHE_DIRECTORY,
+      reportProgress,
+    });
     await publishPack(outputDirectory, pack, fingerprint);
     const elapsedSeconds = Math.round((performance.now() - startTime) / 1000);
     reportProgress(`built ${pack.manifest.entryCount} entries in ${elapsedSeconds} s`);

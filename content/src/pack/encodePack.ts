@@ -45,7 +45,9 @@ function encodeDetails(details: EntryDetails): Uint8Array {
 
 export function encodePack(content: PackContent): EncodedPack {
   const { audioByEntryId, toneExamples, searchIndex } = content;
-  const shards = writeAudioShards([...audioByEntryId.values(), ...toneExamples].map(({ mp3 }) => mp3));
+  const shards = writeAudioShards(
+    [...audioByEntryId.values(), ...toneExamples].map(({ mp3 }) => mp3),
+  );
   const detailsFile = new PackFileWriter(PACK_FILES.details);
 
   const rows = content.entries.map((entry): Entry => {

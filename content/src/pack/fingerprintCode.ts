@@ -14,8 +14,8 @@ const lockfileSchema = z.object({
 });
 
 /**
- * Hashes the module `entryFile`, every project module that it imports and the versions of the
- * packages that they import. Comments, formatting and types do not affect the hash.
+ * Hashes the module `entryFile` (relative to the repository's root), every project module that it
+ * imports and the versions of the packages that they import. Comments and types do not count.
  */
 export async function fingerprintCode(entryFile: string): Promise<string> {
   const { outputFiles, metafile } = await build({

@@ -23,7 +23,11 @@ function getBuildRecordFileName(packId: PackId): string {
 }
 
 /** True when the pack was built from inputs with this `fingerprint` and all its files exist. */
-export function isPackCurrent(outputDirectory: string, packId: PackId, fingerprint: string): boolean {
+export function isPackCurrent(
+  outputDirectory: string,
+  packId: PackId,
+  fingerprint: string,
+): boolean {
   const recordFile = path.join(outputDirectory, getBuildRecordFileName(packId));
   if (!existsSync(recordFile)) return false;
   const record = buildRecordSchema.parse(JSON.parse(readFileSync(recordFile, 'utf8')));

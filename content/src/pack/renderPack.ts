@@ -42,7 +42,10 @@ export async function renderPack(
       fullEdition: countFullEdition(content),
       credits: [...catalog.credits, ...createVoiceCredits(plans.flatMap(listPlanRecordings))],
     },
-    toneExamples: toneExamples.map(({ plan, ...text }) => ({ ...text, mp3: clipsByPlan.get(plan)!.mp3 })),
+    toneExamples: toneExamples.map(({ plan, ...text }) => ({
+      ...text,
+      mp3: clipsByPlan.get(plan)!.mp3,
+    })),
     searchIndex,
   });
 }

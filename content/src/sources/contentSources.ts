@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 export interface Recording {
   /** Absolute path of the MP3 or WAV file. */
   file: string;
@@ -39,3 +41,8 @@ export interface ContentSources {
 }
 
 export type ProgressReporter = (message: string) => void;
+
+/** Returns a recording's path as the tables write it: relative, with forward slashes. */
+export function getSourcePath({ directory }: ContentSources, { file }: Recording): string {
+  return path.relative(directory ?? '', file).replaceAll(path.sep, '/');
+}

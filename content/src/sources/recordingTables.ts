@@ -4,9 +4,11 @@ import { z } from 'zod';
 
 import { TABLES_DIRECTORY } from './contentPaths';
 import type { Recording, Voice } from './contentSources';
+import { formatTable } from './formatTable';
+import { writeFileAtomically } from './writeFileAtomically';
 import { readTable } from '../dictionary/tables/readTable';
 
-export const READING_DECISIONS_FILE = path.join(TABLES_DIRECTORY, 'recording-readings.tsv');
+const READING_DECISIONS_FILE = path.join(TABLES_DIRECTORY, 'recording-readings.tsv');
 
 const voiceRowSchema = z.object({ name: z.string(), description: z.string(), url: z.url() });
 
@@ -32,6 +34,11 @@ export type ReadingDecision = z.infer<typeof readingDecisionSchema>;
 
 export function readReadingDecisions(): ReadingDecision[] {
   return readTable(READING_DECISIONS_FILE, readingDecisionSchema);
+}
+
+export function writeReadingDecisions(decisions: ReadingDecision[]): void {
+  const table = formatTable(decisions, ['path', 'text', 'reading', 'evidence']);
+  writeFileAtomically(READING_DECISIONS_FILE, table);
 }
 
 /** voices.tsv is in order of preference. Rank 0 is reserved for added recordings. */
