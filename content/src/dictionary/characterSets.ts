@@ -23,7 +23,9 @@ function isConvertedByOpenCc(character: string): boolean {
 }
 
 const STANDARD_HANZI: ReadonlySet<string> = new Set(
-  [...GB2312_HANZI].filter((character) => !isConvertedByOpenCc(character) || SHARED_CHARACTERS.includes(character)),
+  [...GB2312_HANZI].filter(
+    (character) => !isConvertedByOpenCc(character) || SHARED_CHARACTERS.includes(character),
+  ),
 );
 
 export function isTraditional(character: string): boolean {

@@ -16,24 +16,30 @@ import { findEntryErrors, findFreeCountErrors } from './validateEntries';
 import { createWordIndex } from './wordIndex';
 
 /** Returns the entries in row order, without validating them. */
-export function compileEntries(tables: ContentTables, cedict: Cedict, sentencePairs: readonly SentencePair[] = []): CompiledEntry[] {
+export function compileEntries(
+  tables: ContentTables,
+  cedict: Cedict,
+  sentencePairs: readonly SentencePair[] = [],
+): CompiledEntry[] {
   const words = compileWords(tables, cedict);
   const wordIndex = createWordIndex(words);
   const phrases = compilePhrases(tables.categories, wordIndex);
   const phraseIds = new Set(phrases.map((phrase) => phrase.id));
   const entries = [...words.filter((word) => !phraseIds.has(word.id)), ...phrases];
   return attachExamples(
- linkEntries(entries, wordIndex),
- [...tables.examples, ...tables.supplementaryExamples],
- indexSentences(sentencePairs, createSentenceLexicon(wordIndex, cedict)),
- ).sort(compareEntryIds);
+    linkEntries(entries, wordIndex),
+    [...tables.examples, ...tables.supplementaryExamples],
+    indexSentences(sentencePairs, createSentenceLexicon(wordIndex, cedict)),
+  ).sort(compareEntryIds);
 }
 
 /**
  * Compiles the text of every entry, and throws when a validation fails. With a null
  * `sourcesDirectory` the entries are the same, but have no Tatoeba examples.
  */
-export async function compileDictionary({ sourcesDirectory }: {
+export async function compileDictionary({
+  sourcesDirectory,
+}: {
   sourcesDirectory: string | null;
 }): Promise<CompiledDictionary> {
   const pendingCedict = loadCedict();

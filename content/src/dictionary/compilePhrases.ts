@@ -16,7 +16,9 @@ const FREQUENCY_PENALTY_PER_WORD = 0.3;
 function estimateFrequency(words: readonly WordKey[], wordIndex: WordIndex): number {
   const frequencies = words.map((word) => findWord(wordIndex, word)?.frequency ?? 0);
   const estimate = Math.min(...frequencies) - FREQUENCY_PENALTY_PER_WORD * words.length;
-  return Number(Math.min(Math.max(estimate, MIN_PHRASE_FREQUENCY), MAX_PHRASE_FREQUENCY).toFixed(2));
+  return Number(
+    Math.min(Math.max(estimate, MIN_PHRASE_FREQUENCY), MAX_PHRASE_FREQUENCY).toFixed(2),
+  );
 }
 
 function removePunctuation(text: string): string {
@@ -32,7 +34,9 @@ export function compilePhrases(
     'phrases',
     categories.flatMap(({ id, phrases }) => phrases.map((row) => ({ ...row, categoryId: id }))),
   );
-  const idsByHanzi = new Map(Array.from(rowsById, ([id, row]) => [removePunctuation(row.hanzi), id]));
+  const idsByHanzi = new Map(
+    Array.from(rowsById, ([id, row]) => [removePunctuation(row.hanzi), id]),
+  );
 
   return Array.from(rowsById, ([id, row]): CompiledEntry => {
     const resolveLink = (hanzi: string) => {

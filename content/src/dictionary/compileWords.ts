@@ -36,7 +36,10 @@ function joinWordTables(tables: ContentTables): WordRows[] {
   for (const [id, { hanzi, reading }] of [...ownWords, ...publisherWords]) {
     if (!headwords.has(id)) headwords.set(id, { hanzi, reading, source_pos: [], frequency: 0 });
   }
-  for (const [tableName, rows] of Object.entries({ 'word-reviews': reviews, 'free-words.tsv': freeWords })) {
+  for (const [tableName, rows] of Object.entries({
+    'word-reviews': reviews,
+    'free-words.tsv': freeWords,
+  })) {
     const unknownIds = [...rows.keys()].filter((id) => !headwords.has(id));
     if (unknownIds.length > 0) {
       throw new Error(`${unknownIds.join(', ')}: listed in ${tableName}, but no such word exists`);
@@ -75,7 +78,10 @@ export function createEmptyDetails(): CompiledEntry['details'] {
 }
 
 /** `entry.pos` is empty when no table states it. */
-function compileWord(rows: WordRows, cedict: Cedict): { entry: CompiledEntry; evidence: PosEvidence } {
+function compileWord(
+  rows: WordRows,
+  cedict: Cedict,
+): { entry: CompiledEntry; evidence: PosEvidence } {
   const { id, headword, tableRow, review, readingShare } = rows;
   const { hanzi } = headword;
   const reading = selectReading(rows);
@@ -100,7 +106,10 @@ function compileWord(rows: WordRows, cedict: Cedict): { entry: CompiledEntry; ev
       traditionalForms: extractTraditionalForms(records),
       details: {
         ...createEmptyDetails(),
-        measureWords: extractMeasureWords(records).map((word) => ({ ...word, gloss: 'measure word' })),
+        measureWords: extractMeasureWords(records).map((word) => ({
+          ...word,
+          gloss: 'measure word',
+        })),
         hsk2Level: headword.hsk2,
         hsk3Level: headword.hsk3,
         taiwanReading: extractTaiwanReading(records, reading),

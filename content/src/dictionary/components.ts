@@ -5,7 +5,12 @@ import { isProperName } from './cedict/loadCedict';
 import type { CompiledEntry } from './compiledDictionary';
 import { findMode, groupBy } from './groupBy';
 import { shortenGloss } from './senses/firstSense';
-import { extractSenseStems, extractStems, removeParentheticals, splitGlosses } from './senses/glosses';
+import {
+  extractSenseStems,
+  extractStems,
+  removeParentheticals,
+  splitGlosses,
+} from './senses/glosses';
 import { findWord, type WordIndex } from './wordIndex';
 
 const MAX_TILE_GLOSS_LENGTH = 24;
@@ -17,7 +22,11 @@ const COMPARED_SENSE_COUNT = 3;
 const MIN_USUAL_GLOSS_COUNT = 2;
 
 /** Unstressed at the end of a word, these have no meaning of their own. */
-const SUFFIX_GLOSSES: Record<string, string> = { 儿r5: '(suffix)', 子zi5: '(suffix)', 头tou5: '(suffix)' };
+const SUFFIX_GLOSSES: Record<string, string> = {
+  儿r5: '(suffix)',
+  子zi5: '(suffix)',
+  头tou5: '(suffix)',
+};
 
 interface TileGloss {
   text: string;
@@ -69,7 +78,9 @@ function findUsualGloss(character: CompiledEntry, uses: readonly CharacterUse[])
   const firstGloss = getFirstGloss(character);
   // A gloss such as "not" or "one" has no stem to match, so it cannot be outvoted fairly.
   if (extractStems(firstGloss).length === 0) return firstGloss;
-  const votes = uses.flatMap((use) => (isProperName(use.word.reading) ? [] : (use.matchingGloss ?? [])));
+  const votes = uses.flatMap((use) =>
+    isProperName(use.word.reading) ? [] : (use.matchingGloss ?? []),
+  );
   const firstGlossVotes = Array<string>(MIN_USUAL_GLOSS_COUNT - 1).fill(firstGloss);
   return findMode([...firstGlossVotes, ...votes]) ?? firstGloss;
 }
@@ -84,10 +95,13 @@ export function createCharacterTiles(
 ): Map<string, EntryComponent[]> {
   const uses = listCharacterUses(words, wordIndex);
   const usualGlosses = new Map(
-    Array.from(groupBy(uses, (use) => use.character), ([character, characterUses]) => [
-      character,
-      character && findUsualGloss(character, characterUses),
-    ]),
+    Array.from(
+      groupBy(uses, (use) => use.character),
+      ([character, characterUses]) => [
+        character,
+        character && findUsualGloss(character, characterUses),
+      ],
+    ),
   );
   const createTile = ({ hanzi, reading, character, matchingGloss }: CharacterUse) => ({
     hanzi,
@@ -96,17 +110,38 @@ export function createCharacterTiles(
     entryId: character?.id,
   });
   return new Map(
-    Array.from(groupBy(uses, (use) => use.word.id), ([id, wordUses]) => [id, wordUses.map(createTile)]),
+    Array.from(
+      groupBy(uses, (use) => use.word.id),
+      ([id, wordUses]) => [id, wordUses.map(createTile)],
+    ),
   );
 }
 
-/** Links a measure word to its entry, and glosses it with what it counts: "for books". */
-export function linkMeasureWord(measureWord: EntryComponent, wordIndex: WordIndex): EntryComponent {
-  const entry = findWord(wordIndex, measureWord);
-  if (!entry) return measureWord;
-  const usage = entry.senses
-    .map((sense) => /general measure word|(?<=measure word )for [^;:()]+/.exec(sense)?.[0])
-    .find(Boolean);
-  const gloss = usage ? shortenGloss(usage.trim(), MAX_TILE_GLOSS_LENGTH) : getFirstGloss(entry);
-  return { ...measureWord, gloss, entryId: entry.id };
+/** These measure words are nouns too, and have the same meaning: a cup of, a pair of. */
+const NOMINAL_MEASURE_WORDS = '杯瓶罐桶盒袋碗壶包盆双群页';
+
+/** Says what `measureWord` counts, if its first sense does or one of its uses names `noun`. */
+function describeMeasureWord(measureWord: CompiledEntry, noun: CompiledEntry): string {
+  if (NOMINAL_MEASURE_WORDS.includes(measureWord.hanzi)) return getFirstGloss(measureWord);
+  const usages = measureWord.senses.map((sense) =>
+    /measure word for ([^;:()]+)/.exec(sense)?.[1]?.trim(),
+  );
+  const nounStems = extractSenseStems(noun.senses);
+  const matchingUsage = usages
+    .flatMap((usage) => usage?.replace(' etc.', '').split(/, | or /) ?? [])
+    .find(
+      (usage) =>
+        !usage.includes(' ') && extractStems(usage).some((stem) => nounStems.includes(stem)),
+    );
+  const usage = matchingUsage ?? usages[0];
+  return usage && usage.length <= MAX_TILE_GLOSS_LENGTH ? `for ${usage}` : 'measure word';
+}
+
+export function linkMeasureWords(noun: CompiledEntry, wordIndex: WordIndex): EntryComponent[] {
+  return noun.details.measureWords.map((measureWord) => {
+    const entry = findWord(wordIndex, measureWord);
+    if (!entry) return measureWord;
+    const { hanzi, reading, id } = entry;
+    return { hanzi, reading, gloss: describeMeasureWord(entry, noun), entryId: id };
+  });
 }

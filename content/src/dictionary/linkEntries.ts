@@ -1,7 +1,7 @@
 import { extractHanzi, parseReading } from '@/src/pinyin/reading';
 
 import type { CompiledEntry } from './compiledDictionary';
-import { createCharacterTiles, linkMeasureWord } from './components';
+import { createCharacterTiles, linkMeasureWords } from './components';
 import { groupBy } from './groupBy';
 import { compareByFrequency, findWord, type WordIndex } from './wordIndex';
 
@@ -46,9 +46,15 @@ function compareFreeThenShortest(first: CompiledEntry, second: CompiledEntry): n
 }
 
 /** Adds character tiles, measure word links, compounds and the phrases that use each word. */
-export function linkEntries(entries: readonly CompiledEntry[], wordIndex: WordIndex): CompiledEntry[] {
+export function linkEntries(
+  entries: readonly CompiledEntry[],
+  wordIndex: WordIndex,
+): CompiledEntry[] {
   const getCompoundIds = createContainerLookup(
-    [...wordIndex.values()].flat().filter((word) => word.readingShare !== 'rare').sort(compareByFrequency),
+    [...wordIndex.values()]
+      .flat()
+      .filter((word) => word.readingShare !== 'rare')
+      .sort(compareByFrequency),
     (word) => findContainedWordIds(word, wordIndex),
     MAX_COMPOUND_COUNT,
   );
@@ -57,18 +63,18 @@ export function linkEntries(entries: readonly CompiledEntry[], wordIndex: WordIn
     (phrase) => phrase.details.components.flatMap((component) => component.entryId ?? []),
     MAX_PHRASE_COUNT,
   );
-  const characterTiles = createCharacterTiles(entries.filter((entry) => entry.details.components.length === 0), wordIndex);
-  return entries.map((entry) => {
-    const { components, measureWords } = entry.details;
-    return {
-      ...entry,
-      details: {
-        ...entry.details,
-        components: characterTiles.get(entry.id) ?? components,
-        measureWords: measureWords.map((measureWord) => linkMeasureWord(measureWord, wordIndex)),
-        compoundIds: getCompoundIds(entry.id),
-        phraseIds: getPhraseIds(entry.id),
-      },
-    };
-  });
+  const characterTiles = createCharacterTiles(
+    entries.filter((entry) => entry.details.components.length === 0),
+    wordIndex,
+  );
+  return entries.map((entry) => ({
+    ...entry,
+    details: {
+      ...entry.details,
+      components: characterTiles.get(entry.id) ?? entry.details.components,
+      measureWords: linkMeasureWords(entry, wordIndex),
+      compoundIds: getCompoundIds(entry.id),
+      phraseIds: getPhraseIds(entry.id),
+    },
+  }));
 }

@@ -20,25 +20,36 @@ const EXPLICIT_PATTERNS: [PartOfSpeech, RegExp][] = [
   ['measure word', /^(\([^)]*\) )?\(?measure word\b/],
   ['name', /^surname [A-Z]/],
   ['onomatopoeia', /\(sound\b|^(the )?sound of /],
-  ['particle', /\b(modal|final|grammatical|question|initial|introductory) particle|^\(?particle (\w+ing|used|for)/],
+  [
+    'particle',
+    /\b(modal|final|grammatical|question|initial|introductory) particle|^\(?particle (\w+ing|used|for)/,
+  ],
   ['interjection', /\b(interjection|exclamation (of|expressing))\b/],
   ['suffix', /^\(?(\w+ )?suffix\b./],
   ['prefix', /^\(?(\w+ )?prefix\b./],
 ];
 
-const NOUN_FORM_PATTERN = /^\w{3,}(tion|sion|ness|ment|ity|ance|ence|ship|ism)$|^(an? )?(kind|type|name|species) of /;
+const NOUN_FORM_PATTERN =
+  /^\w{3,}(tion|sion|ness|ment|ity|ance|ence|ship|ism)$|^(an? )?(kind|type|name|species) of /;
 
 /** Forms of an English gloss, used when neither tags nor the lexicon decide. */
 const FORM_PATTERNS: [PartOfSpeech, RegExp][] = [
   ['expression', /[!?]$|^(I|you|it|it's|don't|there is|please|how|what|why)\b/],
   ['verb', /^(cannot|can't|can|unable to|not to|must|should) /],
   ['number', /^([\d,]+|(twen|thir|for|fif|six|seven|eigh|nine)(ty|teen)|fourteen|eleven|twelve)$/],
-  ['adverb', /^(\w{3,}(?<!fami|f|supp|assemb|jel|bel|li)ly|(in|at|on|by|for|from|with|without|as|all|every|once|after) .*)$/],
-  ['adjective', /^(very|not|too) |^[\w-]{2,}(ous|ful|less|ive|[ai]ble|(?<!f|d)ish|[^e]ed|ical|ic)$/],
+  [
+    'adverb',
+    /^(\w{3,}(?<!fami|f|supp|assemb|jel|bel|li)ly|(in|at|on|by|for|from|with|without|as|all|every|once|after) .*)$/,
+  ],
+  [
+    'adjective',
+    /^(very|not|too) |^[\w-]{2,}(ous|ful|less|ive|[ai]ble|(?<!f|d)ish|[^e]ed|ical|ic)$/,
+  ],
 ];
 
 /** Languages, peoples, currencies and the like are capitalized, but are common nouns. */
-const CAPITALIZED_NOUN_PATTERN = /.[语文话人币元菜餐教徒族字医药剧服装历式茶]$|^(星期|礼拜|周).$|月$/;
+const CAPITALIZED_NOUN_PATTERN =
+  /.[语文话人币元菜餐教徒族字医药剧服装历式茶]$|^(星期|礼拜|周).$|月$/;
 
 function getBareGlosses(sense: string): string[] {
   return splitGlosses(removeParentheticals(sense));
@@ -52,7 +63,10 @@ function isVerbGloss(gloss: string): boolean {
 export function buildGlossLexicon(words: readonly PosEvidence[]): GlossLexicon {
   const votes = words.flatMap(({ senses, sourceTags: [tag] }) =>
     tag === 'noun' || tag === 'adjective' || tag === 'adverb'
-      ? senses.slice(0, 4).flatMap(getBareGlosses).map((gloss) => ({ gloss, tag }))
+      ? senses
+          .slice(0, 4)
+          .flatMap(getBareGlosses)
+          .map((gloss) => ({ gloss, tag }))
       : [],
   );
   const lexicon = new Map<string, PartOfSpeech>();

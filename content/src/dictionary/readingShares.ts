@@ -21,7 +21,9 @@ export function assignReadingShares(
   for (const [hanzi, rows] of groupBy(shareRows, (row) => row.hanzi)) {
     const mainCount = rows.filter((row) => row.share === 'main').length;
     if (mainCount !== 1) {
-      throw new Error(`${hanzi}: expected 1 main reading in reading-shares.tsv, found ${mainCount}`);
+      throw new Error(
+        `${hanzi}: expected 1 main reading in reading-shares.tsv, found ${mainCount}`,
+      );
     }
   }
   const rowsById = indexRowsById('reading-shares.tsv', shareRows);

@@ -32,7 +32,8 @@ export function getDisplayedText(entry: CompiledEntry): string {
 /** Returns the characters of `text` that must not be displayed, each with the reason. */
 function findInvalidCharacters(text: string, hasGlyph: GlyphCoverage) {
   return [...new Set(text)].flatMap((character) => {
-    if (isTraditional(character)) return { character, message: `traditional character ${character}` };
+    if (isTraditional(character))
+      return { character, message: `traditional character ${character}` };
     if (hasGlyph(character)) return [];
     return { character, message: `no glyph for "${character}"; run npm run content:fonts` };
   });
@@ -57,14 +58,19 @@ function findDanglingLinks({ details }: CompiledEntry, ids: ReadonlySet<string>)
 }
 
 /** Returns one message per fault. Each message starts with the entry's id. */
-export function findEntryErrors(entries: readonly CompiledEntry[], hasGlyph: GlyphCoverage): string[] {
+export function findEntryErrors(
+  entries: readonly CompiledEntry[],
+  hasGlyph: GlyphCoverage,
+): string[] {
   const entriesById = groupBy(entries, (entry) => entry.id);
   const ids = new Set(entriesById.keys());
   const invalidCharacters = findInvalidCharacters(entries.map(getDisplayedText).join(''), hasGlyph);
   return entries.flatMap((entry) =>
     [
       ...(entriesById.get(entry.id)?.[0] === entry ? [] : ['repeated id']),
-      ...invalidCharacters.filter(({ character }) => getDisplayedText(entry).includes(character)).map(({ message }) => message),
+      ...invalidCharacters
+        .filter(({ character }) => getDisplayedText(entry).includes(character))
+        .map(({ message }) => message),
       ...findSyllableCountErrors(entry),
       ...findDanglingLinks(entry, ids),
     ].map((message) => `${entry.id}: ${message}`),

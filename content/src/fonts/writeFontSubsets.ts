@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import subsetFont from 'subset-font';
 
-import { CHINESE_FAMILY, type FontFamily, FONTS_DIRECTORY, LATIN_FAMILY, needsChineseFont } from './fontFiles';
+import {
+  CHINESE_FAMILY,
+  type FontFamily,
+  FONTS_DIRECTORY,
+  LATIN_FAMILY,
+  needsChineseFont,
+} from './fontFiles';
 
 type CodePointRange = [first: number, last: number];
 

@@ -19,7 +19,11 @@ export type Cedict = ReadonlyMap<string, readonly CedictRecord[]>;
  * is faster than under tsx and also works under Jest.
  */
 export async function loadCedict(): Promise<Cedict> {
-  const worker = new Worker(path.join(__dirname, 'cedictWorker.mjs'), { execArgv: [] });
+  const worker = new Worker(path.join(__dirname, 'cedictWorker.mjs'), {
+    execArgv: [],
+    // The import allocates a million long-lived objects, which a small young generation copies repeatedly.
+    resourceLimits: { maxYoungGenerationSizeMb: 384 },
+  });
   const [json] = await once(worker, 'message');
   return indexRecords(JSON.parse(json));
 }
@@ -35,7 +39,8 @@ export function indexRecords(records: readonly CedictRecord[]): Cedict {
       wordCounts.set(character, (wordCounts.get(character) ?? 0) + 1);
     }
   }
-  const getWeight = (record: CedictRecord) => wordCounts.get(record.traditional) ?? record.english.length;
+  const getWeight = (record: CedictRecord) =>
+    wordCounts.get(record.traditional) ?? record.english.length;
   const cedict = groupBy(records, (record) => record.simplified);
   for (const spellings of cedict.values()) {
     spellings.sort((first, second) => getWeight(second) - getWeight(first));

@@ -6,7 +6,12 @@ import { isProperName } from '../cedict/loadCedict';
 import { segmentText } from '../segmentText';
 import { extractStems } from '../senses/glosses';
 import type { SentenceWord } from '../sentence';
-import { hasReadingRules, type Neighbor, resolvePolyphone, type WordContext } from './polyphoneRules';
+import {
+  hasReadingRules,
+  type Neighbor,
+  resolvePolyphone,
+  type WordContext,
+} from './polyphoneRules';
 import type { SentencePair } from './readTatoeba';
 import type { LexiconWord, SentenceLexicon } from './sentenceLexicon';
 
@@ -52,7 +57,9 @@ function joinAffixes(words: readonly SentenceWord[]): SentenceWord[] {
   for (const word of words) {
     const previous = joinedWords.at(-1);
     const continuesNumber =
-      previous && NUMERAL_PATTERN.test(previous.hanzi + word.hanzi) && !/[百千万亿]$/.test(previous.hanzi);
+      previous &&
+      NUMERAL_PATTERN.test(previous.hanzi + word.hanzi) &&
+      !/[百千万亿]$/.test(previous.hanzi);
     if (previous?.punctuation === '' && (word.hanzi === '们' || continuesNumber)) {
       previous.hanzi += word.hanzi;
       previous.reading += word.reading;
@@ -69,16 +76,25 @@ function agreesWithPinyinPro(chinese: string, offset: number, reading: string): 
   const syllables = parseReading(reading.toLowerCase());
   const tokens = pinyin(chinese, { type: 'array', toneType: 'num', toneSandhi: false });
   return syllables.every(
-    ({ letters, tone }, index) => tone === NEUTRAL_TONE || tokens[offset + index] === `${letters}${tone}`,
+    ({ letters, tone }, index) =>
+      tone === NEUTRAL_TONE || tokens[offset + index] === `${letters}${tone}`,
   );
 }
 
-function resolveReading(hanzi: string, word: LexiconWord, context: WordContext, chinese: string): string | undefined {
+function resolveReading(
+  hanzi: string,
+  word: LexiconWord,
+  context: WordContext,
+  chinese: string,
+): string | undefined {
   if (hasReadingRules(hanzi)) return resolvePolyphone(hanzi, context);
   const [reading, ...otherReadings] = word.readings;
   if (!reading || otherReadings.length > 0) return undefined;
   // The rare readings of the commonest words (说 shuì, 要 yāo) occur only inside compounds.
-  const isCertain = !word.hasRareReadings || word.frequency >= CORE_CHARACTER_FREQUENCY || agreesWithPinyinPro(chinese, context.precedingText.length, reading);
+  const isCertain =
+    !word.hasRareReadings ||
+    word.frequency >= CORE_CHARACTER_FREQUENCY ||
+    agreesWithPinyinPro(chinese, context.precedingText.length, reading);
   return isCertain ? reading : undefined;
 }
 
@@ -94,7 +110,11 @@ function isPossibleCoincidence(hanzi: string, lexicon: SentenceLexicon): boolean
 }
 
 /** True when each name inside the translation is the meaning of a word, and so is not split up. */
-function coversEnglishNames(english: string, words: readonly SentenceWord[], lexicon: SentenceLexicon): boolean {
+function coversEnglishNames(
+  english: string,
+  words: readonly SentenceWord[],
+  lexicon: SentenceLexicon,
+): boolean {
   return (english.match(/(?<=[\w,] |M(rs?|s)\. )[A-Z][a-z]+/g) ?? [])
     .filter((name) => !NON_NAME_PATTERN.test(name))
     .flatMap(extractStems)
@@ -114,7 +134,9 @@ export function annotateSentence(
     if (isTranslated(word)) return word.frequency + (hanzi.length > 1 ? TRANSLATION_BONUS : 0);
     const needsTranslation =
       (word.readings.every(isProperName) && (!word.isEntry || hanzi.length === 1)) ||
-      (hanzi.length === 1 && word.frequency < MIN_STANDALONE_FREQUENCY && !word.pos.includes('measure word'));
+      (hanzi.length === 1 &&
+        word.frequency < MIN_STANDALONE_FREQUENCY &&
+        !word.pos.includes('measure word'));
     return needsTranslation ? undefined : word.frequency;
   };
   const describeNeighbor = (hanzi = ''): Neighbor => ({ hanzi, pos: lexicon(hanzi)?.pos ?? '' });

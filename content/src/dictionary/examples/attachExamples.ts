@@ -21,11 +21,14 @@ export function attachExamples(
   const entryIds = new Set(entries.map((entry) => entry.id));
   const unknownIds = [...rowsById.keys()].filter((id) => !entryIds.has(id));
   if (unknownIds.length > 0) {
-    throw new Error(`${unknownIds.join(', ')}: listed in an example table, but no such word exists`);
+    throw new Error(
+      `${unknownIds.join(', ')}: listed in an example table, but no such word exists`,
+    );
   }
   return entries.map((entry) => {
     const examples =
-      rowsById.get(entry.id)?.map(convertRow) ?? selectSentences(entry, sentencesById.get(entry.id) ?? []);
+      rowsById.get(entry.id)?.map(convertRow) ??
+      selectSentences(entry, sentencesById.get(entry.id) ?? []);
     return { ...entry, details: { ...entry.details, examples } };
   });
 }

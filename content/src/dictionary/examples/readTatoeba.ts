@@ -12,7 +12,12 @@ export interface SentencePair {
 
 const rowsSchema = z.array(z.tuple([z.string(), z.string(), z.string()]));
 
-const FULL_WIDTH_PUNCTUATION: Record<string, string> = { ',': '，', '.': '。', '?': '？', '!': '！' };
+const FULL_WIDTH_PUNCTUATION: Record<string, string> = {
+  ',': '，',
+  '.': '。',
+  '?': '？',
+  '!': '！',
+};
 
 export function readTatoeba(sourcesDirectory: string): SentencePair[] {
   const text = readFileSync(path.join(sourcesDirectory, 'tatoeba/cmn.txt'), 'utf8');

@@ -32,7 +32,8 @@ const COSTS = {
 };
 
 /** Translations rarely contain the gloss of a word with one of these parts of speech. */
-const FUNCTION_WORD_PATTERN = /^(particle|measure word|preposition|conjunction|pronoun|adverb|interjection|number)/;
+const FUNCTION_WORD_PATTERN =
+  /^(particle|measure word|preposition|conjunction|pronoun|adverb|interjection|number)/;
 
 /** Above this Zipf frequency a character on its own is a word, whatever the translation says. */
 const CORE_WORD_FREQUENCY = 5.7;
@@ -72,7 +73,8 @@ function computeOverlap(first: ReadonlySet<string>, second: ReadonlySet<string>)
 }
 
 function areNearDuplicates(first: Example, second: Example, headword: string): boolean {
-  const getOtherCharacters = ({ hanzi }: Example) => new Set(hanzi.replace(headword, '').slice(0, -1));
+  const getOtherCharacters = ({ hanzi }: Example) =>
+    new Set(hanzi.replace(headword, '').slice(0, -1));
   return (
     first.english === second.english ||
     first.hanzi === second.hanzi ||
@@ -81,28 +83,36 @@ function areNearDuplicates(first: Example, second: Example, headword: string): b
 }
 
 /** Selects up to three dissimilar sentences, preferring those that show the first sense. */
-export function selectSentences(entry: CompiledEntry, candidates: readonly CandidateSentence[]): Example[] {
+export function selectSentences(
+  entry: CompiledEntry,
+  candidates: readonly CandidateSentence[],
+): Example[] {
   if (candidates.length === 0) return [];
   const firstSenseStems = extractSenseStems([entry.senses[0]]);
   const senseStems = extractSenseStems(entry.senses);
   // Without its meaning in the translation, a lone character may be part of an unlisted word.
   const needsTranslation =
     entry.hanzi.length === 1 &&
-    (entry.details.isBoundForm || (entry.frequency < CORE_WORD_FREQUENCY && !FUNCTION_WORD_PATTERN.test(entry.pos)));
+    (entry.details.isBoundForm ||
+      (entry.frequency < CORE_WORD_FREQUENCY && !FUNCTION_WORD_PATTERN.test(entry.pos)));
   const getSenseCost = ({ englishStems }: CandidateSentence) => {
     if (firstSenseStems.some((stem) => englishStems.has(stem))) return 0;
     if (senseStems.some((stem) => englishStems.has(stem))) return COSTS.otherSenseTranslated;
     return needsTranslation ? Infinity : COSTS.noSenseTranslated;
   };
   const rankedCandidates = candidates
-    .map((candidate) => ({ example: candidate.example, cost: candidate.cost + getSenseCost(candidate) }))
+    .map((candidate) => ({
+      example: candidate.example,
+      cost: candidate.cost + getSenseCost(candidate),
+    }))
     .filter(({ cost }) => Number.isFinite(cost))
     .sort((first, second) => first.cost - second.cost);
 
   const examples: Example[] = [];
   for (const { example } of rankedCandidates) {
     if (examples.length === MAX_EXAMPLE_COUNT) break;
-    if (!examples.some((other) => areNearDuplicates(example, other, entry.hanzi))) examples.push(example);
+    if (!examples.some((other) => areNearDuplicates(example, other, entry.hanzi)))
+      examples.push(example);
   }
   return examples;
 }

@@ -40,7 +40,10 @@ function describeCedictWord(hanzi: string, cedict: Cedict): LexiconWord | undefi
   const records = cedict.get(hanzi) ?? [];
   // A longer term (旅行支票) is left to be split into its words, unless it is an idiom or a name.
   const senses = resolveSenses(cedict, records)
-    .filter(({ kind, isIdiom }) => kind === 'name' || (kind === 'everyday' && (hanzi.length < 4 || isIdiom)))
+    .filter(
+      ({ kind, isIdiom }) =>
+        kind === 'name' || (kind === 'everyday' && (hanzi.length < 4 || isIdiom)),
+    )
     .map(({ text }) => text);
   if (senses.length === 0) return undefined;
   return {

@@ -30,15 +30,37 @@ export interface WordLists {
 
 /** The HSK list uses the ICTCLAS tag set. Its name and morpheme tags are too noisy to map. */
 const POS_BY_TAG: Record<string, PartOfSpeech> = {
-  n: 'noun', vn: 'noun', an: 'noun', s: 'noun', t: 'noun', f: 'noun',
-  v: 'verb', a: 'adjective', b: 'adjective', z: 'adjective', d: 'adverb', ad: 'adverb',
-  r: 'pronoun', m: 'number', q: 'measure word', qv: 'measure word', qt: 'measure word',
-  p: 'preposition', c: 'conjunction', cc: 'conjunction', u: 'particle', y: 'particle',
-  e: 'interjection', o: 'onomatopoeia', l: 'expression',
+  n: 'noun',
+  vn: 'noun',
+  an: 'noun',
+  s: 'noun',
+  t: 'noun',
+  f: 'noun',
+  v: 'verb',
+  a: 'adjective',
+  b: 'adjective',
+  z: 'adjective',
+  d: 'adverb',
+  ad: 'adverb',
+  r: 'pronoun',
+  m: 'number',
+  q: 'measure word',
+  qv: 'measure word',
+  qt: 'measure word',
+  p: 'preposition',
+  c: 'conjunction',
+  cc: 'conjunction',
+  u: 'particle',
+  y: 'particle',
+  e: 'interjection',
+  o: 'onomatopoeia',
+  l: 'expression',
 };
 
 /** `s` is the simplified word, `l` its levels (`o1` is old level 1, `n1` new) and `p` its tags. */
-const hskListSchema = z.array(z.object({ s: z.string(), l: z.array(z.string()), p: z.array(z.string()) }));
+const hskListSchema = z.array(
+  z.object({ s: z.string(), l: z.array(z.string()), p: z.array(z.string()) }),
+);
 
 /** A header, then one list of words per centibel of frequency, starting at Zipf 9. */
 const frequencyListSchema = z.tuple([z.object({ format: z.literal('cB') })], z.array(z.string()));
@@ -65,7 +87,9 @@ function readHskWords(filePath: string): Map<string, HskWord> {
 function readFrequencies(filePath: string): Map<string, number> {
   const [, ...bands] = frequencyListSchema.parse(decode(gunzipSync(readFileSync(filePath))));
   return new Map(
-    bands.flatMap((words, centibels) => words.map((word) => [word, (900 - centibels) / 100] as const)),
+    bands.flatMap((words, centibels) =>
+      words.map((word) => [word, (900 - centibels) / 100] as const),
+    ),
   );
 }
 
@@ -75,7 +99,9 @@ export function readWordLists(sourcesDirectory: string): WordLists {
   return {
     hskWords: readHskWords(resolvePath('complete-hsk-vocabulary/complete.min.json')),
     frequencies: readFrequencies(resolvePath('wordfreq/large_zh.msgpack.gz')),
-    everydayClauses: readTatoeba(sourcesDirectory).flatMap(({ chinese }) => convertToSimplified(chinese).match(/\p{Script=Han}+/gu) ?? []),
+    everydayClauses: readTatoeba(sourcesDirectory).flatMap(
+      ({ chinese }) => convertToSimplified(chinese).match(/\p{Script=Han}+/gu) ?? [],
+    ),
     recordedWords: new Set(recordings.filter((row) => row.kind === 'word').map((row) => row.text)),
     recordedSyllables: new Set(
       recordings

@@ -1,13 +1,15 @@
-import { isHanzi } from '@/src/pinyin/reading';
+import { extractHanzi, isHanzi } from '@/src/pinyin/reading';
+import { toPlainPinyin } from '@/src/pinyin/spelling';
 
 import type { Cedict } from '../cedict/loadCedict';
 import { GB2312_HANZI, hasOnlyStandardHanzi, isTraditional } from '../characterSets';
 import { groupBy } from '../groupBy';
+import { segmentText } from '../segmentText';
 import { parseSentence } from '../sentence';
 import { type ContentTables, getRowId, indexRowsById } from '../tables/loadTables';
 import type { HeadwordRow, WordKey } from '../tables/rowSchemas';
 import type { WordLists } from './readWordLists';
-import { type ReadingContext, selectReadings } from './selectReadings';
+import { type CandidateReading, type ReadingContext, selectReadings } from './selectReadings';
 import { addWordSpacing } from './wordSpacing';
 
 /** The number of distinct headwords that keeps the full pack under 75 MB. */
@@ -29,7 +31,11 @@ function isSimplifiedWord(text: string): boolean {
 }
 
 function listRequiredWords(tables: ContentTables, lists: WordLists, cedict: Cedict): string[] {
-  const sentences = [...tables.categories.flatMap(({ phrases }) => phrases), ...tables.examples];
+  const sentences = [
+    ...tables.categories.flatMap(({ phrases }) => phrases),
+    ...tables.examples,
+    ...tables.supplementaryExamples,
+  ];
   const tableWords = [...tables.freeWords, ...tables.reviews, ...sentences.flatMap(parseSentence)];
   const isDictionaryWord = (hanzi: string) => cedict.has(hanzi) && isSimplifiedWord(hanzi);
   return [
@@ -41,7 +47,7 @@ function listRequiredWords(tables: ContentTables, lists: WordLists, cedict: Cedi
     ...[...lists.frequencies.keys()].filter(isDictionaryWord).slice(0, COMMONEST_WORD_COUNT),
     ...tableWords.map((word) => word.hanzi),
     // A phrase that is also a dictionary word gets that word's senses.
-    ...sentences.map((row) => parseSentence(row).map((word) => word.hanzi).join('')),
+    ...sentences.map((row) => extractHanzi(row.hanzi).join('')),
   ].filter(isDictionaryWord);
 }
 
@@ -52,23 +58,40 @@ function createFrequencyLookup(lists: WordLists, cedict: Cedict) {
 /** Adds the commonest everyday words to `words` until it reaches the budget. */
 function fillBudget(words: Set<string>, lists: WordLists, context: ReadingContext): void {
   const getFrequency = createFrequencyLookup(lists, context.cedict);
-  const everydayUses = groupBy(lists.everydayClauses.flatMap((clause) => segmentText(clause, getFrequency) ?? []), (hanzi) => hanzi);
+  const everydayUses = groupBy(
+    lists.everydayClauses.flatMap((clause) => segmentText(clause, getFrequency) ?? []),
+    (hanzi) => hanzi,
+  );
   const getPriority = (hanzi: string) =>
-    (lists.frequencies.get(hanzi) ?? 0) + EVERYDAY_USE_BONUS * Math.log2(1 + (everydayUses.get(hanzi)?.length ?? 0)) + (lists.hskWords.has(hanzi) ? HSK_ADVANCED_BONUS : 0);
+    (lists.frequencies.get(hanzi) ?? 0) +
+    EVERYDAY_USE_BONUS * Math.log2(1 + (everydayUses.get(hanzi)?.length ?? 0)) +
+    (lists.hskWords.has(hanzi) ? HSK_ADVANCED_BONUS : 0);
   const candidates = [...lists.frequencies.keys()]
-    .filter((hanzi) => context.cedict.has(hanzi) && isSimplifiedWord(hanzi) && hasOnlyStandardHanzi(hanzi))
+    .filter(
+      (hanzi) =>
+        context.cedict.has(hanzi) && isSimplifiedWord(hanzi) && hasOnlyStandardHanzi(hanzi),
+    )
     .sort((first, second) => getPriority(second) - getPriority(first));
   for (const hanzi of candidates) {
     if (words.size >= HEADWORD_BUDGET) return;
     const sense = selectReadings(hanzi, context)[0]?.leadingSense;
-    const isPlaceName = sense?.kind === 'name' && /^[A-Z]\w+( [A-Z]\w+)?($|, capital of)/.test(sense.text);
+    const isPlaceName =
+      sense?.kind === 'name' && /^[A-Z]\w+( [A-Z]\w+)?($|, capital of)/.test(sense.text);
     if (sense?.kind === 'everyday' || isPlaceName) words.add(hanzi);
   }
 }
 
 /** Returns the rows of headwords.tsv, sorted by characters with the main reading first. */
-export function selectHeadwords(tables: ContentTables, lists: WordLists, cedict: Cedict): HeadwordRow[] {
-  const definedWords = [...tables.extraWords, ...tables.supplementaryWords, ...tables.publisherWords];
+export function selectHeadwords(
+  tables: ContentTables,
+  lists: WordLists,
+  cedict: Cedict,
+): HeadwordRow[] {
+  const definedWords = [
+    ...tables.extraWords,
+    ...tables.supplementaryWords,
+    ...tables.publisherWords,
+  ];
   const context: ReadingContext = {
     cedict,
     lists,
@@ -76,7 +99,10 @@ export function selectHeadwords(tables: ContentTables, lists: WordLists, cedict:
     requiredIds: new Set([...tables.reviews, ...tables.freeWords].map(getRowId)),
   };
   const definedWordsByHanzi = groupBy(definedWords, (word) => word.hanzi);
-  const requiredWords = [...listRequiredWords(tables, lists, cedict), ...definedWordsByHanzi.keys()];
+  const requiredWords = [
+    ...listRequiredWords(tables, lists, cedict),
+    ...definedWordsByHanzi.keys(),
+  ];
   const words = new Set([...requiredWords, ...requiredWords.join('')]);
   fillBudget(words, lists, context);
 
@@ -85,16 +111,32 @@ export function selectHeadwords(tables: ContentTables, lists: WordLists, cedict:
   const extraWords = new Set(tables.extraWords.map((word) => word.hanzi));
   const getFrequency = createFrequencyLookup(lists, cedict);
 
+  const phrases = tables.categories.flatMap((category) => category.phrases);
+  const statedRows = groupBy([...definedWords, ...phrases], (row) =>
+    extractHanzi(row.hanzi).join(''),
+  );
+
+  // A reading in a word or phrase table replaces those of CC-CEDICT that differ only in tones.
+  const isReplaced = (hanzi: string, { id, reading }: CandidateReading) =>
+    hanzi.length > 1 &&
+    !context.requiredIds.has(id) &&
+    (statedRows.get(hanzi) ?? []).some(
+      (row) => getRowId(row) !== id && toPlainPinyin(row.reading) === toPlainPinyin(reading),
+    );
+
   const listReadings = (hanzi: string): WordKey[] => {
     const tableRows = definedWordsByHanzi.get(hanzi) ?? [];
-    // A word table's reading replaces those of CC-CEDICT, which may differ by a neutral tone.
     const cedictReadings = selectReadings(hanzi, context)
-      .filter(({ id }) => tableRows.length === 0 || hanzi.length === 1 || context.requiredIds.has(id) || context.sharesById.has(id))
+      .filter((candidate) => !isReplaced(hanzi, candidate))
       .map(({ id, reading, leadingSense }) => ({
         hanzi,
-        reading: spacings.get(id)?.reading ?? addWordSpacing({ hanzi, reading }, leadingSense, getFrequency),
+        reading:
+          spacings.get(id)?.reading ??
+          addWordSpacing({ hanzi, reading }, leadingSense, getFrequency),
       }));
-    return [...new Map([...cedictReadings, ...tableRows].map((row) => [getRowId(row), row])).values()];
+    return [
+      ...new Map([...cedictReadings, ...tableRows].map((row) => [getRowId(row), row])).values(),
+    ];
   };
 
   return [...words].sort().flatMap((hanzi) =>

@@ -35,13 +35,14 @@ function listCandidates(hanzi: string, cedict: Cedict): CandidateReading[] {
     const senses = resolveSenses(cedict, records);
     const leadingSense = findLeadingSense(senses);
     const readings = records.map((record) => convertCedictPinyin(record.pinyin));
-    const reading = readings.find((text) => isProperName(text) === leadingSense?.isProperName) ?? readings[0];
+    const reading =
+      readings.find((text) => isProperName(text) === leadingSense?.isProperName) ?? readings[0];
     const isUsable = leadingSense && reading && parseReading(reading).length === hanzi.length;
     return isUsable ? [{ id, reading, senses, leadingSense }] : [];
   });
 }
 
-/** Sorts by the stated share, then everyday words first, then by pinyin-pro's default reading. */
+/** Sorts by the stated share, then pinyin-pro's default reading first, then everyday words. */
 function sortByLikelihood(
   hanzi: string,
   candidates: CandidateReading[],
@@ -52,19 +53,22 @@ function sortByLikelihood(
   const computeScore = ({ id, leadingSense }: CandidateReading) =>
     8 * Number(sharesById.get(id) === 'main') +
     4 * Number(sharesById.get(id) === 'common') +
-    2 * Number(leadingSense.kind === 'everyday') +
-    Number(id === defaultId);
+    2 * Number(id === defaultId) +
+    Number(leadingSense.kind === 'everyday');
   return candidates.sort(
-    (first, second) => computeScore(second) - computeScore(first) || second.senses.length - first.senses.length,
+    (first, second) =>
+      computeScore(second) - computeScore(first) || second.senses.length - first.senses.length,
   );
 }
 
-/** True when `candidate` differs from `main` only in tones and its first sense is one of `main`. */
+/** True when `candidate` differs from `main` only in tones and their meanings overlap. */
 function isToneVariant(candidate: CandidateReading, main: CandidateReading): boolean {
   if (toPlainPinyin(candidate.reading) !== toPlainPinyin(main.reading)) return false;
   const mainStems = new Set(main.senses.flatMap((sense) => extractStems(sense.text)));
-  const stems = extractStems(candidate.leadingSense.text);
-  return stems.filter((stem) => mainStems.has(stem)).length >= Math.max(1, stems.length / 2);
+  return candidate.senses.some(({ text }) => {
+    const stems = extractStems(text);
+    return stems.filter((stem) => mainStems.has(stem)).length >= Math.max(1, stems.length / 2);
+  });
 }
 
 function hasSyllableRecordings(reading: string, recordedSyllables: ReadonlySet<string>): boolean {
@@ -85,8 +89,8 @@ export function selectReadings(hanzi: string, context: ReadingContext): Candidat
     if (requiredIds.has(candidate.id)) return true;
     const hasAudio = hasSyllableRecordings(candidate.reading, lists.recordedSyllables);
     if (candidate === main) return hasAudio || lists.recordedWords.has(hanzi);
-    const isArchaic = ['literary', 'variant'].includes(candidate.leadingSense.kind);
-    if (isArchaic && !sharesById.has(candidate.id)) return false;
+    const isObscure = ['literary', 'variant', 'slang'].includes(candidate.leadingSense.kind);
+    if (isObscure && !sharesById.has(candidate.id)) return false;
     // Each full tone of a single character is kept, because compounds use it.
     const isFullToneCharacter = hanzi.length === 1 && !candidate.reading.endsWith('5');
     return hasAudio && (isFullToneCharacter || !isToneVariant(candidate, main));

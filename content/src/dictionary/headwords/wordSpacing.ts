@@ -18,7 +18,8 @@ function splitHeadword(hanzi: string, sense: Sense, getFrequency: GetFrequency):
   if (hanzi.length < 3 || sense.isProperName) return [hanzi];
   if (hanzi.length === 3) {
     const [head, tail] = [hanzi.slice(0, 1), hanzi.slice(1)];
-    const isVerbPhrase = removeParentheticals(sense.text).startsWith('to ') || '不没有'.includes(head);
+    const isVerbPhrase =
+      removeParentheticals(sense.text).startsWith('to ') || '不没有'.includes(head);
     return isVerbPhrase && isWord(tail) && !COMPLEMENT_PATTERN.test(hanzi) ? [head, tail] : [hanzi];
   }
   if (hanzi.length === 4) {
@@ -33,14 +34,23 @@ function splitHeadword(hanzi: string, sense: Sense, getFrequency: GetFrequency):
  * from a two-syllable word (dǎ diànhuà), and a term of four or more syllables is split into its
  * words (gāosù gōnglù). Four-character idioms stay joined, and names are already spaced.
  */
-export function addWordSpacing({ hanzi, reading }: WordKey, sense: Sense, getFrequency: GetFrequency): string {
+export function addWordSpacing(
+  { hanzi, reading }: WordKey,
+  sense: Sense,
+  getFrequency: GetFrequency,
+): string {
   // A two-syllable name is one word (Běidà), unless it ends in a geographic term (Huáng Hé).
-  if (/^.[^江河山湖海]$/.test(hanzi)) return reading.replace(/ ./, (start) => start.trim().toLowerCase());
+  if (/^.[^江河山湖海]$/.test(hanzi))
+    return reading.replace(/ ./, (start) => start.trim().toLowerCase());
   const stem = /\dr5$/.test(reading) ? hanzi.slice(0, -1) : hanzi;
   const words = splitHeadword(stem, sense, getFrequency);
   const startIndexes = words.map((_word, index) => words.slice(0, index).join('').length);
   return replaceSyllables(reading, (syllable, index) => {
-    const needsSpace = index > 0 && startIndexes.includes(index) && syllable.separator === '' && !isErhuaSuffix(syllable);
+    const needsSpace =
+      index > 0 &&
+      startIndexes.includes(index) &&
+      syllable.separator === '' &&
+      !isErhuaSuffix(syllable);
     return `${needsSpace ? ' ' : ''}${syllable.letters}${syllable.tone}`;
   });
 }

@@ -20,6 +20,8 @@ const TRAILING_NOTE_PATTERN = /,? (abbr\. (for|to|of)|also written|see also) \p{
 const PICTOGRAPH_PATTERN = / ?\(?[\u2600-\u27bf\u4dc0-\u4dff\u{1d400}-\u{1faff}]\ufe0f?\)?/gu;
 
 const EXPANSIONS: [RegExp, string][] = [
+  [/^\(phonetic\)$/, '(used for its sound)'],
+  [/^\((?!\w+ive|\w+fix|classifier|particle|interjection)([a-z]+)\)$/, 'kind of $1'],
   [/\bsb\b/g, 'someone'],
   [/\bsth\b/g, 'something'],
   [/\(lit\. (and|or) fig\.\)/g, '(literal $1 figurative)'],
@@ -66,7 +68,11 @@ export function cleanDefinition(definition: string): string {
   return splitGlosses(text)
     .filter((gloss) => !EDITORIAL_GLOSS_PATTERN.test(gloss) && isDisplayable(gloss))
     .map((gloss) => gloss.replace(/ ?\[[^\]]*\d[^\]]*\]/g, '').replace(TRAILING_NOTE_PATTERN, ''))
-    .map((gloss) => expandAbbreviations(gloss).replace(/\s+/g, ' ').replace(/^[,;: ]+|[,;: ]+$/g, ''))
+    .map((gloss) =>
+      expandAbbreviations(gloss)
+        .replace(/\s+/g, ' ')
+        .replace(/^[,;: ]+|[,;: ]+$/g, ''),
+    )
     .filter((gloss) => /[a-z\d]/i.test(gloss))
     .join('; ');
 }

@@ -51,7 +51,9 @@ export function removeRepeatedGlosses(senses: readonly string[]): string[] {
 
 const STOP_WORDS = new Set(
   `the and not for with from that this into one someone something etc used word measure especially
-  compounds figurative figuratively literally literary informal kind type very make have`.split(/\s+/),
+  compounds figurative figuratively literally literary informal kind type very make have`.split(
+    /\s+/,
+  ),
 );
 
 /** Returns crude stems of the English content words of `text`, for comparing meanings. */

@@ -50,6 +50,10 @@ const POINTER_PATTERN = new RegExp(
   'u',
 );
 
+/** A township or district that shares its name with an ordinary word (成功) is omitted. */
+const MINOR_PLACE_PATTERN =
+  /^[A-Z][^,]*(, an?)? ([Cc]ounty|[Dd]istrict|[Tt]own(ship)?|[Cc]ity in)\b/;
+
 const MAX_POINTER_DEPTH = 3;
 
 function createSenses(record: CedictRecord, definition: string): Sense[] {
@@ -77,11 +81,13 @@ function resolveDefinition(
   definition: string,
   depth: number,
 ): { senses: Sense[]; isFallback: boolean } {
-  const pointer = POINTER_PATTERN.exec(definition)?.groups;
+  const pointer = POINTER_PATTERN.exec(
+    definition.replace(/^\(?bound form (having .*, )?(?=used in)/, ''),
+  )?.groups;
   if (!pointer) return { senses: createSenses(record, definition), isFallback: false };
 
   const { label = '', relation = '', hanzi = '', pinyin, remainder = '' } = pointer;
-  const inlineMeaning = /^[,;:]? (?!and |or |etc|\()(.+)/.exec(remainder)?.[1];
+  const inlineMeaning = /^[,;:]? (?!and |or |etc|\(|\p{Script=Han})(.+)/u.exec(remainder)?.[1];
   const targetRecords = pinyin
     ? findRecords(cedict, hanzi, convertCedictPinyin(pinyin))
     : (cedict.get(hanzi) ?? []);
@@ -123,10 +129,9 @@ export function resolveSenses(
   records: readonly CedictRecord[],
   depth = 0,
 ): Sense[] {
-  const results = records
-    .flatMap((record) =>
-      record.english.map((definition) => resolveDefinition(cedict, record, definition, depth)),
-    );
+  const results = records.flatMap((record) =>
+    record.english.map((definition) => resolveDefinition(cedict, record, definition, depth)),
+  );
   // The senses of another spelling are included only when the headword has none of its own.
   const hasOwnSense = results.some(
     ({ senses, isFallback }) => !isFallback && !senses.every(isNameSense),
@@ -134,6 +139,7 @@ export function resolveSenses(
   return results
     .filter(({ isFallback }) => !(isFallback && hasOwnSense))
     .flatMap(({ senses }) => senses)
+    .filter((sense) => !(hasOwnSense && sense.isProperName && MINOR_PLACE_PATTERN.test(sense.text)))
     .sort((first, second) => getSenseRank(first) - getSenseRank(second));
 }
 
