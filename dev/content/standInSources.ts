@@ -19,7 +19,13 @@ const SYLLABLE_FILE_PATTERN = /^([a-z]+)([1-4])\.mp3$/;
 const SUBSTITUTED_SYLLABLES: Record<string, string[]> = {
   da: ['dia'],
   dai: ['dei'],
+  cai: ['cei'],
+  fo: ['fe'],
+  kai: ['kei'],
+  luan: ['lvan'],
+  na: ['nia'],
   tai: ['tei'],
+  ya: ['yai'],
   en: ['m', 'n', 'ng', 'hm', 'hng'],
 };
 

@@ -31,8 +31,8 @@ export function changeProsody(
   const onsetLength = ONSET_SECONDS * sampleRate;
   const speed = (input.length - onsetLength) / (outputLength - onsetLength);
   const output = new Float32Array(outputLength);
-  let previousCenter = 0;
-  for (let time = 0; time < outputLength;) {
+  let previousCenter = marks[0]!.position;
+  for (let time = previousCenter; time < outputLength;) {
     const inputTime = Math.min(time, onsetLength) + Math.max(0, time - onsetLength) * speed;
     const markIndex = marks.findLastIndex(({ position }) => position <= inputTime);
     const { position, semitones } = marks[markIndex]!;
@@ -45,11 +45,8 @@ export function changeProsody(
     const center = Math.round(time);
     const leftLength = Math.min(center - previousCenter, inputPeriod);
     const rightLength = Math.min(Math.round(time + outputPeriod) - center, inputPeriod);
-    for (
-      let offset = -leftLength;
-      offset < Math.min(rightLength, outputLength - center);
-      offset++
-    ) {
+    const endOffset = Math.min(rightLength, outputLength - center);
+    for (let offset = Math.max(-leftLength, -center); offset < endOffset; offset++) {
       const distance = offset < 0 ? -offset / leftLength : offset / rightLength;
       output[center + offset]! += (input[position + offset] ?? 0) * getFadeGain(1 - distance);
     }
