@@ -26,6 +26,8 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // The pack builder generates this module.
       'import/no-unresolved': ['error', { ignore: ['/freePackAssets$'] }],
+      // The type checker covers these two, without their false positives.
+      'import/namespace': 'off',
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
