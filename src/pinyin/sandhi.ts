@@ -69,6 +69,11 @@ function keepsFirstTone(clause: SpokenSyllable[], index: number): boolean {
     if (next.startsWord || YI_UNIT_PREFIXES.includes(previous.hanzi)) return true;
   }
   if (previous && `第${DIGITS}`.includes(previous.hanzi)) return true;
+  const precedingText = clause
+    .slice(0, index)
+    .map((syllable) => syllable.hanzi)
+    .join('');
+  if (precedingText.endsWith('地下')) return true;
   const remainingText = clause
     .slice(index)
     .map((syllable) => syllable.hanzi)

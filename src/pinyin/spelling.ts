@@ -42,3 +42,22 @@ export function toPlainPinyin(reading: string): string {
     .toLowerCase()
     .replaceAll('ü', 'v');
 }
+
+/** Returns where the syllables `start` up to `end` of `reading` lie in its formatted text. */
+export function locateSyllables(
+  reading: string,
+  toneStyle: ToneStyle,
+  { start, end }: { start: number; end: number },
+): { start: number; end: number } {
+  const syllables = parseReading(reading);
+  const measurePrefix = (syllableCount: number) => {
+    const tokens = syllables
+      .slice(0, syllableCount)
+      .map(({ separator, letters, tone }) => `${separator}${letters}${tone}`);
+    return formatReading(tokens.join(''), toneStyle).length;
+  };
+  return {
+    start: measurePrefix(start) + (syllables[start]?.separator.length ?? 0),
+    end: measurePrefix(end),
+  };
+}

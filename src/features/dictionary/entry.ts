@@ -42,6 +42,16 @@ export function createEntryId(hanzi: string, reading: string): string {
   return `${extractHanzi(hanzi).join('')}:${syllables.join('').toLowerCase()}`;
 }
 
+export function parseEntryId(id: string): { hanzi: string; reading: string } {
+  const [hanzi = '', reading = ''] = id.split(':');
+  return { hanzi, reading };
+}
+
+/** Stands for an entry that user data refers to and the active pack lacks. */
+export function createAbsentEntry(id: string): LockedEntry {
+  return { id, ...parseEntryId(id), isPhrase: false, tier: 'full', isLocked: true };
+}
+
 export function isUnlocked(entry: Entry | undefined): entry is UnlockedEntry {
   return entry?.isLocked === false;
 }

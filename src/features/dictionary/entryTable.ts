@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Entry } from './entry';
+import { type Entry, isUnlocked, type UnlockedEntry } from './entry';
 import { DamagedPackError, PACK_FILES, packRangeSchema, parsePackJson } from './packFormat';
 
 /**
@@ -58,6 +58,13 @@ function decodeLine(line: string): Entry {
   };
 }
 
+/** Decodes no line: a locked entry's line ends in its null content. */
+function extractUnlockedIds(lines: readonly string[]): string[] {
+  return lines
+    .filter((line) => !line.endsWith('null]'))
+    .map((line) => line.slice(0, line.indexOf('\t')));
+}
+
 /** The table's row order: by the UTF-16 code units of the id. */
 export function compareEntryIds(first: { id: string }, second: { id: string }): number {
   return Number(first.id > second.id) - Number(first.id < second.id);
@@ -71,6 +78,8 @@ export function encodeEntryTable(entries: readonly Entry[]): string {
 export class EntryTable {
   private readonly lines: string[];
   private readonly decodedEntries = new Map<number, Entry>();
+
+  private unlockedIds: Set<string> | undefined;
 
   constructor(text: string) {
     this.lines = text.split('\n');
@@ -88,8 +97,28 @@ export class EntryTable {
     return entry;
   }
 
+  getUnlockedIds(): ReadonlySet<string> {
+    this.unlockedIds ??= new Set(extractUnlockedIds(this.lines));
+    return this.unlockedIds;
+  }
+
+  getUnlockedIdsOfRows(rowIndexes: readonly number[]): string[] {
+    return extractUnlockedIds(rowIndexes.flatMap((rowIndex) => this.lines[rowIndex] ?? []));
+  }
+
+  /** Drops the ids that are locked or absent in this pack. */
+  filterUnlockedIds(ids: readonly string[]): string[] {
+    const unlockedIds = this.getUnlockedIds();
+    return ids.filter((id) => unlockedIds.has(id));
+  }
+
   findById(id: string): Entry | undefined {
     return this.findByLinePrefix(`${id}\t`)[0];
+  }
+
+  findUnlockedById(id: string): UnlockedEntry | undefined {
+    const entry = this.findById(id);
+    return isUnlocked(entry) ? entry : undefined;
   }
 
   /** Returns every reading of a headword. `hanzi` must not contain punctuation. */
