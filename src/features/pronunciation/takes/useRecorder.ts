@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+
+import { useDevice } from '@/src/device/device';
+import { useIsAppActive } from '@/src/device/useIsAppActive';
+import { acquireAudioFocus, releaseAudioFocus } from '@/src/features/playback/audioFocus';
+
+import { type Capture, type CaptureFailure, type CaptureResult, captureTake } from './captureTake';
+import { measureLevels } from '../signal/measureLevels';
+import type { PcmAudio } from '../signal/pcmAudio';
+
+export type RecorderFailure = CaptureFailure | 'saveFailed';
+
+export type RecorderState =
+  | { phase: 'idle'; failure?: RecorderFailure }
+  /** `levels` holds one value from 0 to 100 for each chunk so far. */
+  | { phase: 'recording'; elapsedMs: number; levels: number[] }
+  | { phase: 'saving' };
+
+const METER_RANGE_DB = 60;
+
+function measureMeterLevel(chunk: PcmAudio): number {
+  const levelDb = Math.max(-METER_RANGE_DB, ...measureLevels(chunk, 0.02));
+  return Math.min(100, 100 * (1 + levelDb / METER_RANGE_DB));
+}
+
+/** `saveTake` resolves to false when it rejects the audio as voiceless. */
+export function useRecorder(saveTake: (audio: PcmAudio) => Promise<boolean>) {
+  const { microphone, playHaptic } = useDevice();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const [state, setState] = useState<RecorderState>({ phase: 'idle' });
+  const captureRef = useRef<Capture | null>(null);
+
+  // A call, the background or another screen closes the microphone.
+  useEffect(() => () => captureRef.current?.cancel(), [isFocused, isAppActive]);
+
+  async function storeResult(result: CaptureResult): Promise<RecorderFailure | undefined> {
+    if ('failure' in result) return result.failure;
+    setState({ phase: 'saving' });
+    return saveTake(result.audio).then(
+      (isSaved) => (isSaved ? undefined : 'silence'),
+      () => 'saveFailed' as const,
+    );
+  }
+
+  async function startRecording(): Promise<void> {
+    if (captureRef.current) return;
+    const focusOwner = { key: 'microphone', onFocusLoss: () => captureRef.current?.cancel() };
+    const levels: number[] = [];
+    acquireAudioFocus(focusOwner);
+    playHaptic('selection');
+    setState({ phase: 'recording', elapsedMs: 0, levels: [] });
+    captureRef.current = captureTake(microphone, (chunk, elapsedMs) => {
+      levels.push(measureMeterLevel(chunk));
+      setState({ phase: 'recording', elapsedMs, levels: [...levels] });
+    });
+    const result = await captureRef.current.result;
+    releaseAudioFocus(focusOwner);
+    setState({ phase: 'idle', failure: await storeResult(result) });
+    captureRef.current = null;
+  }
+
+  return { state, startRecording, stopRecording: () => captureRef.current?.finish() };
+}
