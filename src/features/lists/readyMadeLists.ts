@@ -1,0 +1,45 @@
+import type { Dictionary } from '@/src/features/dictionary/dictionary';
+import { getCategoryRows } from '@/src/features/phrasebook/phraseBook';
+
+import type { NewList } from './listStorage';
+
+export interface ReadyMadeList extends NewList {
+  /** The list's size in the full edition. `entryIds` holds only the unlocked entries. */
+  totalCount: number;
+}
+
+export interface ReadyMadeGroup {
+  title: string;
+  lists: ReadyMadeList[];
+}
+
+function createReadyMadeList({ entries }: Dictionary, name: string, rows: number[]): ReadyMadeList {
+  return { name, entryIds: entries.getUnlockedIdsOfRows(rows), totalCount: rows.length };
+}
+
+/** The new HSK has one word list for its levels 7 to 9. */
+export function formatHskLevel(standard: 2 | 3, level: number): string {
+  return `${standard === 3 ? 'New HSK' : 'HSK'} ${level === 7 ? '7–9' : level}`;
+}
+
+export function createReadyMadeGroups(dictionary: Dictionary): ReadyMadeGroup[] {
+  const { firstWordRows, hskLevels, categories } = dictionary.catalog;
+  const createHskLists = (standard: 2 | 3) =>
+    hskLevels
+      .filter((hskLevel) => hskLevel.standard === standard)
+      .map(({ level, rows }) =>
+        createReadyMadeList(dictionary, formatHskLevel(standard, level), rows),
+      );
+
+  return [
+    { title: 'Start here', lists: [createReadyMadeList(dictionary, 'First words', firstWordRows)] },
+    { title: 'HSK 2.0', lists: createHskLists(2) },
+    { title: 'HSK 3.0', lists: createHskLists(3) },
+    {
+      title: 'Phrases',
+      lists: categories.map((category) =>
+        createReadyMadeList(dictionary, category.name, getCategoryRows(category)),
+      ),
+    },
+  ];
+}

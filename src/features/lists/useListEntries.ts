@@ -1,0 +1,58 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useUserDataMutation, useUserDataQuery } from '@/src/features/storage/useUserData';
+import { showToast } from '@/src/features/toast/toastStore';
+
+import {
+  addListEntries,
+  readListEntryIds,
+  readListIdsContaining,
+  removeListEntries,
+  reorderListEntries,
+  restoreListItems,
+} from './listStorage';
+
+/** Without `listId`, returns the entries of all lists. */
+export function useListEntryIds(listId?: string) {
+  return useUserDataQuery(['lists', 'entries', listId ?? 'all'], (database) =>
+    readListEntryIds(database, listId),
+  );
+}
+
+export function useListIdsContaining(entryIds: readonly string[]) {
+  return useUserDataQuery(['lists', 'containing', ...entryIds], (database) =>
+    readListIdsContaining(database, entryIds),
+  );
+}
+
+export function useAddListEntries() {
+  return useUserDataMutation('lists', addListEntries);
+}
+
+/** Shows the new order at once. A failed write brings the stored order back. */
+export function useReorderListEntries(listId: string): (entryIds: string[]) => void {
+  const queryClient = useQueryClient();
+  const { mutate } = useUserDataMutation('lists', reorderListEntries);
+  return (entryIds) => {
+    queryClient.setQueryData(['lists', 'entries', listId], entryIds);
+    mutate({ listId, entryIds });
+  };
+}
+
+/** Removes entries and shows `message` with an Undo button. */
+export function useRemoveListEntries(): (
+  listId: string,
+  entryIds: readonly string[],
+  message: string,
+) => void {
+  const { mutate: removeEntries } = useUserDataMutation('lists', removeListEntries);
+  const { mutate: restoreItems } = useUserDataMutation('lists', restoreListItems);
+  return (listId, entryIds, message) =>
+    removeEntries(
+      { listId, entryIds },
+      {
+        onSuccess: (items) =>
+          showToast(message, { label: 'Undo', onPress: () => restoreItems(items) }),
+      },
+    );
+}

@@ -1,0 +1,46 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useDevice } from '@/src/device/device';
+import { useUserDataMutation, useUserDataQuery } from '@/src/features/storage/useUserData';
+
+import {
+  deleteList,
+  insertList,
+  type NewList,
+  readLists,
+  renameList,
+  reorderLists,
+  type StudyList,
+} from './listStorage';
+
+export function useLists() {
+  return useUserDataQuery(['lists', 'summaries'], readLists);
+}
+
+/** Creates all the lists or none, and returns their ids. */
+export function useCreateLists() {
+  const { createUuid } = useDevice();
+  return useUserDataMutation('lists', async (transaction, newLists: NewList[], now) => {
+    const lists = newLists.map((list) => ({ ...list, id: createUuid() }));
+    for (const list of lists) await insertList(transaction, list, now);
+    return lists.map((list) => list.id);
+  });
+}
+
+export function useRenameList() {
+  return useUserDataMutation('lists', renameList);
+}
+
+export function useDeleteList() {
+  return useUserDataMutation('lists', deleteList);
+}
+
+/** Shows the new order at once. A failed write brings the stored order back. */
+export function useReorderLists(): (lists: StudyList[]) => void {
+  const queryClient = useQueryClient();
+  const { mutate } = useUserDataMutation('lists', reorderLists);
+  return (lists) => {
+    queryClient.setQueryData(['lists', 'summaries'], lists);
+    mutate(lists.map((list) => list.id));
+  };
+}

@@ -1,0 +1,171 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { OutputEvent, Sound } from '@/src/device/audio/audioOutput.types';
+import type { Device } from '@/src/device/device';
+import { getActiveDictionary } from '@/src/features/dictionary/dictionaryStore';
+import type { UnlockedEntry } from '@/src/features/dictionary/entry';
+import {
+  acquireAudioFocus,
+  hasAudioFocus,
+  releaseAudioFocus,
+} from '@/src/features/playback/audioFocus';
+import { loadClip } from '@/src/features/playback/loadClip';
+import { showAudioUnavailable } from '@/src/features/playback/playSound';
+import { encodeWav } from '@/src/features/pronunciation/signal/wav';
+import { useSettings } from '@/src/features/settings/settings';
+import { showToast } from '@/src/features/toast/toastStore';
+
+import {
+  createPlayerState,
+  type PlayerEvent,
+  type PlayerState,
+  type Playlist,
+  reducePlayer,
+} from './playerMachine';
+
+const SILENCE_SAMPLE_RATE = 8000;
+const MAX_SPEECH_SECONDS = 8;
+
+export interface PlayerStore {
+  /** Null while the player is closed. */
+  player: PlayerState | null;
+  openPlaylist(playlist: Playlist): void;
+  sendEvent(event: PlayerEvent): void;
+  closePlayer(): void;
+}
+
+function createSilence(seconds: number): Sound {
+  const samples = new Float32Array(seconds * SILENCE_SAMPLE_RATE);
+  return { bytes: encodeWav({ samples, sampleRate: SILENCE_SAMPLE_RATE }), format: 'wav' };
+}
+
+/**
+ * Plays the steps of the state machine. Android stops JavaScript timers in the background, so
+ * every wait is silent audio and every step follows a playback event.
+ */
+export function createPlayerStore({
+  audioOutput,
+  englishVoice,
+}: Pick<Device, 'audioOutput' | 'englishVoice'>): StoreApi<PlayerStore> {
+  const store = createStore<PlayerStore>(() => ({
+    player: null,
+    openPlaylist,
+    sendEvent,
+    closePlayer,
+  }));
+  const focusOwner = {
+    key: 'player',
+    onFocusLoss() {
+      sendEvent('pause');
+      releaseOutput();
+    },
+  };
+  /** Aborted when the step ends or pauses, so that its late callbacks are ignored. */
+  let stepController = new AbortController();
+  let hasEnglishVoice = true;
+
+  function openPlaylist(playlist: Playlist): void {
+    const modes = store.getState().player ?? { isRepeating: false, isShuffled: false };
+    const player = createPlayerState(playlist, modes, Math.random);
+    hasEnglishVoice = true;
+    store.setState({ player });
+    void playStep(player);
+  }
+
+  function closePlayer(): void {
+    releaseOutput();
+    store.setState({ player: null });
+  }
+
+  function sendEvent(event: PlayerEvent): void {
+    const previous = store.getState().player;
+    if (!previous) return;
+    const speaksEnglish = hasEnglishVoice && useSettings.getState().englishAfter;
+    const player = reducePlayer(previous, event, { speaksEnglish, random: Math.random });
+    store.setState({ player });
+    if (player.stepSerial !== previous.stepSerial) {
+      void playStep(player);
+    } else if (player.status === 'ended') {
+      releaseOutput();
+    } else if (player.status !== previous.status) {
+      stepController.abort();
+      audioOutput.pause();
+    }
+  }
+
+  function releaseOutput(): void {
+    if (!hasAudioFocus(focusOwner)) return;
+    stepController.abort();
+    audioOutput.stop();
+    audioOutput.setNowPlaying(null);
+    releaseAudioFocus(focusOwner);
+  }
+
+  function handleOutputEvent(event: OutputEvent): void {
+    if (event === 'failed') showAudioUnavailable();
+    sendEvent(
+      (
+        {
+          finished: 'stepFinished',
+          failed: 'stepFailed',
+          paused: 'pause',
+          resumed: 'play',
+        } as const
+      )[event],
+    );
+  }
+
+  function skipMissingVoice(): void {
+    hasEnglishVoice = false;
+    showToast('No English voice is installed, so only the Chinese will play.');
+    sendEvent('stepFinished');
+  }
+
+  /** Silence under the speech keeps the app awake, reports calls and limits the wait. */
+  function speakEnglish(entry: UnlockedEntry, signal: AbortSignal): void {
+    let hasStarted = false;
+    audioOutput.play(createSilence(MAX_SPEECH_SECONDS), 1, (event) => {
+      if (event === 'finished' && !hasStarted) skipMissingVoice();
+      else handleOutputEvent(event);
+    });
+    signal.addEventListener('abort', () => englishVoice.stop());
+    englishVoice.speak(entry.senses[0], (event) => {
+      if (signal.aborted) return;
+      if (event === 'started') hasStarted = true;
+      else if (event === 'finished') sendEvent('stepFinished');
+      else skipMissingVoice();
+    });
+  }
+
+  async function playStep({ playlist, order, position, step }: PlayerState): Promise<void> {
+    stepController.abort();
+    stepController = new AbortController();
+    const { signal } = stepController;
+    const { speed, playerGapSec } = useSettings.getState();
+    acquireAudioFocus(focusOwner);
+    audioOutput.stop();
+    try {
+      const entry = getActiveDictionary().entries.findUnlockedById(order[position] ?? '');
+      if (!entry) throw new Error(`Entry ${order[position]} is not in the active pack`);
+      audioOutput.setNowPlaying({
+        title: `${entry.hanzi} · ${entry.senses[0]}`,
+        artist: playlist.title,
+      });
+      if (step === 'english') {
+        speakEnglish(entry, signal);
+      } else if (step === 'gap') {
+        audioOutput.play(createSilence(playerGapSec), 1, handleOutputEvent);
+      } else {
+        const clip = await loadClip(entry.clip);
+        if (!signal.aborted) audioOutput.play(clip, speed, handleOutputEvent);
+      }
+    } catch {
+      // Deferred, so that a long run of missing entries does not overflow the stack.
+      queueMicrotask(() => {
+        if (!signal.aborted) handleOutputEvent('failed');
+      });
+    }
+  }
+
+  return store;
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import {
+  QUESTION_COUNTS,
+  QUESTION_TYPES,
+  SECONDS_PER_QUESTION,
+} from '@/src/features/quiz/quizOptions';
+import { createPreferenceStore } from '@/src/features/storage/createPreferenceStore';
+
+import { STUDY_MODE_IDS } from './studyModes';
+
+/** The last choices on the Study tab and in the quiz setup. */
+export const {
+  useStore: useStudyPreferences,
+  load: loadStudyPreferences,
+  update: updateStudyPreferences,
+} = createPreferenceStore(
+  'studyPreferences',
+  z.object({
+    source: z.string().catch(''),
+    mode: z.enum(STUDY_MODE_IDS).catch('leitner'),
+    questionCount: z.literal(QUESTION_COUNTS).catch(10),
+    secondsPerQuestion: z.literal(SECONDS_PER_QUESTION).catch(20),
+    questionType: z.enum(QUESTION_TYPES).catch('zh-en'),
+  }),
+);
