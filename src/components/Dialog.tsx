@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { layout } from '@/src/theme/layout';
+import { spacing } from '@/src/theme/metrics';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Overlay } from './Overlay';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  /** When false, a tap on the scrim does not cancel, so typed text survives a stray tap. */
+  isDismissible?: boolean;
+  onConfirm(): void;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  isBusy,
+  isDismissible,
+  onConfirm,
+  onCancel,
+  children,
+}: DialogProps) {
+  return (
+    <Overlay title={title} onClose={onCancel} isDismissible={isDismissible} style={styles.overlay}>
+      <Card title={title} style={layout.shrink}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+          {children}
+        </ScrollView>
+        <View style={layout.wrappingRow}>
+          <Button label={cancelLabel} onPress={onCancel} style={layout.grow} />
+          <Button
+            label={confirmLabel}
+            kind={isDestructive ? 'destructive' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+            style={layout.grow}
+          />
+        </View>
+      </Card>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'center', padding: spacing.gutter },
+});

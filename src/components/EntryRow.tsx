@@ -1,0 +1,123 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
+import type { Entry } from '@/src/features/dictionary/entry';
+import { findPhraseRegion, REGION_NAMES } from '@/src/features/phrasebook/phraseBook';
+import type { MatchMarks } from '@/src/features/search/markMatch';
+import { spacing } from '@/src/theme/metrics';
+import { hanziSizes } from '@/src/theme/typography';
+import { createStylesHook } from '@/src/theme/useColors';
+
+import { FlatPressable } from './FlatPressable';
+import { HanziText } from './HanziText';
+import { Icon } from './Icon';
+import { MarkedText } from './MarkedText';
+import { PinyinText } from './PinyinText';
+import { PlayButton } from './PlayButton';
+import { Tag } from './Tag';
+import { useOpenEntry } from './useOpenEntry';
+
+interface EntryRowProps {
+  entry: Entry;
+  marks?: MatchMarks;
+  /** `englishFirst` suits browsing phrases. `compact` keeps to two lines. */
+  arrangement?: 'chineseFirst' | 'englishFirst' | 'compact';
+  isDisabled?: boolean;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A flat, full-width row that opens its entry and plays it. */
+export function EntryRow({
+  entry,
+  marks,
+  arrangement = 'chineseFirst',
+  isDisabled,
+  trailing,
+  style,
+}: EntryRowProps) {
+  const styles = useStyles();
+  const openEntry = useOpenEntry();
+  const region = findPhraseRegion(useDictionary(), entry);
+  const isCompact = arrangement === 'compact';
+  const isEnglishFirst = arrangement === 'englishFirst';
+  const lineLimit = isCompact ? 1 : undefined;
+
+  const sense = !entry.isLocked && (
+    <MarkedText
+      text={entry.senses[marks?.sense?.index ?? 0] ?? ''}
+      markedRanges={marks?.sense?.ranges}
+      variant={isEnglishFirst ? 'strong' : 'small'}
+      color={isEnglishFirst ? 'text' : 'secondaryText'}
+      numberOfLines={lineLimit}
+    />
+  );
+
+  return (
+    <View testID="entry-row" style={[styles.row, style]}>
+      <FlatPressable
+        disabled={isDisabled}
+        onPress={() => openEntry(entry.id)}
+        style={styles.summary}
+      >
+        {isEnglishFirst && sense}
+        <View style={!isEnglishFirst && [styles.headword, !isCompact && styles.wrapping]}>
+          <HanziText
+            hanzi={entry.hanzi}
+            reading={entry.reading}
+            size={entry.hanzi.length > 4 || isEnglishFirst ? hanziSizes.small : hanziSizes.row}
+            markedRange={marks?.hanzi}
+            numberOfLines={lineLimit}
+            style={styles.hanzi}
+          />
+          <PinyinText
+            reading={entry.reading}
+            markedSyllables={marks?.syllables}
+            variant={isEnglishFirst ? 'small' : 'body'}
+            color={isEnglishFirst ? 'secondaryText' : 'text'}
+            numberOfLines={lineLimit}
+            style={styles.pinyin}
+          />
+        </View>
+        {!isEnglishFirst && sense}
+        {region && !isCompact && <Tag label={REGION_NAMES[region]} />}
+      </FlatPressable>
+      {entry.isLocked ? (
+        <FlatPressable
+          aria-label={`${entry.hanzi} is locked`}
+          onPress={() => openEntry(entry.id)}
+          style={styles.lock}
+        >
+          <Icon name="lock-closed" size={18} color="caption" />
+        </FlatPressable>
+      ) : (
+        <PlayButton entry={entry} />
+      )}
+      {trailing ?? <View style={styles.gutter} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  summary: {
+    flex: 1,
+    alignSelf: 'stretch',
+    gap: 2,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.control,
+  },
+  headword: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.control },
+  wrapping: { flexWrap: 'wrap' },
+  hanzi: { maxWidth: '100%' },
+  pinyin: { flexShrink: 1 },
+  lock: { alignItems: 'center' },
+  gutter: { width: spacing.gutter },
+}));

@@ -1,0 +1,25 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { sizes } from '@/src/theme/metrics';
+import { createStylesHook } from '@/src/theme/useColors';
+
+interface FlatPressableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A row or an inline control that is not raised. It tints while pressed. */
+export function FlatPressable({ style, ...pressableProps }: FlatPressableProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  target: { minHeight: sizes.control, minWidth: sizes.control, justifyContent: 'center' },
+  pressed: { backgroundColor: colors.accentFill },
+}));

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import type { PackStatus } from '@/src/features/upgrade/packStatus';
+import { PACK_FAILURE_MESSAGES } from '@/src/features/upgrade/upgradeMessages';
+import { useUpgrade } from '@/src/features/upgrade/useUpgrade';
+import { layout } from '@/src/theme/layout';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+function describePack(pack: PackStatus): { title: string; detail: string; fraction?: number } {
+  if (pack.state === 'failed') {
+    return { title: 'Full edition not installed', detail: PACK_FAILURE_MESSAGES[pack.failure] };
+  }
+  if (pack.state !== 'downloading' && pack.state !== 'paused') {
+    return { title: 'Installing the full edition', detail: 'Checking the download…', fraction: 1 };
+  }
+  const fraction = Math.min(pack.bytesDone / (pack.bytesTotal || 1), 1);
+  if (pack.state === 'paused')
+    return { title: 'Download paused', detail: PACK_FAILURE_MESSAGES.offline, fraction };
+  const [doneMegabytes, totalMegabytes] = [pack.bytesDone, pack.bytesTotal].map((bytes) =>
+    Math.round(bytes / BYTES_PER_MEGABYTE),
+  );
+  const detail =
+    pack.bytesTotal === 0 ? 'Preparing your download…' : `${doneMegabytes} of ${totalMegabytes} MB`;
+  return { title: 'Downloading the full edition', detail, fraction };
+}
+
+/** The state of a full pack that is on its way, with Retry when it has stopped. */
+export function PackProgress() {
+  const pack = useUpgrade((state) => state.pack);
+  const downloadPack = useUpgrade((state) => state.downloadPack);
+  const { title, detail, fraction } = describePack(pack);
+  return (
+    <View style={layout.row}>
+      <View style={[layout.fill, layout.tightStack]}>
+        <AppText variant="label" aria-live="polite" maxFontSizeMultiplier={1.25}>
+          {title}
+        </AppText>
+        {fraction !== undefined && <ProgressBar label="Download progress" fraction={fraction} />}
+        <AppText variant="hint" color="secondaryText" maxFontSizeMultiplier={1.25}>
+          {detail}
+        </AppText>
+      </View>
+      {(pack.state === 'paused' || pack.state === 'failed') && (
+        <Button label="Retry" kind="primary" onPress={downloadPack} />
+      )}
+    </View>
+  );
+}

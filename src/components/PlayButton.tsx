@@ -1,0 +1,18 @@
+import type { UnlockedEntry } from '@/src/features/dictionary/entry';
+import { useIsPlaying } from '@/src/features/playback/audioFocus';
+import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
+
+import { IconButton } from './IconButton';
+
+export function PlayButton({ entry }: { entry: UnlockedEntry }) {
+  const playEntry = usePlayEntry();
+  const isPlaying = useIsPlaying(entry.id);
+  return (
+    <IconButton
+      icon={isPlaying ? 'volume-high' : 'volume-medium-outline'}
+      label={`Play ${entry.hanzi}`}
+      isAccent={isPlaying}
+      onPress={() => playEntry(entry.id)}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { ReadyMadeList } from '@/src/features/lists/readyMadeLists';
+import { useAddListEntries } from '@/src/features/lists/useListEntries';
+import { useCreateLists, useLists } from '@/src/features/lists/useLists';
+
+import { formatEntryCount, formatNumber } from './formatCount';
+import { NavigationTile } from './NavigationTile';
+
+/** Adds the list in one tap. Once added it opens it, or first fills in entries unlocked since. */
+export function ReadyMadeListTile({ list }: { list: ReadyMadeList }) {
+  const navigation = useNavigation();
+  const { name, entryIds, totalCount } = list;
+  const addedList = useLists()?.find((candidate) => candidate.name === name);
+  const createLists = useCreateLists();
+  const addEntries = useAddListEntries();
+  const isComplete = addedList !== undefined && addedList.entryCount >= entryIds.length;
+  const total = formatEntryCount(totalCount);
+  const size =
+    entryIds.length === totalCount
+      ? total
+      : `${formatNumber(entryIds.length)} of ${total} unlocked`;
+
+  const pendingDetail = addedList
+    ? `Fill your “${name}” list with ${formatEntryCount(entryIds.length)}`
+    : size;
+
+  function handlePress() {
+    if (!addedList) createLists.mutate([list]);
+    else if (isComplete) navigation.navigate('ListDetail', { listId: addedList.id });
+    else addEntries.mutate({ listId: addedList.id, entryIds });
+  }
+
+  return (
+    <NavigationTile
+      icon={isComplete ? 'checkmark' : 'bookmark-outline'}
+      title={name}
+      detail={isComplete ? 'In your lists' : pendingDetail}
+      trailingIcon={isComplete ? 'chevron-forward' : 'add'}
+      disabled={entryIds.length === 0 || createLists.isPending}
+      onPress={handlePress}
+    />
+  );
+}

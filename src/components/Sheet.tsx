@@ -1,0 +1,66 @@
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout } from '@/src/theme/layout';
+import { radii, spacing } from '@/src/theme/metrics';
+import { createStylesHook } from '@/src/theme/useColors';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offsetY = useSharedValue(160);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  useEffect(() => offsetY.set(withTiming(0, { duration: 220 })), [offsetY]);
+
+  return (
+    <Overlay title={title} onClose={onClose} style={styles.overlay}>
+      <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
+        <View style={styles.handle} />
+        <View style={[layout.row, styles.header]}>
+          <AppText variant="heading" role="heading" numberOfLines={2} style={layout.fill}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.content}>{footer}</View>}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.track,
+  },
+  header: { paddingHorizontal: spacing.card, paddingVertical: spacing.sm },
+  content: { gap: spacing.control, padding: spacing.card, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsKeyboardVisible } from '@/src/device/useIsKeyboardVisible';
+import { layout } from '@/src/theme/layout';
+import { spacing } from '@/src/theme/metrics';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface TabScreenProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** The frame of a tab: a large title and the gear, which give way to the keyboard. */
+export function TabScreen({ title, children }: TabScreenProps) {
+  const navigation = useNavigation();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <View style={styles.screen}>
+      <View style={[layout.row, styles.header, isKeyboardVisible && styles.hidden]}>
+        <AppText variant="title" role="heading" style={layout.fill}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, paddingTop: spacing.control },
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.control },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,17 @@
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+/** Returns "1 card" or "1,200 cards". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatEntryCount(count: number): string {
+  return formatCount(count, 'entry', 'entries');
+}
+
+/** Returns "3 of 20" for index 2. */
+export function formatPosition(index: number, totalCount: number): string {
+  return `${formatNumber(index + 1)} of ${formatNumber(totalCount)}`;
+}

@@ -1,0 +1,103 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+
+import { shadows } from '@/src/theme/metrics';
+import { createStylesHook } from '@/src/theme/useColors';
+
+import type { Drag } from './dragTracker';
+import { useDragReorder } from './useDragReorder';
+
+interface ReorderableListProps<Item> {
+  items: readonly Item[];
+  getKey(item: Item): string;
+  /** The row has to fit two lines and end in a `DragHandle`. */
+  renderRow(item: Item): ReactNode;
+  onMove(fromIndex: number, toIndex: number): void;
+}
+
+/** The padding plus two lines of text, which grow with the system text size. */
+function getRowHeight(fontScale: number): number {
+  return Math.round(32 + 44 * Math.min(fontScale, 2));
+}
+
+/** Returns by how many rows the row at `index` moves to make room for the dragged one. */
+function getRowShift(index: number, drag: Drag | null): number {
+  if (!drag) return 0;
+  if (index > drag.fromIndex && index <= drag.toIndex) return -1;
+  return index < drag.fromIndex && index >= drag.toIndex ? 1 : 0;
+}
+
+export function ReorderableList<Item>({
+  items,
+  getKey,
+  renderRow,
+  onMove,
+}: ReorderableListProps<Item>) {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const rowHeight = getRowHeight(useWindowDimensions().fontScale);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const { gesture, drag, rowTop, setScrollOffset, setViewportHeight } = useDragReorder({
+    rowCount: items.length,
+    rowHeight,
+    scrollToOffset: (offset) => listRef.current?.scrollToOffset({ offset, animated: false }),
+    onMove,
+  });
+  const liftedRowPosition = useAnimatedStyle(() => ({ transform: [{ translateY: rowTop.get() }] }));
+  const draggedItem = drag ? items[drag.fromIndex] : undefined;
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        style={styles.viewport}
+      >
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={getKey}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
+          renderItem={({ item, index }) => (
+            <Animated.View
+              style={{
+                height: rowHeight,
+                opacity: index === drag?.fromIndex ? 0 : 1,
+                transform: [{ translateY: getRowShift(index, drag) * rowHeight }],
+                transitionProperty: 'transform',
+                transitionDuration: drag && !isMotionReduced ? 150 : 0,
+              }}
+            >
+              {renderRow(item)}
+            </Animated.View>
+          )}
+        />
+        {draggedItem !== undefined && (
+          <Animated.View
+            aria-hidden
+            style={[styles.liftedRow, { height: rowHeight }, liftedRowPosition]}
+          >
+            {renderRow(draggedItem)}
+          </Animated.View>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  viewport: { flex: 1, overflow: 'hidden' },
+  liftedRow: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.page,
+    boxShadow: shadows.accent,
+    pointerEvents: 'none',
+  },
+}));

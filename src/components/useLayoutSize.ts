@@ -1,0 +1,12 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** Pass `onLayout` to a view. The size is 0 by 0 until the view is laid out. */
+export function useLayoutSize() {
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A browser reports a covered screen as empty.
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }
+  return { ...size, onLayout };
+}

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Playlist } from '@/src/features/player/playerMachine';
+import { usePlayer } from '@/src/features/player/usePlayer';
+
+/** Starts a playlist and opens the Player screen. */
+export function usePlayList(): (playlist: Playlist) => void {
+  const navigation = useNavigation();
+  const openPlaylist = usePlayer((state) => state.openPlaylist);
+  return (playlist) => {
+    openPlaylist(playlist);
+    navigation.navigate('Player');
+  };
+}

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/src/components/AppText';
+import { Divider } from '@/src/components/Divider';
+import { ExampleSentence } from '@/src/components/ExampleSentence';
+import { HanziText } from '@/src/components/HanziText';
+import { Headword } from '@/src/components/Headword';
+import { Overline } from '@/src/components/Section';
+import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
+import type { UnlockedEntry } from '@/src/features/dictionary/entry';
+import { useEntryDetails } from '@/src/features/dictionary/useEntryDetails';
+import { findPhraseRegion, REGION_NAMES } from '@/src/features/phrasebook/phraseBook';
+import { useSettings } from '@/src/features/settings/settings';
+import { maskHanzi } from '@/src/features/study/maskHanzi';
+import { layout } from '@/src/theme/layout';
+import { getHeadwordSize } from '@/src/theme/typography';
+
+const MAX_SENSE_COUNT = 4;
+
+/** The characters are left uncoloured, because the colours would give the tones away. */
+export function CardFront({ entry }: { entry: UnlockedEntry }) {
+  const frontSide = useSettings((settings) => settings.frontSide);
+  const region = findPhraseRegion(useDictionary(), entry);
+  return (
+    <>
+      {frontSide === 'zh' ? (
+        <HanziText hanzi={entry.hanzi} size={getHeadwordSize(entry.hanzi)} isCentered />
+      ) : (
+        <>
+          <Overline isCentered>{region ? REGION_NAMES[region] : entry.pos}</Overline>
+          <AppText variant="statistic" isCentered>
+            {maskHanzi(entry.senses[0])}
+          </AppText>
+        </>
+      )}
+      <AppText variant="small" color="caption" isCentered>
+        Tap to flip
+      </AppText>
+    </>
+  );
+}
+
+export function CardBack({ entry }: { entry: UnlockedEntry }) {
+  const example = useEntryDetails(entry)?.examples[0];
+  const otherSenses = entry.senses.slice(1, MAX_SENSE_COUNT);
+  return (
+    <>
+      <Headword entry={entry} isCentered />
+      <Divider />
+      <View style={layout.tightStack}>
+        <AppText variant="statistic" isCentered>
+          {entry.senses[0]}
+        </AppText>
+        {otherSenses.length > 0 && (
+          <AppText variant="small" color="secondaryText" isCentered>
+            {otherSenses.join(' · ')}
+          </AppText>
+        )}
+      </View>
+      {example && <Divider />}
+      {example && <ExampleSentence example={example} isCentered />}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/src/components/AppText';
+import { ProgressBar } from '@/src/components/ProgressBar';
+import { StackScreen } from '@/src/components/StackScreen';
+import { UnlockedEntryGate } from '@/src/components/UnlockedEntryGate';
+import type { UnlockedEntry } from '@/src/features/dictionary/entry';
+import { recordStudyDay } from '@/src/features/history/studyDays';
+import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
+import { layout } from '@/src/theme/layout';
+import { spacing } from '@/src/theme/metrics';
+
+import { CardBack, CardFront } from './CardFaces';
+import { FlipCard } from './FlipCard';
+
+interface FlashcardScreenProps {
+  title: string;
+  entryId: string;
+  /** Changes whenever a card is dealt, even when it is the same entry again. */
+  dealKey: number;
+  progress: { fraction: number; label: string };
+  actions?: ReactNode;
+  renderFooter(card: { entry: UnlockedEntry; wasRevealed: boolean; flipCard(): void }): ReactNode;
+}
+
+/** One card with its progress, shared by both flashcard modes. */
+export function FlashcardScreen({
+  title,
+  entryId,
+  dealKey,
+  progress,
+  actions,
+  renderFooter,
+}: FlashcardScreenProps) {
+  const playEntry = usePlayEntry();
+  const [deal, setDeal] = useState({ key: dealKey, flipCount: 0 });
+  if (deal.key !== dealKey) setDeal({ key: dealKey, flipCount: 0 });
+  const isFlipped = deal.flipCount % 2 === 1;
+
+  function flipCard() {
+    setDeal({ key: dealKey, flipCount: deal.flipCount + 1 });
+    if (!isFlipped) void playEntry(entryId);
+    recordStudyDay();
+  }
+
+  return (
+    <UnlockedEntryGate entryId={entryId}>
+      {(entry) => (
+        <StackScreen
+          title={title}
+          leaveButton="close"
+          actions={actions}
+          footer={renderFooter({ entry, wasRevealed: deal.flipCount > 0, flipCard })}
+        >
+          <View style={styles.content}>
+            <View style={layout.row}>
+              <View style={layout.fill}>
+                <ProgressBar label="Session progress" fraction={progress.fraction} />
+              </View>
+              <AppText variant="label" color="secondaryText">
+                {progress.label}
+              </AppText>
+            </View>
+            <FlipCard
+              key={dealKey}
+              isFlipped={isFlipped}
+              onFlip={flipCard}
+              front={<CardFront entry={entry} />}
+              back={<CardBack entry={entry} />}
+            />
+          </View>
+        </StackScreen>
+      )}
+    </UnlockedEntryGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xs,
+  },
+});

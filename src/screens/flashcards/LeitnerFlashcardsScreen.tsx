@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/src/components/Button';
+import { EmptySourceScreen } from '@/src/components/EmptySourceScreen';
+import { formatNumber } from '@/src/components/formatCount';
+import { IconButton } from '@/src/components/IconButton';
+import { PlayButton } from '@/src/components/PlayButton';
+import { StackScreen } from '@/src/components/StackScreen';
+import { isNewCard } from '@/src/features/flashcards/leitner';
+import {
+  countReviews,
+  isBreakDue,
+  type LeitnerSession,
+} from '@/src/features/flashcards/leitnerSession';
+import { loadLeitnerSession, useLeitnerSession } from '@/src/features/flashcards/useLeitnerSession';
+import { useSourceName, useStudySession } from '@/src/features/study/useStudySource';
+import { layout } from '@/src/theme/layout';
+
+import { FlashcardScreen } from './FlashcardScreen';
+import { GRADE_BUTTON_HEIGHT, GradeButton } from './GradeButton';
+import { SessionSummary } from './SessionSummary';
+import type { ScreenProps } from '../routes';
+
+export function LeitnerFlashcardsScreen(screenProps: ScreenProps<'LeitnerFlashcards'>) {
+  const initialSession = useStudySession(screenProps.route.params.source, loadLeitnerSession);
+  return initialSession ? <LeitnerReview initialSession={initialSession} {...screenProps} /> : null;
+}
+
+function LeitnerReview({
+  initialSession,
+  route,
+  navigation,
+}: ScreenProps<'LeitnerFlashcards'> & { initialSession: LeitnerSession }) {
+  const title = useSourceName(route.params.source);
+  const { session, canUndo, answerCard, undoAnswer } = useLeitnerSession(initialSession);
+  const [lastBreakAt, setLastBreakAt] = useState(0);
+  const [card] = session.queue;
+  const reviewCount = countReviews(session);
+  const undoButton = canUndo && (
+    <IconButton icon="arrow-undo-outline" label="Undo last answer" onPress={undoAnswer} />
+  );
+
+  if (!card && session.scheduledCards.length === 0) return <EmptySourceScreen title={title} />;
+
+  if (!card || (isBreakDue(session) && reviewCount > lastBreakAt)) {
+    const footer = (
+      <View style={layout.wrappingRow}>
+        {!card && (
+          <Button
+            label="Practise anyway"
+            onPress={() => navigation.replace('SimpleFlashcards', route.params)}
+            style={layout.grow}
+          />
+        )}
+        <Button
+          label={card ? 'Stop here' : 'Done'}
+          kind={card ? 'secondary' : 'primary'}
+          onPress={() => navigation.goBack()}
+          style={layout.grow}
+        />
+        {card && (
+          <Button
+            label="Keep going"
+            kind="primary"
+            onPress={() => setLastBreakAt(reviewCount)}
+            style={layout.grow}
+          />
+        )}
+      </View>
+    );
+    return (
+      <StackScreen title={title} leaveButton="close" actions={undoButton} footer={footer}>
+        <SessionSummary session={session} />
+      </StackScreen>
+    );
+  }
+
+  return (
+    <FlashcardScreen
+      title={title}
+      entryId={card.entryId}
+      dealKey={reviewCount}
+      actions={undoButton}
+      progress={{
+        fraction: session.knownCount / (session.knownCount + session.queue.length),
+        label: `${isNewCard(card) ? 'New' : `Box ${card.box}`} · ${formatNumber(session.queue.length)} left`,
+      }}
+      renderFooter={({ entry, wasRevealed, flipCard }) =>
+        wasRevealed ? (
+          <View style={layout.row}>
+            <GradeButton box={card.box} isKnown={false} onPress={() => answerCard(card, false)} />
+            <PlayButton entry={entry} />
+            <GradeButton box={card.box} isKnown onPress={() => answerCard(card, true)} />
+          </View>
+        ) : (
+          <Button
+            label="Show answer"
+            kind="primary"
+            onPress={flipCard}
+            style={{ minHeight: GRADE_BUTTON_HEIGHT }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useEffect, useState } from 'react';
+
+import { ActionTiles } from '@/src/components/ActionTiles';
+import { Button } from '@/src/components/Button';
+import { Card } from '@/src/components/Card';
+import { EmptyState } from '@/src/components/EmptyState';
+import { IconButton } from '@/src/components/IconButton';
+import { ListOptionsSheet } from '@/src/components/ListOptionsSheet';
+import { ScrollingContent } from '@/src/components/ScrollingContent';
+import { StackScreen } from '@/src/components/StackScreen';
+import { StudyModeSheet } from '@/src/components/StudyModeSheet';
+import { usePlayList } from '@/src/components/usePlayList';
+import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
+import { useListEntryIds } from '@/src/features/lists/useListEntries';
+import { useLists } from '@/src/features/lists/useLists';
+
+import { ListEntries } from './ListEntries';
+import type { ScreenProps } from '../routes';
+
+export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'>) {
+  const { listId } = route.params;
+  const { entries } = useDictionary();
+  const lists = useLists();
+  const entryIds = useListEntryIds(listId);
+  const playList = usePlayList();
+  const [sheet, setSheet] = useState<'options' | 'flashcards' | null>(null);
+  const list = lists?.find(({ id }) => id === listId);
+  const isDeleted = lists !== undefined && !list;
+
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  if (!list || !entryIds) return <StackScreen title={list?.name ?? 'List'} />;
+  const unlockedIds = entries.filterUnlockedIds(entryIds);
+  const source = `list:${listId}` as const;
+
+  return (
+    <StackScreen
+      title={list.name}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="List options"
+          onPress={() => setSheet('options')}
+        />
+      }
+      showsMiniPlayer
+    >
+      {unlockedIds.length > 0 && (
+        <ActionTiles
+          actions={[
+            {
+              label: 'Play list',
+              icon: 'play',
+              onPress: () => playList({ title: list.name, entryIds: unlockedIds }),
+            },
+            { label: 'Flashcards', icon: 'albums-outline', onPress: () => setSheet('flashcards') },
+            {
+              label: 'Quiz',
+              icon: 'timer-outline',
+              onPress: () => navigation.navigate('QuizSetup', { source }),
+            },
+          ]}
+        />
+      )}
+      <ListEntries listId={listId} entryIds={entryIds}>
+        <ScrollingContent>
+          <Card>
+            <EmptyState
+              icon="bookmark-outline"
+              title="This list is empty"
+              message="Add words from any entry."
+            >
+              <Button
+                label="Find a word"
+                kind="primary"
+                onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
+              />
+            </EmptyState>
+          </Card>
+        </ScrollingContent>
+      </ListEntries>
+      {sheet === 'options' && <ListOptionsSheet list={list} onClose={() => setSheet(null)} />}
+      {sheet === 'flashcards' && (
+        <StudyModeSheet
+          title="Flashcards"
+          source={source}
+          modes={['leitner', 'simple']}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import { Button } from '@/src/components/Button';
+import { EmptySourceScreen } from '@/src/components/EmptySourceScreen';
+import { formatPosition } from '@/src/components/formatCount';
+import { LeaveConfirmation } from '@/src/components/LeaveConfirmation';
+import { StackScreen } from '@/src/components/StackScreen';
+import { createQuestions, type Question } from '@/src/features/quiz/createQuestions';
+import { isQuizComplete } from '@/src/features/quiz/quizSession';
+import { useQuizSession } from '@/src/features/quiz/useQuizSession';
+import { useStudySession } from '@/src/features/study/useStudySource';
+
+import { QuestionView } from './QuestionView';
+import type { ScreenProps } from '../routes';
+
+export function QuizScreen(screenProps: ScreenProps<'Quiz'>) {
+  const { source, questionCount, questionType } = screenProps.route.params;
+  const questions = useStudySession(source, (entryIds, { dictionary }) =>
+    createQuestions(entryIds, questionCount, {
+      entries: dictionary.entries,
+      questionType,
+      random: Math.random,
+    }),
+  );
+  return questions ? <Quiz questions={questions} {...screenProps} /> : null;
+}
+
+function Quiz({ questions, route, navigation }: ScreenProps<'Quiz'> & { questions: Question[] }) {
+  const { source, ...options } = route.params;
+  const { session, submitResponse, showNextQuestion, finishQuiz } = useQuizSession(
+    questions,
+    source,
+    options,
+  );
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const question = questions[session.questionIndex];
+  const response = session.responses[session.questionIndex];
+  const isComplete = isQuizComplete(session);
+  if (!question) return <EmptySourceScreen title="Quiz" />;
+
+  return (
+    <StackScreen
+      title={`Question ${formatPosition(session.questionIndex, questions.length)}`}
+      leaveButton="close"
+      footer={
+        isComplete ? (
+          <Button
+            label="See result"
+            kind="primary"
+            onPress={() => finishQuiz((resultId) => navigation.replace('QuizResult', { resultId }))}
+          />
+        ) : (
+          <Button label="Next" kind="primary" disabled={!response} onPress={showNextQuestion} />
+        )
+      }
+    >
+      <QuestionView
+        key={session.questionIndex}
+        question={question}
+        options={options}
+        response={response}
+        isPaused={isConfirmingLeave}
+        onRespond={(newResponse) => submitResponse(question, newResponse)}
+      />
+      <LeaveConfirmation
+        isEnabled={!isComplete}
+        title="Leave this quiz?"
+        message="An unfinished quiz isn't scored or saved."
+        leaveLabel="Leave"
+        onOpenChange={setIsConfirmingLeave}
+      />
+    </StackScreen>
+  );
+}

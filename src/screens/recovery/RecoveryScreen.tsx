@@ -1,0 +1,72 @@
+import type { FallbackProps } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/src/components/Button';
+import { Card } from '@/src/components/Card';
+import { EmptyState } from '@/src/components/EmptyState';
+import { ScrollingContent } from '@/src/components/ScrollingContent';
+import { useDevice } from '@/src/device/device';
+import { DamagedPackError } from '@/src/features/dictionary/packFormat';
+import { showSaveFailure } from '@/src/features/toast/toastStore';
+import { uninstallPack } from '@/src/features/upgrade/installedPack';
+import { useIsOwner } from '@/src/features/upgrade/useUpgrade';
+
+/** Another browser tab holds the app's storage. */
+export class AlreadyOpenError extends Error {}
+
+const PROBLEMS = {
+  alreadyOpen: {
+    icon: 'copy-outline',
+    title: 'Tingshuo is open in another tab',
+    message: 'Close the other tab, then reload this one.',
+    actionLabel: 'Reload',
+  },
+  damagedPack: {
+    icon: 'cloud-download-outline',
+    title: 'The full edition is damaged',
+    message: 'A new download will mend it. Your lists, progress and recordings are safe.',
+    actionLabel: 'Download again',
+  },
+  unexpected: {
+    icon: 'alert-circle-outline',
+    title: 'Something went wrong',
+    message:
+      'Your lists, progress and recordings are safe. If this keeps happening, check that the phone has some free storage.',
+    actionLabel: 'Restart Tingshuo',
+  },
+} as const;
+
+function identifyProblem(error: unknown, isOwner: boolean): keyof typeof PROBLEMS {
+  if (error instanceof AlreadyOpenError) return 'alreadyOpen';
+  return error instanceof DamagedPackError && isOwner ? 'damagedPack' : 'unexpected';
+}
+
+export function RecoveryScreen({ error }: FallbackProps) {
+  const device = useDevice();
+  const problem = identifyProblem(error, useIsOwner());
+  const { actionLabel, ...description } = PROBLEMS[problem];
+
+  async function recover() {
+    // An owner without an installed pack starts the download at launch.
+    if (problem === 'damagedPack') await uninstallPack(device);
+    await device.reloadApp();
+  }
+
+  return (
+    <ScrollingContent contentContainerStyle={styles.content}>
+      <Card>
+        <EmptyState {...description}>
+          <Button
+            label={actionLabel}
+            kind="primary"
+            onPress={() => recover().catch(showSaveFailure)}
+          />
+        </EmptyState>
+      </Card>
+    </ScrollingContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});
