@@ -1,0 +1,50 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useState } from 'react';
+
+import { DownloadBanner } from '@/src/components/DownloadBanner';
+import { useUpgradeSync } from '@/src/features/upgrade/useUpgrade';
+import { darkColors } from '@/src/theme/colors';
+import { useColors } from '@/src/theme/useColors';
+
+import { linking } from './linking';
+import { RootStack } from './RootStack';
+
+export function Navigation() {
+  const colors = useColors();
+  const navigationRef = useNavigationContainerRef();
+  const [isOnUpgradeScreen, setIsOnUpgradeScreen] = useState(false);
+  useUpgradeSync();
+
+  const theme = {
+    ...DefaultTheme,
+    dark: colors === darkColors,
+    colors: {
+      ...DefaultTheme.colors,
+      background: colors.page,
+      card: colors.tabBar,
+      border: colors.border,
+    },
+  };
+  const trackRoute = () =>
+    setIsOnUpgradeScreen(navigationRef.getCurrentRoute()?.name === 'Upgrade');
+
+  return (
+    <>
+      {!isOnUpgradeScreen && <DownloadBanner />}
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        linking={linking}
+        documentTitle={{ enabled: false }}
+        onReady={trackRoute}
+        onStateChange={trackRoute}
+      >
+        <RootStack />
+      </NavigationContainer>
+    </>
+  );
+}
