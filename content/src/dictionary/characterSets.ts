@@ -32,6 +32,10 @@ export function isTraditional(character: string): boolean {
   return !STANDARD_HANZI.has(character) && isHanzi(character) && isConvertedByOpenCc(character);
 }
 
+export function containsHanzi(text: string): boolean {
+  return /\p{Script=Han}/u.test(text);
+}
+
 /** True when every Chinese character of `text` is a simplified character of GB 2312. */
 export function hasOnlyStandardHanzi(text: string): boolean {
   return extractHanzi(text).every((character) => STANDARD_HANZI.has(character));

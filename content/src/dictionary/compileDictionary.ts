@@ -27,7 +27,7 @@ export function compileEntries(
   const phraseIds = new Set(phrases.map((phrase) => phrase.id));
   const entries = [...words.filter((word) => !phraseIds.has(word.id)), ...phrases];
   return attachExamples(
-    linkEntries(entries, wordIndex),
+    linkEntries(entries, wordIndex, tables.componentGlosses),
     [...tables.examples, ...tables.supplementaryExamples],
     indexSentences(sentencePairs, createSentenceLexicon(wordIndex, cedict)),
   ).sort(compareEntryIds);
@@ -42,11 +42,10 @@ export async function compileDictionary({
 }: {
   sourcesDirectory: string | null;
 }): Promise<CompiledDictionary> {
-  const pendingCedict = loadCedict();
   const tables = loadTables();
   const hasGlyph = loadGlyphCoverage();
   const sentencePairs = sourcesDirectory === null ? [] : readTatoeba(sourcesDirectory);
-  const entries = compileEntries(tables, await pendingCedict, sentencePairs);
+  const entries = compileEntries(tables, await loadCedict(), sentencePairs);
   const errors = [...findEntryErrors(entries, hasGlyph), ...findFreeCountErrors(entries)];
   if (errors.length > 0) throw new Error(`Invalid dictionary content:\n${errors.join('\n')}`);
   return { entries, catalog: buildCatalog(entries, tables) };

@@ -3,7 +3,7 @@ import { extractHanzi, parseReading } from '@/src/pinyin/reading';
 
 import { isProperName } from './cedict/loadCedict';
 import type { CompiledEntry } from './compiledDictionary';
-import { findMode, groupBy } from './groupBy';
+import { groupBy } from './groupBy';
 import { shortenGloss } from './senses/firstSense';
 import {
   extractSenseStems,
@@ -11,6 +11,7 @@ import {
   removeParentheticals,
   splitGlosses,
 } from './senses/glosses';
+import { type ContentTables, indexRowsById } from './tables/loadTables';
 import { findWord, type WordIndex } from './wordIndex';
 
 const MAX_TILE_GLOSS_LENGTH = 24;
@@ -18,8 +19,9 @@ const MAX_TILE_GLOSS_LENGTH = 24;
 /** The number of leading senses of a word that its characters' glosses are compared with. */
 const COMPARED_SENSE_COUNT = 3;
 
-/** The number of words that must share a gloss for it to replace the character's first gloss. */
-const MIN_USUAL_GLOSS_COUNT = 2;
+/** In a foreign name of three or more characters, these only spell sounds. */
+const TRANSCRIPTION_CHARACTERS =
+  '阿埃艾爱安奥澳巴班比彼波伯布达丹德迪蒂顿多俄尔法菲芬夫弗福哥格哈荷华基吉加贾卡凯柯科克肯库拉莱兰朗劳勒雷里利丽莉林鲁伦罗洛马玛迈麦曼梅蒙米摩莫墨姆拿纳奈尼纽诺帕普奇乔萨塞桑瑟森莎士斯思苏索塔泰坦特提图托瓦威韦维温沃乌西希锡夏辛牙雅亚耶伊意印约泽兹';
 
 /** Unstressed at the end of a word, these have no meaning of their own. */
 const SUFFIX_GLOSSES: Record<string, string> = {
@@ -65,24 +67,19 @@ function listCharacterUses(words: readonly CompiledEntry[], wordIndex: WordIndex
     return parseReading(word.reading.toLowerCase()).map(({ letters, tone }, index) => {
       const key = { hanzi: characters[index] ?? '', reading: `${letters}${tone}` };
       const character = findWord(wordIndex, key) ?? wordIndex.get(key.hanzi)?.[0];
+      // In a longer word, a gloss equal to the whole meaning is an abbreviation: 维 for 维生素.
       const matchingGloss = glossesById
         .get(character?.id ?? '')
-        ?.find(({ stems }) => stems.length > 0 && stems.every((stem) => wordStems.has(stem)));
+        ?.find(({ text, stems }, glossIndex) => stems.length > 0 && stems.every((stem) => wordStems.has(stem)) &&
+          (characters.length === 2 || glossIndex === 0 || text.toLowerCase() !== word.senses[0].toLowerCase()));
       return { word, ...key, character, matchingGloss: matchingGloss?.text };
     });
   });
 }
 
-/** Returns the gloss that `character` matches most often in `uses`, or else its first gloss. */
-function findUsualGloss(character: CompiledEntry, uses: readonly CharacterUse[]): string {
-  const firstGloss = getFirstGloss(character);
-  // A gloss such as "not" or "one" has no stem to match, so it cannot be outvoted fairly.
-  if (extractStems(firstGloss).length === 0) return firstGloss;
-  const votes = uses.flatMap((use) =>
-    isProperName(use.word.reading) ? [] : (use.matchingGloss ?? []),
-  );
-  const firstGlossVotes = Array<string>(MIN_USUAL_GLOSS_COUNT - 1).fill(firstGloss);
-  return findMode([...firstGlossVotes, ...votes]) ?? firstGloss;
+function isTranscribedName({ hanzi, reading }: CompiledEntry): boolean {
+  const count = Array.from(hanzi).filter((character) => TRANSCRIPTION_CHARACTERS.includes(character)).length;
+  return isProperName(reading) && hanzi.length >= 3 && count > hanzi.length / 2;
 }
 
 /**
@@ -92,22 +89,20 @@ function findUsualGloss(character: CompiledEntry, uses: readonly CharacterUse[])
 export function createCharacterTiles(
   words: readonly CompiledEntry[],
   wordIndex: WordIndex,
+  glossRows: ContentTables['componentGlosses'],
 ): Map<string, EntryComponent[]> {
   const uses = listCharacterUses(words, wordIndex);
-  const usualGlosses = new Map(
-    Array.from(
-      groupBy(uses, (use) => use.character),
-      ([character, characterUses]) => [
-        character,
-        character && findUsualGloss(character, characterUses),
-      ],
-    ),
-  );
-  const createTile = ({ hanzi, reading, character, matchingGloss }: CharacterUse) => ({
-    hanzi,
-    reading,
-    gloss: SUFFIX_GLOSSES[hanzi + reading] ?? matchingGloss ?? usualGlosses.get(character) ?? '',
-    entryId: character?.id,
+  const glossRowsById = indexRowsById('component-glosses.tsv', glossRows);
+  const selectGloss = ({ word, hanzi, reading, character, matchingGloss }: CharacterUse) => {
+    if (TRANSCRIPTION_CHARACTERS.includes(hanzi) && isTranscribedName(word)) return '(for its sound)';
+    const usualGloss = character && (glossRowsById.get(character.id)?.gloss ?? getFirstGloss(character));
+    return SUFFIX_GLOSSES[hanzi + reading] ?? matchingGloss ?? usualGloss ?? '';
+  };
+  const createTile = (use: CharacterUse) => ({
+    hanzi: use.hanzi,
+    reading: use.reading,
+    gloss: selectGloss(use),
+    entryId: use.character?.id,
   });
   return new Map(
     Array.from(

@@ -12,9 +12,3 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
-
-/** Returns the most frequent of `values`. The earliest one wins a tie. */
-export function findMode<Value>(values: Iterable<Value>): Value | undefined {
-  const groups = [...groupBy(values, (value) => value).values()];
-  return groups.sort((first, second) => second.length - first.length)[0]?.[0];
-}

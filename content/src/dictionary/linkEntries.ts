@@ -3,6 +3,7 @@ import { extractHanzi, parseReading } from '@/src/pinyin/reading';
 import type { CompiledEntry } from './compiledDictionary';
 import { createCharacterTiles, linkMeasureWords } from './components';
 import { groupBy } from './groupBy';
+import type { ContentTables } from './tables/loadTables';
 import { compareByFrequency, findWord, type WordIndex } from './wordIndex';
 
 const MAX_COMPOUND_COUNT = 12;
@@ -49,6 +50,7 @@ function compareFreeThenShortest(first: CompiledEntry, second: CompiledEntry): n
 export function linkEntries(
   entries: readonly CompiledEntry[],
   wordIndex: WordIndex,
+  componentGlosses: ContentTables['componentGlosses'],
 ): CompiledEntry[] {
   const getCompoundIds = createContainerLookup(
     [...wordIndex.values()]
@@ -66,6 +68,7 @@ export function linkEntries(
   const characterTiles = createCharacterTiles(
     entries.filter((entry) => entry.details.components.length === 0),
     wordIndex,
+ componentGlosses,
   );
   return entries.map((entry) => ({
     ...entry,

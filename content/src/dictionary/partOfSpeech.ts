@@ -1,4 +1,4 @@
-import { findMode, groupBy } from './groupBy';
+import { groupBy } from './groupBy';
 import { removeParentheticals, splitGlosses } from './senses/glosses';
 import type { PartOfSpeech } from './tables/rowSchemas';
 
@@ -43,13 +43,19 @@ const FORM_PATTERNS: [PartOfSpeech, RegExp][] = [
   ],
   [
     'adjective',
-    /^(very|not|too) |^[\w-]{2,}(ous|ful|less|ive|[ai]ble|(?<!f|d)ish|[^e]ed|ical|ic)$/,
+    /^(very|not|too) |^[\w-]{2,}(ous|ful|less|ive|[ai]ble|(?<!f|d)ish|[^e]ed|ical|ic|-free|like)$|^\w+ly \w+(ed|n)$/,
   ],
 ];
 
 /** Languages, peoples, currencies and the like are capitalized, but are common nouns. */
 const CAPITALIZED_NOUN_PATTERN =
-  /.[语文话人币元菜餐教徒族字医药剧服装历式茶]$|^(星期|礼拜|周).$|月$/;
+  /.[语文话人币元菜餐教徒族字医药剧服装历式茶]$|^(星期|礼拜|周).$|(月|主义)$/;
+
+/** Returns the most frequent of `values`. The earliest one wins a tie. */
+function findMode<Value>(values: Iterable<Value>): Value | undefined {
+  const groups = [...groupBy(values, (value) => value).values()];
+  return groups.sort((first, second) => second.length - first.length)[0]?.[0];
+}
 
 function getBareGlosses(sense: string): string[] {
   return splitGlosses(removeParentheticals(sense));
@@ -59,16 +65,14 @@ function isVerbGloss(gloss: string): boolean {
   return /^to (?!(the|a|an|some|one's|this|that|what) )/.test(gloss);
 }
 
-/** Learns the lexicon from the non-verb glosses of words whose first tag is not `verb`. */
+/** Learns the lexicon from the words that have only one tag besides `verb`. */
 export function buildGlossLexicon(words: readonly PosEvidence[]): GlossLexicon {
-  const votes = words.flatMap(({ senses, sourceTags: [tag] }) =>
-    tag === 'noun' || tag === 'adjective' || tag === 'adverb'
-      ? senses
-          .slice(0, 4)
-          .flatMap(getBareGlosses)
-          .map((gloss) => ({ gloss, tag }))
-      : [],
-  );
+  const votes = words.flatMap(({ senses, sourceTags }) => {
+    const [tag, ...otherTags] = sourceTags.filter((sourceTag) => sourceTag !== 'verb');
+    const isContentWord = tag === 'noun' || tag === 'adjective' || tag === 'adverb';
+    if (!isContentWord || otherTags.length > 0) return [];
+    return senses.slice(0, 4).flatMap(getBareGlosses).map((gloss) => ({ gloss, tag }));
+  });
   const lexicon = new Map<string, PartOfSpeech>();
   for (const [gloss, glossVotes] of groupBy(votes, (vote) => vote.gloss)) {
     lexicon.set(gloss, findMode(glossVotes.map((vote) => vote.tag)) ?? 'noun');
@@ -96,6 +100,8 @@ function classifySense(
     ? 'adjective'
     : findMode(glosses.flatMap((gloss) => classifyGloss(gloss, lexicon) ?? []));
   if (glosses.every((gloss) => NOUN_FORM_PATTERN.test(gloss))) return 'noun';
+  const isDescriptive = glosses.length > 1 && glosses.every((gloss) => classifyGloss(gloss, lexicon) === 'adjective');
+  if (isDescriptive && sourceTags.every((tag) => tag === 'noun' || tag === 'verb')) return 'adjective';
   const possibleTags = sourceTags.filter((tag) => tag !== 'verb' && tag !== 'measure word');
   return possibleTags.find((tag) => tag === formPos) ?? possibleTags[0] ?? formPos ?? 'noun';
 }

@@ -118,7 +118,7 @@ function coversEnglishNames(
   return (english.match(/(?<=[\w,] |M(rs?|s)\. )[A-Z][a-z]+/g) ?? [])
     .filter((name) => !NON_NAME_PATTERN.test(name))
     .flatMap(extractStems)
-    .every((stem) => words.some((word) => lexicon(word.hanzi)?.stems.includes(stem)));
+    .every((stem) => words.some((word) => lexicon(word.hanzi)?.stems.has(stem)));
 }
 
 /** Splits a sentence into words with readings. Returns undefined when any reading is uncertain. */
@@ -126,8 +126,9 @@ export function annotateSentence(
   { chinese, english }: Pick<SentencePair, 'chinese' | 'english'>,
   lexicon: SentenceLexicon,
 ): SentenceWord[] | undefined {
-  const englishStems = new Set(extractStems(english));
-  const isTranslated = (word: LexiconWord) => word.stems.some((stem) => englishStems.has(stem));
+  const englishStems = extractStems(english);
+  const lowerCaseEnglish = english.toLowerCase();
+  const isTranslated = (word: LexiconWord) => englishStems.some((stem) => word.stems.has(stem));
   const getFrequency = (hanzi: string) => {
     const word = lexicon(hanzi);
     if (!word || COMPOUND_TRANSLATIONS[hanzi]?.test(english) === false) return undefined;
@@ -153,7 +154,7 @@ export function annotateSentence(
         previous: describeNeighbor(tokens[index - 1]),
         next: describeNeighbor(tokens[index + 1]),
         precedingText,
-        english: english.toLowerCase(),
+        english: lowerCaseEnglish,
       };
       const reading = resolveReading(hanzi, word, context, chinese);
       if (!reading) return undefined;

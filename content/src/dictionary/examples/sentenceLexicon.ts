@@ -12,7 +12,7 @@ export interface LexiconWord {
   frequency: number;
   isEntry: boolean;
   /** Stems of the English senses. */
-  stems: string[];
+  stems: ReadonlySet<string>;
 }
 
 export type SentenceLexicon = (hanzi: string) => LexiconWord | undefined;
@@ -31,7 +31,7 @@ function describeEntry(hanzi: string, wordIndex: WordIndex): LexiconWord | undef
       pos: mainEntry.pos,
       frequency: Math.max(mainEntry.frequency, MIN_WORD_FREQUENCY),
       isEntry: true,
-      stems: extractSenseStems(usualEntries.flatMap((entry) => entry.senses)),
+      stems: new Set(extractSenseStems(usualEntries.flatMap((entry) => entry.senses))),
     }
   );
 }
@@ -52,7 +52,7 @@ function describeCedictWord(hanzi: string, cedict: Cedict): LexiconWord | undefi
     pos: senses[0]?.startsWith('to ') ? 'verb' : 'noun',
     frequency: MIN_WORD_FREQUENCY,
     isEntry: false,
-    stems: extractSenseStems(senses),
+    stems: new Set(extractSenseStems(senses)),
   };
 }
 

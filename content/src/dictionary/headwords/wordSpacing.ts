@@ -13,6 +13,8 @@ const MIN_PART_FREQUENCY = 3.3;
 /** Potential and directional complements are joined to their verb: kànbuqǐ, zhànqǐlai. */
 const COMPLEMENT_PATTERN = /^.([不得].|[上下进出回过起][来去]|.[化于])$/;
 
+const CALENDAR_TERM_PATTERN = /^((星期|礼拜|周)[一二三四五六日天]|[一二三四五六七八九十正腊]+月)$/;
+
 function splitHeadword(hanzi: string, sense: Sense, getFrequency: GetFrequency): string[] {
   const isWord = (part: string) => (getFrequency(part) ?? 0) >= MIN_PART_FREQUENCY;
   if (hanzi.length < 3 || sense.isProperName) return [hanzi];
@@ -39,6 +41,8 @@ export function addWordSpacing(
   sense: Sense,
   getFrequency: GetFrequency,
 ): string {
+  // CC-CEDICT capitalizes weekdays and months as English does, but they are not names.
+  if (CALENDAR_TERM_PATTERN.test(hanzi)) return reading.toLowerCase();
   // A two-syllable name is one word (Běidà), unless it ends in a geographic term (Huáng Hé).
   if (/^.[^江河山湖海]$/.test(hanzi))
     return reading.replace(/ ./, (start) => start.trim().toLowerCase());

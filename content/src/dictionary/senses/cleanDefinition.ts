@@ -1,10 +1,13 @@
-import { hasOnlyStandardHanzi } from '../characterSets';
+import { containsHanzi, hasOnlyStandardHanzi } from '../characterSets';
 import { removeParentheticals, splitGlosses } from './glosses';
 
 /** A reference to another headword, `學習|学习[xue2 xi2]`. Captures `hanzi` and `pinyin`. */
 export const REFERENCE_SOURCE = String.raw`(?:[\p{Script=Han}\w，·]+\|)?(?<hanzi>\w*\p{Script=Han}[\p{Script=Han}\w，·]*)(?: ?\[(?<pinyin>[^\]]*)\])?`;
 
 const REFERENCE_PATTERN = new RegExp(REFERENCE_SOURCE, 'gu');
+
+/** Most definitions are a few lower-case words that no rule below changes. */
+const PLAIN_DEFINITION_PATTERN = /^(?!.*\b(sb|sth|etc|classifier|bound|written|radical)\b)[a-z]+((; |[ '-])[a-z]+)*$/;
 
 /** Parentheticals about pronunciation, spelling or origin, and those that become fields. */
 const EDITORIAL_NOTE_PATTERN =
@@ -18,6 +21,9 @@ const TRAILING_NOTE_PATTERN = /,? (abbr\. (for|to|of)|also written|see also) \p{
 
 /** Trigrams, card suits, emoji and math italics, which the fonts lack. */
 const PICTOGRAPH_PATTERN = / ?\(?[\u2600-\u27bf\u4dc0-\u4dff\u{1d400}-\u{1faff}]\ufe0f?\)?/gu;
+
+/** In `wording (idiom); meaning`, the part before the label is usually the literal one. */
+const LITERAL_FIRST_PATTERN = /^([^;]+) \(idiom[^)]*\); (?!refer|from|used)(.+)$/;
 
 const EXPANSIONS: [RegExp, string][] = [
   [/^\(phonetic\)$/, '(used for its sound)'],
@@ -58,11 +64,12 @@ function expandAbbreviations(gloss: string): string {
 
 /** Rewrites a CC-CEDICT definition for display. Returns an empty string if it states no meaning. */
 export function cleanDefinition(definition: string): string {
-  const hasHanzi = /\p{Script=Han}/u.test(definition);
+  if (PLAIN_DEFINITION_PATTERN.test(definition)) return definition;
+  const hasHanzi = containsHanzi(definition);
   const isDisplayable = (text: string) => !hasHanzi || hasOnlyStandardHanzi(text);
   const simplifiedText = hasHanzi ? definition.replace(REFERENCE_PATTERN, '$<hanzi>') : definition;
   const text = removeParentheticals(
-    simplifiedText.replace(PICTOGRAPH_PATTERN, ''),
+    simplifiedText.replace(PICTOGRAPH_PATTERN, '').replace(LITERAL_FIRST_PATTERN, '$2; $1'),
     (note) => EDITORIAL_NOTE_PATTERN.test(note) || !isDisplayable(note),
   );
   return splitGlosses(text)

@@ -1,3 +1,4 @@
+import { containsHanzi } from '../characterSets';
 import { removeParentheticals, splitGlosses, splitLabel } from './glosses';
 
 /** The length that fits a flashcard and a result row. */
@@ -13,10 +14,10 @@ const USAGE_LABEL_PATTERN =
 
 /** Each step removes more detail than the one before it. */
 const SHORTENING_STEPS: ((gloss: string) => string)[] = [
-  (gloss) => removeParentheticals(gloss, (note) => /\p{Script=Han}/u.test(note)),
+  (gloss) => removeParentheticals(gloss, containsHanzi),
   (gloss) => gloss.replace(/^(to [^(]+\([^,()]+), [^()]*\)$/, '$1)'),
   (gloss) => removeParentheticals(gloss, (note) => !USAGE_LABEL_PATTERN.test(note)),
-  (gloss) => gloss.replace(/(?<!\b(of|in|for|to|as|with|and|or|by|from)) \p{Script=Han}+/gu, ''),
+  (gloss) => gloss.replace(/(?<!\b(of|in|for|to|as|with|and|or|by|from|notably)) \p{Script=Han}+/gu, ''),
   (gloss) => gloss.replace(/^([^(]{3,}?)(, |: | – | - ).*/, '$1'),
   (gloss) => removeParentheticals(gloss),
   (gloss) =>

@@ -25,7 +25,7 @@ function normalizeGloss(gloss: string): string {
   return gloss
     .toLowerCase()
     .replace(/^(an?|the) (?!(few|little)\b)/, '')
-    .replace(/[^\p{L}\p{N}]/gu, '');
+    .replace(/[^a-z\d]/g, '');
 }
 
 /**

@@ -5,9 +5,10 @@ import {
   findRecords,
   isProperName,
 } from '../cedict/loadCedict';
+import { containsHanzi } from '../characterSets';
 import { cleanDefinition, REFERENCE_SOURCE } from './cleanDefinition';
 import { shortenGloss } from './firstSense';
-import { splitGlosses, splitLabel } from './glosses';
+import { removeParentheticals, splitGlosses, splitLabel } from './glosses';
 
 /** In display order. */
 const SENSE_KINDS = [
@@ -74,6 +75,11 @@ function createSenses(record: CedictRecord, definition: string): Sense[] {
   ];
 }
 
+function parsePointer(definition: string): Record<string, string | undefined> | undefined {
+  if (!containsHanzi(definition)) return undefined;
+  return POINTER_PATTERN.exec(definition.replace(/^\(?bound form (having .*, )?(?=used in)/, ''))?.groups;
+}
+
 /** Replaces a pointer such as "variant of X" with the senses of X. */
 function resolveDefinition(
   cedict: Cedict,
@@ -81,9 +87,7 @@ function resolveDefinition(
   definition: string,
   depth: number,
 ): { senses: Sense[]; isFallback: boolean } {
-  const pointer = POINTER_PATTERN.exec(
-    definition.replace(/^\(?bound form (having .*, )?(?=used in)/, ''),
-  )?.groups;
+  const pointer = parsePointer(definition);
   if (!pointer) return { senses: createSenses(record, definition), isFallback: false };
 
   const { label = '', relation = '', hanzi = '', pinyin, remainder = '' } = pointer;
@@ -100,6 +104,7 @@ function resolveDefinition(
 
   const isPartOfTarget = record.simplified.length === 1 && hanzi.includes(record.simplified);
   if (isPartOfTarget && /^(see|used in)$/.test(relation)) {
+    if (removeParentheticals(targetSense.text) === '') return { senses: targetSenses, isFallback: true };
     const [gloss = ''] = splitGlosses(splitLabel(targetSense.text).body);
     const senses = createSenses(record, `${shortenGloss(gloss, 30)} (in ${hanzi})`);
     const kind = targetSense.kind === 'everyday' ? 'compound' : targetSense.kind;

@@ -9,6 +9,7 @@ import { TABLES_DIRECTORY } from '../../sources/contentPaths';
 import { readTable } from './readTable';
 import {
   categoryRowSchema,
+  componentGlossRowSchema,
   creditRowSchema,
   definedWordRowSchema,
   exampleRowSchema,
@@ -39,6 +40,7 @@ export function loadTables() {
       .filter((fileName) => fileName.endsWith('.tsv'))
       .sort()
       .flatMap((fileName) => readRows(`word-reviews/${fileName}`, reviewRowSchema)),
+    componentGlosses: readRows('component-glosses.tsv', componentGlossRowSchema),
     examples: readRows('examples.tsv', exampleRowSchema),
     supplementaryExamples: readRows('supplementary-examples.tsv', exampleRowSchema),
     categories: readRows('phrase-categories.tsv', categoryRowSchema).map((category) => ({

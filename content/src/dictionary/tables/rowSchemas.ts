@@ -83,6 +83,8 @@ export const reviewRowSchema = wordKeySchema.extend({
   bound: createOptionalCell(z.enum(['bound', 'free'])),
 });
 
+export const componentGlossRowSchema = wordKeySchema.extend({ gloss: text });
+
 export const readingShareRowSchema = wordKeySchema.extend({
   share: z.enum(['main', 'common', 'rare']),
 });
