@@ -1,6 +1,5 @@
-import { Converter } from 'opencc-js/t2cn';
-
 import { extractHanzi, isHanzi } from '@/src/pinyin/reading';
+import { Converter } from 'opencc-js/t2cn';
 
 export const convertToSimplified = Converter({ from: 't', to: 'cn' });
 

@@ -1,18 +1,18 @@
 import { compareEntryIds } from '@/src/features/dictionary/entryTable';
 
-import { loadGlyphCoverage } from '../fonts/glyphCoverage';
 import { buildCatalog } from './buildCatalog';
 import { type Cedict, loadCedict } from './cedict/loadCedict';
 import type { CompiledDictionary, CompiledEntry } from './compiledDictionary';
 import { compilePhrases } from './compilePhrases';
 import { compileWords } from './compileWords';
+import { loadGlyphCoverage } from '../fonts/glyphCoverage';
 import { attachExamples } from './examples/attachExamples';
 import { readTatoeba, type SentencePair } from './examples/readTatoeba';
 import { indexSentences } from './examples/selectSentences';
 import { createSentenceLexicon } from './examples/sentenceLexicon';
 import { linkEntries } from './linkEntries';
 import { type ContentTables, loadTables } from './tables/loadTables';
-import { findEntryErrors, findFreeCountErrors } from './validateEntries';
+import { findCatalogErrors, findEntryErrors, findFreeCountErrors } from './validateEntries';
 import { createWordIndex } from './wordIndex';
 
 /** Returns the entries in row order, without validating them. */
@@ -46,7 +46,12 @@ export async function compileDictionary({
   const hasGlyph = loadGlyphCoverage();
   const sentencePairs = sourcesDirectory === null ? [] : readTatoeba(sourcesDirectory);
   const entries = compileEntries(tables, await loadCedict(), sentencePairs);
-  const errors = [...findEntryErrors(entries, hasGlyph), ...findFreeCountErrors(entries)];
+  const catalog = buildCatalog(entries, tables);
+  const errors = [
+    ...findCatalogErrors(catalog, hasGlyph),
+    ...findEntryErrors(entries, hasGlyph),
+    ...findFreeCountErrors(entries),
+  ];
   if (errors.length > 0) throw new Error(`Invalid dictionary content:\n${errors.join('\n')}`);
-  return { entries, catalog: buildCatalog(entries, tables) };
+  return { entries, catalog };
 }

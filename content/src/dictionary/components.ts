@@ -70,15 +70,23 @@ function listCharacterUses(words: readonly CompiledEntry[], wordIndex: WordIndex
       // In a longer word, a gloss equal to the whole meaning is an abbreviation: 维 for 维生素.
       const matchingGloss = glossesById
         .get(character?.id ?? '')
-        ?.find(({ text, stems }, glossIndex) => stems.length > 0 && stems.every((stem) => wordStems.has(stem)) &&
-          (characters.length === 2 || glossIndex === 0 || text.toLowerCase() !== word.senses[0].toLowerCase()));
+        ?.find(
+          ({ text, stems }, glossIndex) =>
+            stems.length > 0 &&
+            stems.every((stem) => wordStems.has(stem)) &&
+            (characters.length === 2 ||
+              glossIndex === 0 ||
+              text.toLowerCase() !== word.senses[0].toLowerCase()),
+        );
       return { word, ...key, character, matchingGloss: matchingGloss?.text };
     });
   });
 }
 
 function isTranscribedName({ hanzi, reading }: CompiledEntry): boolean {
-  const count = Array.from(hanzi).filter((character) => TRANSCRIPTION_CHARACTERS.includes(character)).length;
+  const count = Array.from(hanzi).filter((character) =>
+    TRANSCRIPTION_CHARACTERS.includes(character),
+  ).length;
   return isProperName(reading) && hanzi.length >= 3 && count > hanzi.length / 2;
 }
 
@@ -94,8 +102,10 @@ export function createCharacterTiles(
   const uses = listCharacterUses(words, wordIndex);
   const glossRowsById = indexRowsById('component-glosses.tsv', glossRows);
   const selectGloss = ({ word, hanzi, reading, character, matchingGloss }: CharacterUse) => {
-    if (TRANSCRIPTION_CHARACTERS.includes(hanzi) && isTranscribedName(word)) return '(for its sound)';
-    const usualGloss = character && (glossRowsById.get(character.id)?.gloss ?? getFirstGloss(character));
+    if (TRANSCRIPTION_CHARACTERS.includes(hanzi) && isTranscribedName(word))
+      return '(for its sound)';
+    const usualGloss =
+      character && (glossRowsById.get(character.id)?.gloss ?? getFirstGloss(character));
     return SUFFIX_GLOSSES[hanzi + reading] ?? matchingGloss ?? usualGloss ?? '';
   };
   const createTile = (use: CharacterUse) => ({

@@ -68,7 +68,7 @@ export function linkEntries(
   const characterTiles = createCharacterTiles(
     entries.filter((entry) => entry.details.components.length === 0),
     wordIndex,
- componentGlosses,
+    componentGlosses,
   );
   return entries.map((entry) => ({
     ...entry,

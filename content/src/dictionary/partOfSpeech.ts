@@ -71,7 +71,10 @@ export function buildGlossLexicon(words: readonly PosEvidence[]): GlossLexicon {
     const [tag, ...otherTags] = sourceTags.filter((sourceTag) => sourceTag !== 'verb');
     const isContentWord = tag === 'noun' || tag === 'adjective' || tag === 'adverb';
     if (!isContentWord || otherTags.length > 0) return [];
-    return senses.slice(0, 4).flatMap(getBareGlosses).map((gloss) => ({ gloss, tag }));
+    return senses
+      .slice(0, 4)
+      .flatMap(getBareGlosses)
+      .map((gloss) => ({ gloss, tag }));
   });
   const lexicon = new Map<string, PartOfSpeech>();
   for (const [gloss, glossVotes] of groupBy(votes, (vote) => vote.gloss)) {
@@ -100,8 +103,10 @@ function classifySense(
     ? 'adjective'
     : findMode(glosses.flatMap((gloss) => classifyGloss(gloss, lexicon) ?? []));
   if (glosses.every((gloss) => NOUN_FORM_PATTERN.test(gloss))) return 'noun';
-  const isDescriptive = glosses.length > 1 && glosses.every((gloss) => classifyGloss(gloss, lexicon) === 'adjective');
-  if (isDescriptive && sourceTags.every((tag) => tag === 'noun' || tag === 'verb')) return 'adjective';
+  const isDescriptive =
+    glosses.length > 1 && glosses.every((gloss) => classifyGloss(gloss, lexicon) === 'adjective');
+  if (isDescriptive && sourceTags.every((tag) => tag === 'noun' || tag === 'verb'))
+    return 'adjective';
   const possibleTags = sourceTags.filter((tag) => tag !== 'verb' && tag !== 'measure word');
   return possibleTags.find((tag) => tag === formPos) ?? possibleTags[0] ?? formPos ?? 'noun';
 }

@@ -1,9 +1,9 @@
 import { extractHanzi, parseReading } from '@/src/pinyin/reading';
 
-import type { GlyphCoverage } from '../fonts/glyphCoverage';
 import { isTraditional } from './characterSets';
-import type { CompiledEntry } from './compiledDictionary';
+import type { CompiledDictionary, CompiledEntry } from './compiledDictionary';
 import { groupBy } from './groupBy';
+import type { GlyphCoverage } from '../fonts/glyphCoverage';
 import type { WordKey } from './tables/rowSchemas';
 
 const FREE_WORD_COUNT = 180;
@@ -74,6 +74,15 @@ export function findEntryErrors(
       ...findSyllableCountErrors(entry),
       ...findDanglingLinks(entry, ids),
     ].map((message) => `${entry.id}: ${message}`),
+  );
+}
+
+export function findCatalogErrors(
+  catalog: CompiledDictionary['catalog'],
+  hasGlyph: GlyphCoverage,
+): string[] {
+  return findInvalidCharacters(JSON.stringify(catalog), hasGlyph).map(
+    ({ message }) => `catalog: ${message}`,
   );
 }
 

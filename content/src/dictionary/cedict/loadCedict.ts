@@ -83,5 +83,7 @@ export function isProperName(reading: string): boolean {
 export function findRecords(cedict: Cedict, hanzi: string, reading: string): CedictRecord[] {
   const normalizeReading = (text: string) => convertCedictPinyin(text.toLowerCase());
   const syllables = normalizeReading(reading);
-  return (cedict.get(hanzi) ?? []).filter((record) => normalizeReading(record.pinyin) === syllables);
+  return (cedict.get(hanzi) ?? []).filter(
+    (record) => normalizeReading(record.pinyin) === syllables,
+  );
 }

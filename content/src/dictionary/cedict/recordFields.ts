@@ -1,8 +1,8 @@
 import { parseReading, replaceSyllables } from '@/src/pinyin/reading';
 
 import { hasOnlyStandardHanzi } from '../characterSets';
-import type { WordKey } from '../tables/rowSchemas';
 import { type CedictRecord, convertCedictPinyin, isProperName } from './loadCedict';
+import type { WordKey } from '../tables/rowSchemas';
 
 export function extractMeasureWords(records: readonly CedictRecord[]): WordKey[] {
   const measureWords = records

@@ -1,6 +1,5 @@
-import { pinyin } from 'pinyin-pro';
-
 import { NEUTRAL_TONE, parseReading } from '@/src/pinyin/reading';
+import { pinyin } from 'pinyin-pro';
 
 import { isProperName } from '../cedict/loadCedict';
 import { segmentText } from '../segmentText';

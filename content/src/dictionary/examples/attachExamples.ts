@@ -4,8 +4,8 @@ import type { Example } from '@/src/features/dictionary/entryDetails';
 import type { CompiledEntry } from '../compiledDictionary';
 import { groupBy } from '../groupBy';
 import { formatSentence, parseSentence } from '../sentence';
-import type { ExampleRow } from '../tables/rowSchemas';
 import { type CandidateSentence, selectSentences } from './selectSentences';
+import type { ExampleRow } from '../tables/rowSchemas';
 
 function convertRow(row: ExampleRow): Example {
   return { ...formatSentence(parseSentence(row)), english: row.english };

@@ -3,13 +3,13 @@ import type { Example } from '@/src/features/dictionary/entryDetails';
 import { isProperName } from '../cedict/loadCedict';
 import type { CompiledEntry } from '../compiledDictionary';
 import { groupBy } from '../groupBy';
-import { extractSenseStems, extractStems } from '../senses/glosses';
-import { formatSentence, type SentenceWord } from '../sentence';
-import { getRowId } from '../tables/loadTables';
 import { annotateSentence } from './annotateSentence';
 import { isSuitableSentence } from './isSuitableSentence';
 import type { SentencePair } from './readTatoeba';
+import { extractSenseStems, extractStems } from '../senses/glosses';
+import { formatSentence, type SentenceWord } from '../sentence';
 import type { SentenceLexicon } from './sentenceLexicon';
+import { getRowId } from '../tables/loadTables';
 
 export interface CandidateSentence {
   example: Example;
@@ -55,13 +55,21 @@ export function indexSentences(
   pairs: readonly SentencePair[],
   lexicon: SentenceLexicon,
 ): Map<string, CandidateSentence[]> {
+  // A few thousand words make up all sentences, so each id is derived once.
+  const idsByWord = new Map<string, string>();
+  const getWordId = (word: SentenceWord) => {
+    const key = word.hanzi + word.reading;
+    const id = idsByWord.get(key) ?? getRowId(word);
+    idsByWord.set(key, id);
+    return id;
+  };
   const occurrences = pairs.filter(isSuitableSentence).flatMap((pair) => {
     const words = annotateSentence(pair, lexicon);
     if (!words) return [];
     const example = { ...formatSentence(words), english: pair.english, credit: pair.credit };
     const englishStems = new Set(extractStems(pair.english));
     const cost = computeCost(words, lexicon);
-    return Array.from(new Set(words.map(getRowId)), (id) => ({ id, example, englishStems, cost }));
+    return Array.from(new Set(words.map(getWordId)), (id) => ({ id, example, englishStems, cost }));
   });
   return groupBy(occurrences, (occurrence) => occurrence.id);
 }

@@ -6,11 +6,11 @@ import { GB2312_HANZI, hasOnlyStandardHanzi, isTraditional } from '../characterS
 import { groupBy } from '../groupBy';
 import { segmentText } from '../segmentText';
 import { parseSentence } from '../sentence';
-import { type ContentTables, getRowId, indexRowsById } from '../tables/loadTables';
-import type { HeadwordRow, WordKey } from '../tables/rowSchemas';
 import type { WordLists } from './readWordLists';
 import { type CandidateReading, type ReadingContext, selectReadings } from './selectReadings';
 import { addWordSpacing } from './wordSpacing';
+import { type ContentTables, getRowId, indexRowsById } from '../tables/loadTables';
+import type { HeadwordRow, WordKey } from '../tables/rowSchemas';
 
 /** The number of distinct headwords that keeps the full pack under 75 MB. */
 const HEADWORD_BUDGET = 17_400;

@@ -1,16 +1,15 @@
-import { pinyin } from 'pinyin-pro';
-
 import { createEntryId } from '@/src/features/dictionary/entry';
 import { isErhuaSuffix, NEUTRAL_TONE, parseReading } from '@/src/pinyin/reading';
 import { toPlainPinyin } from '@/src/pinyin/spelling';
+import { pinyin } from 'pinyin-pro';
 
 import { type Cedict, convertCedictPinyin, isProperName } from '../cedict/loadCedict';
 import { groupBy } from '../groupBy';
 import type { ReadingShare } from '../readingShares';
+import type { WordLists } from './readWordLists';
 import { findLeadingSense } from '../senses/defineWord';
 import { extractStems } from '../senses/glosses';
 import { resolveSenses, type Sense } from '../senses/resolveSenses';
-import type { WordLists } from './readWordLists';
 
 export interface ReadingContext {
   cedict: Cedict;

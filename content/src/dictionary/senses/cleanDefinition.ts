@@ -7,7 +7,8 @@ export const REFERENCE_SOURCE = String.raw`(?:[\p{Script=Han}\w，·]+\|)?(?<han
 const REFERENCE_PATTERN = new RegExp(REFERENCE_SOURCE, 'gu');
 
 /** Most definitions are a few lower-case words that no rule below changes. */
-const PLAIN_DEFINITION_PATTERN = /^(?!.*\b(sb|sth|etc|classifier|bound|written|radical)\b)[a-z]+((; |[ '-])[a-z]+)*$/;
+const PLAIN_DEFINITION_PATTERN =
+  /^(?!.*\b(sb|sth|etc|classifier|bound|written|radical)\b)[a-z]+((; |[ '-])[a-z]+)*$/;
 
 /** Parentheticals about pronunciation, spelling or origin, and those that become fields. */
 const EDITORIAL_NOTE_PATTERN =

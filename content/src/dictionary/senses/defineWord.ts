@@ -1,7 +1,7 @@
-import type { DefinedWordRow, ReviewRow } from '../tables/rowSchemas';
 import { createFirstSense } from './firstSense';
 import { removeRepeatedGlosses } from './glosses';
 import type { Sense } from './resolveSenses';
+import type { DefinedWordRow, ReviewRow } from '../tables/rowSchemas';
 
 export interface WordDefinition {
   senses: string[];

@@ -17,7 +17,8 @@ const SHORTENING_STEPS: ((gloss: string) => string)[] = [
   (gloss) => removeParentheticals(gloss, containsHanzi),
   (gloss) => gloss.replace(/^(to [^(]+\([^,()]+), [^()]*\)$/, '$1)'),
   (gloss) => removeParentheticals(gloss, (note) => !USAGE_LABEL_PATTERN.test(note)),
-  (gloss) => gloss.replace(/(?<!\b(of|in|for|to|as|with|and|or|by|from|notably)) \p{Script=Han}+/gu, ''),
+  (gloss) =>
+    gloss.replace(/(?<!\b(of|in|for|to|as|with|and|or|by|from|notably)) \p{Script=Han}+/gu, ''),
   (gloss) => gloss.replace(/^([^(]{3,}?)(, |: | – | - ).*/, '$1'),
   (gloss) => removeParentheticals(gloss),
   (gloss) =>

@@ -77,7 +77,8 @@ function createSenses(record: CedictRecord, definition: string): Sense[] {
 
 function parsePointer(definition: string): Record<string, string | undefined> | undefined {
   if (!containsHanzi(definition)) return undefined;
-  return POINTER_PATTERN.exec(definition.replace(/^\(?bound form (having .*, )?(?=used in)/, ''))?.groups;
+  return POINTER_PATTERN.exec(definition.replace(/^\(?bound form (having .*, )?(?=used in)/, ''))
+    ?.groups;
 }
 
 /** Replaces a pointer such as "variant of X" with the senses of X. */
@@ -104,7 +105,8 @@ function resolveDefinition(
 
   const isPartOfTarget = record.simplified.length === 1 && hanzi.includes(record.simplified);
   if (isPartOfTarget && /^(see|used in)$/.test(relation)) {
-    if (removeParentheticals(targetSense.text) === '') return { senses: targetSenses, isFallback: true };
+    if (removeParentheticals(targetSense.text) === '')
+      return { senses: targetSenses, isFallback: true };
     const [gloss = ''] = splitGlosses(splitLabel(targetSense.text).body);
     const senses = createSenses(record, `${shortenGloss(gloss, 30)} (in ${hanzi})`);
     const kind = targetSense.kind === 'everyday' ? 'compound' : targetSense.kind;

@@ -1,11 +1,9 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { createEntryId } from '@/src/features/dictionary/entry';
 import type { z } from 'zod';
 
-import { createEntryId } from '@/src/features/dictionary/entry';
-
-import { TABLES_DIRECTORY } from '../../sources/contentPaths';
 import { readTable } from './readTable';
 import {
   categoryRowSchema,
@@ -21,6 +19,7 @@ import {
   type WordKey,
   wordKeySchema,
 } from './rowSchemas';
+import { TABLES_DIRECTORY } from '../../sources/contentPaths';
 
 export type ContentTables = ReturnType<typeof loadTables>;
 

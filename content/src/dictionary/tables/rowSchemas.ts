@@ -91,6 +91,10 @@ export const readingShareRowSchema = wordKeySchema.extend({
 
 export const exampleRowSchema = z
   .object({ word: hanzi, word_reading: reading, hanzi: segmentedHanzi, reading, english: text })
+  .refine(
+    (row) => row.hanzi.replaceAll(' ', '').includes(row.word),
+    'Expected hanzi to contain word',
+  )
   .refine(hasReadingPerWord, 'Expected the same word count in hanzi and reading');
 
 export const categoryRowSchema = z.object({ id: z.string().regex(/^[a-z-]+$/), name: text });
