@@ -86,20 +86,29 @@ function listInitials(syllables: string[]): string[] {
   );
 }
 
-export function listChineseKeys(spellings: readonly MatchSyllable[][]): IndexKey[] {
+export function listChineseKeys(
+  entry: CompiledEntry,
+  spellings: readonly MatchSyllable[][],
+): IndexKey[] {
+  // Pinyin that straddles two words of a phrase is an accident: "pinguo" in 奶制品过敏.
+  const canStartPinyin = parseReading(entry.reading).map(
+    ({ separator }, index) =>
+      !entry.isPhrase || index === 0 || separator !== '' || !entry.reading.includes(' '),
+  );
   return spellings.flatMap((spelling, spellingIndex) => {
     const grade = spellingIndex === 0 ? 0 : 1;
     const characters = spelling.map(({ hanzi }) => hanzi);
     const syllables = spelling.map(({ letters }) => letters.replaceAll('ü', 'u'));
-    const listSuffixKeys = (parts: string[]) =>
-      parts.map((_, start): IndexKey => {
-        const table = start === 0 ? 'headwords' : 'suffixes';
-        return { table, key: parts.slice(start).join(''), grade };
-      });
-    return [
-      ...listSuffixKeys(characters),
-      ...listSuffixKeys(syllables),
-      ...listInitials(syllables).map((key): IndexKey => ({ table: 'initials', key, grade })),
-    ];
+    const keys = listInitials(syllables).map((key): IndexKey => ({
+      table: 'initials',
+      key,
+      grade,
+    }));
+    spelling.forEach((_, start) => {
+      const table = start === 0 ? 'headwords' : 'suffixes';
+      keys.push({ table, key: characters.slice(start).join(''), grade });
+      if (canStartPinyin[start]) keys.push({ table, key: syllables.slice(start).join(''), grade });
+    });
+    return keys;
   });
 }

@@ -1,18 +1,14 @@
-import { createLexicon, removeRegularEnding } from '@/src/features/search/lexicon';
+import { createLexicon } from '@/src/features/search/lexicon';
 import { formatMatchText } from '@/src/features/search/matchText';
-import { normalizeText } from '@/src/features/search/normalizeText';
-import { parseEnglish } from '@/src/features/search/parseEnglish';
 import { encodePosting, MAX_COMMONNESS_RANK, type Posting } from '@/src/features/search/posting';
 import { type KeyTableName, mapKeyTables } from '@/src/features/search/searchIndex';
 import { extractHanzi } from '@/src/pinyin/reading';
 
-import { buildAmericanSpellings } from './britishEnglish';
+import { buildWordForms } from './buildWordForms';
 import { collectCitationTones, listChineseKeys, listSpellings } from './chineseKeys';
 import { getCommonness } from './commonness';
-import { buildBaseForms } from './englishBaseForms';
 import { listEnglishKeys } from './englishKeys';
 import type { IndexKey } from './indexKey';
-import { buildSimplifiedCharacters } from './simplifiedCharacters';
 import { measureTranslationShares } from './translationShares';
 import type { CompiledEntry } from '../dictionary/compiledDictionary';
 
@@ -29,30 +25,6 @@ export interface IndexContent {
   entries: IndexedEntry[];
   standardFormLines: string[];
   irregularFormLines: string[];
-}
-
-const EMPTY_LEXICON = createLexicon([], []);
-
-function formatAliasLines(aliases: Iterable<[string, string | string[]]>): string[] {
-  return Array.from(aliases, (alias) => alias.flat().join('\t')).sort();
-}
-
-function buildAliasLines(entries: readonly CompiledEntry[]): Omit<IndexContent, 'entries'> {
-  const senseWords = new Set(
-    entries.flatMap(({ senses }) => parseEnglish(EMPTY_LEXICON, normalizeText(senses.join(' ')))),
-  );
-  const senseSpellings = buildAmericanSpellings(senseWords);
-  const vocabulary = new Set([...senseWords].map((word) => senseSpellings.get(word) ?? word));
-  const baseForms = buildBaseForms(vocabulary);
-  return {
-    standardFormLines: formatAliasLines([
-      ...buildSimplifiedCharacters(entries),
-      ...buildAmericanSpellings(new Set([...senseWords, ...baseForms.keys()])),
-    ]),
-    irregularFormLines: formatAliasLines(
-      [...baseForms].filter(([form, bases]) => bases.join() !== removeRegularEnding(form)),
-    ),
-  };
 }
 
 function createPostings(
@@ -78,18 +50,18 @@ export function collectIndexContent(entries: readonly CompiledEntry[]): IndexCon
     .map((entry, rowIndex) => ({ entry, rowIndex, commonness: getCommonness(entry) }))
     .sort((first, second) => second.commonness - first.commonness);
   const rankedEntries = rankedRows.map(({ entry }) => entry);
-  const aliasLines = buildAliasLines(rankedEntries);
-  const lexicon = createLexicon(aliasLines.standardFormLines, aliasLines.irregularFormLines);
+  const { standardFormLines, irregularFormLines, britishSpellings } = buildWordForms(rankedEntries);
+  const lexicon = createLexicon(standardFormLines, irregularFormLines);
   const getTranslationShare = measureTranslationShares(entries, lexicon);
   const citationTones = collectCitationTones(rankedEntries);
   const indexedEntries = rankedRows.map(({ entry, rowIndex }, commonnessRank) => {
     const spellings = listSpellings(entry, lexicon, citationTones);
     const keys = [
-      ...listChineseKeys(spellings),
-      ...listEnglishKeys(entry, lexicon, getTranslationShare),
+      ...listChineseKeys(entry, spellings),
+      ...listEnglishKeys(entry, { lexicon, britishSpellings, getTranslationShare }),
     ];
     const postings = createPostings(entry, commonnessRank, keys);
     return { rowIndex, matchText: formatMatchText(spellings), postings };
   });
-  return { ...aliasLines, entries: indexedEntries };
+  return { standardFormLines, irregularFormLines, entries: indexedEntries };
 }

@@ -4,11 +4,13 @@ declare module 'wink-lemmatizer' {
 }
 
 declare module 'wink-lexicon' {
-  /** WordNet's irregular forms, each with its base form. */
-  const lexicon: Record<
-    'wnAdjectiveExceptions' | 'wnNounExceptions' | 'wnVerbExceptions',
-    Record<string, string>
-  >;
+  /** WordNet's words, and its irregular forms with their base forms. */
+  const lexicon: {
+    wnWords: Record<string, number>;
+    wnAdjectiveExceptions: Record<string, string>;
+    wnNounExceptions: Record<string, string>;
+    wnVerbExceptions: Record<string, string>;
+  };
   export default lexicon;
 }
 

@@ -54,10 +54,11 @@ export function measureTranslationShares(
   }
 
   return (entryId, words) => {
-    const sharedCount = countSentences([entryId, ...words]);
+    const entryCount = occurrencesByToken.get(entryId)?.length ?? 0;
+    const sharedCount = entryCount > 0 ? countSentences([entryId, ...words]) : 0;
     if (sharedCount === 0) return 0;
     // 的 and 我 are in many sentences whatever the English says.
-    const chanceShare = countSentences([entryId]) / sentences.length;
+    const chanceShare = entryCount / sentences.length;
     return Math.max(0, sharedCount / (countSentences(words) + SMOOTHING_COUNT) - chanceShare);
   };
 }

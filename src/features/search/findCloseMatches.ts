@@ -3,12 +3,12 @@ import { joinSymbols, parseTypedPinyin, type TypedSymbol } from '@/src/pinyin/ty
 import { findExactChinese } from './findChinese';
 import { findEnglish } from './findEnglish';
 import type { SearchIndex } from './searchIndex';
+import { ALPHABET } from './sortedTables';
 import { collectMatches, type Match, sortMatches } from './sortMatches';
 
 /** One edit turns a shorter text into too many unrelated words. */
 const MIN_TYPO_LENGTH = 4;
 const MAX_TYPO_LENGTH = 24;
-const ALPHABET = Array.from('abcdefghijklmnopqrstuvwxyz');
 
 /** Sounds that southern speakers merge (zh/z, n/l, in/ing) or that learners mishear (q/ch). */
 const CONFUSED_SOUNDS: readonly [RegExp, string][] = [

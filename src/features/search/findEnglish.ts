@@ -7,12 +7,16 @@ import {
 } from './parseEnglish';
 import { addPenalty, getCommonnessRank, type Posting } from './posting';
 import type { SearchIndex } from './searchIndex';
+import { NO_POSTINGS } from './sortedTables';
 import { type Candidates, collectMatches, type Match } from './sortMatches';
 
 /** A word with a meaning of its own keeps it: "meeting" is 会议 before it is 见面 "to meet". */
-const BASE_FORM_PENALTY = 5;
+const BASE_FORM_PENALTY = 6;
 /** "To book" asks for a verb, so 书 ranks below 预订. */
-const NON_VERB_PENALTY = 12;
+const NON_VERB_PENALTY = 18;
+/** "Parking" is not 公园 "park". Verbs escape this penalty, because the gloss table has them too. */
+const VERB_FORM_PENALTY = 16;
+const JOINED_WORD_PENALTY = 6;
 
 function mergePostings(lists: readonly { postings: Uint32Array; penalty: number }[]): Uint32Array {
   const merged = new Uint32Array(lists.reduce((sum, list) => sum + list.postings.length, 0));
@@ -42,8 +46,6 @@ function findGlossPostings(
       penalty: BASE_FORM_PENALTY,
     })),
   ];
-  // Compounds are written open or closed ("tooth brush"), and Pinyin keyboards space out letters.
-  if (words.length > 1) keys.push({ key: words.join(''), penalty: BASE_FORM_PENALTY });
   return mergePostings(
     keys.flatMap(({ key, penalty }) => [
       { postings: glosses.findExact(VERB_KEY_PREFIX + key), penalty },
@@ -53,17 +55,18 @@ function findGlossPostings(
 }
 
 function findWordPostings(index: SearchIndex, word: string): Uint32Array {
+  const baseFormPenalty = /(?:ed|ing)$/.test(word) ? VERB_FORM_PENALTY : BASE_FORM_PENALTY;
   return mergePostings(
     [word, ...index.findBaseForms(word)].map((form) => ({
       postings: index.tables.words.findExact(form),
-      penalty: form === word ? 0 : BASE_FORM_PENALTY,
+      penalty: form === word ? 0 : baseFormPenalty,
     })),
   );
 }
 
 /** Keeps the entries that are in both lists, each graded by the weaker of its two matches. */
 function intersectPostings(first: Uint32Array, second: Uint32Array): Uint32Array {
-  if (first.length === 0 || second.length === 0) return new Uint32Array(0);
+  if (first.length === 0 || second.length === 0) return NO_POSTINGS;
   const firstByRank = new Map<number, Posting>();
   for (const posting of first) {
     const rank = getCommonnessRank(posting);
@@ -90,6 +93,10 @@ function* findTiers(index: SearchIndex, words: readonly string[]): Generator<Can
   const wholeWordPostings = mergePostings([
     { postings: findGlossPostings(index, words, nonVerbPenalty), penalty: 0 },
     { postings: requireLeadingWords(findWordPostings(index, lastWord)), penalty: nonVerbPenalty },
+    // Compounds are written open or closed ("e-mail"), and Pinyin keyboards space out letters.
+    ...(words.length > 1
+      ? [{ postings: findWordPostings(index, words.join('')), penalty: JOINED_WORD_PENALTY }]
+      : []),
   ]);
   yield { postings: wholeWordPostings, term, isWholeWord: true };
   const prefixPostings = requireLeadingWords(index.tables.words.findByPrefix(lastWord));

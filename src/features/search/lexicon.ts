@@ -4,7 +4,7 @@ import { createAliasTable } from './sortedTables';
 export interface Lexicon {
   /** Simplifies a traditional character, or respells a British word the American way. */
   getStandardForm(form: string): string;
-  /** The base forms of an inflected English word, or the American words for a British one. */
+  /** The base forms of an inflected English word, or its usual synonym: "fridge", "lorry". */
   findBaseForms(word: string): string[];
 }
 

@@ -4,7 +4,7 @@ import type { TypedSymbol } from '@/src/pinyin/typedPinyin';
 import type { Lexicon } from './lexicon';
 import { createMatchPattern } from './matchText';
 import { normalizeText } from './normalizeText';
-import { parseEnglish } from './parseEnglish';
+import { MIN_COMPOUND_HEAD_LENGTH, parseEnglish } from './parseEnglish';
 import type { SearchRow } from './searchOutcome';
 
 /** From `start` up to but not including `end`. */
@@ -21,6 +21,13 @@ export interface MatchMarks {
   syllables?: IndexRange;
   /** The best matching sense of `entry.senses`, and string indexes in it. */
   sense?: { index: number; ranges: IndexRange[] };
+}
+
+interface SenseWord {
+  text: string;
+  start: number;
+  /** The word as the index spells it, its base forms, and the word joined to each neighbor. */
+  forms: string[];
 }
 
 const SENSE_WORD_PATTERN = /[\p{L}\p{N}]+(?:['’]\p{L}+)?/gu;
@@ -44,33 +51,54 @@ function markChinese({ entry, matchText }: SearchRow, symbols: readonly TypedSym
   return marks;
 }
 
-/** `score` counts 2 for each of `queryWords` that `sense` holds whole, and 1 for a prefix. */
-function markSense(lexicon: Lexicon, sense: string, queryWords: readonly string[]) {
-  const listForms = (word: string) => [word, ...lexicon.findBaseForms(word)];
-  const tokens = Array.from(sense.matchAll(SENSE_WORD_PATTERN), ({ 0: text, index }) => ({
-    range: { start: index, end: index + text.length },
-    forms: parseEnglish(lexicon, normalizeText(text)).flatMap(listForms),
-  }));
-  const rangesByStart = new Map<number, IndexRange>();
-  let score = 0;
-  queryWords.forEach((word, wordIndex) => {
-    const queryForms = [...listForms(word), queryWords.join('')];
-    const wholeTokens = tokens.filter(({ forms }) =>
-      forms.some((form) => queryForms.includes(form)),
-    );
-    for (const { range } of wholeTokens) rangesByStart.set(range.start, range);
-    if (wholeTokens.length > 0) score += 2;
-    if (wholeTokens.length > 0 || wordIndex < queryWords.length - 1) return;
+function listForms(lexicon: Lexicon, word: string): string[] {
+  return [word, ...lexicon.findBaseForms(word)];
+}
 
-    const prefixToken = tokens.find(({ forms }) => forms.some((form) => form.startsWith(word)));
-    if (!prefixToken) return;
-    const { start, end } = prefixToken.range;
-    if (!rangesByStart.has(start)) {
-      rangesByStart.set(start, { start, end: Math.min(end, start + word.length) });
-    }
-    score += 1;
+function splitSense(lexicon: Lexicon, sense: string): SenseWord[] {
+  const tokens = Array.from(sense.matchAll(SENSE_WORD_PATTERN), ({ 0: text, index }) => ({
+    text: text.toLowerCase(),
+    start: index,
+  }));
+  return tokens.map(({ text, start }, index) => {
+    const words = parseEnglish(lexicon, normalizeText(text));
+    const closedSpellings = [
+      (tokens[index - 1]?.text ?? '') + text,
+      text + (tokens[index + 1]?.text ?? ''),
+    ];
+    const forms = [...words.flatMap((word) => listForms(lexicon, word)), ...closedSpellings];
+    return { text, start, forms };
   });
-  const ranges = Array.from(rangesByStart.values());
+}
+
+/** Finds a half-typed word at the start of a sense word, or the head of a compound at its end. */
+function findPartialRanges(senseWords: SenseWord[], queryWord: string): IndexRange[] {
+  return senseWords.flatMap(({ text, start }) => {
+    if (text.startsWith(queryWord)) return [{ start, end: start + queryWord.length }];
+    const end = start + text.length;
+    return text.endsWith(queryWord) && queryWord.length >= MIN_COMPOUND_HEAD_LENGTH
+      ? [{ start: end - queryWord.length, end }]
+      : [];
+  });
+}
+
+/** `score` counts 2 for each of `queryWords` that `sense` holds whole, and 1 for a part. */
+function markSense(lexicon: Lexicon, sense: string, queryWords: readonly string[]) {
+  const senseWords = splitSense(lexicon, sense);
+  const ranges: IndexRange[] = [];
+  let score = 0;
+  for (const queryWord of queryWords) {
+    const queryForms = [...listForms(lexicon, queryWord), queryWords.join('')];
+    const wholeRanges = senseWords
+      .filter(({ forms }) => forms.some((form) => queryForms.includes(form)))
+      .map(({ text, start }) => ({ start, end: start + text.length }));
+    const wordRanges =
+      wholeRanges.length > 0 ? wholeRanges : findPartialRanges(senseWords, queryWord).slice(0, 1);
+    score += wholeRanges.length > 0 ? 2 : wordRanges.length;
+    const isNew = ({ start, end }: IndexRange) =>
+      ranges.every((range) => range.end <= start || range.start >= end);
+    ranges.push(...wordRanges.filter(isNew));
+  }
   return { score, ranges: ranges.sort((first, second) => first.start - second.start) };
 }
 

@@ -69,7 +69,9 @@ export function createMatchPattern(symbols: readonly TypedSymbol[], extent: Matc
     const gap = previous ? createGapSource(previous, symbol, isLiteral) : '';
     if (symbol.isHanzi) return `${gap}${symbol.character}${LETTER}+`;
     const tone = createToneSource(symbol, symbols.slice(index + 1), isLiteral);
-    return (previous ? gap : HANZI) + symbol.character + tone;
+    // Many keyboards have no ü, so a typed u stands for both.
+    const letter = symbol.character === 'u' ? '[uü]' : symbol.character;
+    return (previous ? gap : HANZI) + letter + tone;
   });
   return new RegExp(ANCHORS[extent].start + sources.join('') + ANCHORS[extent].end);
 }

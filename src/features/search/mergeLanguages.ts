@@ -2,34 +2,55 @@ import { getCommonnessRank, getGrade } from './posting';
 import { type Match, removeDuplicates } from './sortMatches';
 
 /** An English match above this grade is a minor sense or a rare word. */
-const MAX_EVERYDAY_GRADE = 14;
+const MAX_EVERYDAY_GRADE = 22;
+/** Toneless Pinyin is the vaguer query, so its word must be this many times commoner to lead. */
+const PINYIN_LEAD_FACTOR = 3;
+/** Even a weak English match gets a row this early, which is still above the keyboard. */
+const WEAK_ENGLISH_INDEX = 3;
 
 function interleave(leading: readonly Match[], trailing: readonly Match[]): Match[] {
-  const paired = leading.flatMap((match, index) => [match, ...trailing.slice(index, index + 1)]);
-  return [...paired, ...trailing.slice(leading.length)];
+  const merged: Match[] = [];
+  leading.forEach((match, index) => {
+    const other = trailing[index];
+    merged.push(match);
+    if (other) merged.push(other);
+  });
+  return merged.concat(trailing.slice(leading.length));
 }
 
-function mergeTier(chinese: readonly Match[], english: readonly Match[]): Match[] {
+function mergeTier(chinese: readonly Match[], english: readonly Match[]): readonly Match[] {
   const [bestChinese] = chinese;
   const [bestEnglish] = english;
-  if (!bestChinese || !bestEnglish) return [...chinese, ...english];
+  if (!bestChinese) return english;
+  if (!bestEnglish) return chinese;
+
+  const everydayEnglish = english.filter(({ posting }) => getGrade(posting) <= MAX_EVERYDAY_GRADE);
+  if (everydayEnglish.length === 0) {
+    return chinese
+      .slice(0, WEAK_ENGLISH_INDEX)
+      .concat(bestEnglish, chinese.slice(WEAK_ENGLISH_INDEX), english.slice(1));
+  }
+  const chineseRank = getCommonnessRank(bestChinese.posting);
+  const englishRank = getCommonnessRank(bestEnglish.posting);
+  // Equal ranks are one entry whose English name is its Pinyin, such as Beijing.
   const isEnglishLikelier =
-    getGrade(bestEnglish.posting) <= MAX_EVERYDAY_GRADE &&
-    getCommonnessRank(bestEnglish.posting) < getCommonnessRank(bestChinese.posting);
-  return isEnglishLikelier ? interleave(english, chinese) : interleave(chinese, english);
+    englishRank !== chineseRank && englishRank < chineseRank * PINYIN_LEAD_FACTOR;
+  const leaders = isEnglishLikelier
+    ? interleave(everydayEnglish, chinese)
+    : interleave(chinese, everydayEnglish);
+  return leaders.concat(english.slice(everydayEnglish.length));
 }
 
 /**
  * "Long", "can" and "women" are both English and Pinyin, so the two lists alternate, led by the
- * one with the commoner best word. Whole words of either language precede partial matches.
+ * one with the likelier best word. Whole words of either language precede partial matches.
  */
 export function mergeLanguages(chinese: Match[], english: Match[]): Match[] {
   if (chinese.length === 0) return english;
   if (english.length === 0) return chinese;
   const isWholeWord = (match: Match) => match.isWholeWord;
   const isPartial = (match: Match) => !match.isWholeWord;
-  return removeDuplicates([
-    ...mergeTier(chinese.filter(isWholeWord), english.filter(isWholeWord)),
-    ...mergeTier(chinese.filter(isPartial), english.filter(isPartial)),
-  ]);
+  const wholeWords = mergeTier(chinese.filter(isWholeWord), english.filter(isWholeWord));
+  const partials = mergeTier(chinese.filter(isPartial), english.filter(isPartial));
+  return removeDuplicates(wholeWords.concat(partials));
 }

@@ -21,6 +21,8 @@ const FILLER_WORDS = new Set(['a', 'an', 'the', 'sb', 'sbs', 'sth', 'ones']);
 const QUANTIFIERS = new Set(['bit', 'few', 'little', 'lot', 'while']);
 
 export const VERB_KEY_PREFIX = 'to:';
+/** "Watch" finds "wristwatch", but a shorter word ends too many others: "pet" in "trumpet". */
+export const MIN_COMPOUND_HEAD_LENGTH = 4;
 
 /** Splits normalized `text` into unaccented words, in American spelling and uncontracted. */
 export function parseEnglish(lexicon: Lexicon, text: string): string[] {

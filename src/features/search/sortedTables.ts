@@ -7,9 +7,11 @@ export interface KeyTable {
 /** Finds the values stored under a key. */
 export type AliasTable = (key: string) => string[] | undefined;
 
+export const ALPHABET = Array.from('abcdefghijklmnopqrstuvwxyz');
+
 /** Sorts after every character of a key. */
 const LAST_CODE_UNIT = '\uffff';
-const NO_POSTINGS = new Uint32Array(0);
+export const NO_POSTINGS = new Uint32Array(0);
 
 function findLowerBound(sortedKeys: readonly string[], key: string): number {
   let start = 0;
@@ -28,17 +30,23 @@ export function createKeyTable(
   offsets: Uint32Array,
   postings: Uint32Array,
 ): KeyTable {
+  function sortPrefixPostings(prefix: string): Uint32Array {
+    const startIndex = findLowerBound(sortedKeys, prefix);
+    const endIndex = findLowerBound(sortedKeys, prefix + LAST_CODE_UNIT);
+    if (startIndex === endIndex) return NO_POSTINGS;
+    return postings.slice(offsets[startIndex], offsets[endIndex]).sort();
+  }
+
+  // Every typed word starts as one letter with thousands of postings, so those are sorted once.
+  const postingsByLetter = new Map(ALPHABET.map((letter) => [letter, sortPrefixPostings(letter)]));
+
   return {
     findExact(key) {
       const keyIndex = findLowerBound(sortedKeys, key);
       if (sortedKeys[keyIndex] !== key) return NO_POSTINGS;
       return postings.subarray(offsets[keyIndex], offsets[keyIndex + 1]);
     },
-    findByPrefix(prefix) {
-      const startIndex = findLowerBound(sortedKeys, prefix);
-      const endIndex = findLowerBound(sortedKeys, prefix + LAST_CODE_UNIT);
-      return postings.slice(offsets[startIndex], offsets[endIndex]).sort();
-    },
+    findByPrefix: (prefix) => postingsByLetter.get(prefix) ?? sortPrefixPostings(prefix),
   };
 }
 

@@ -17,6 +17,7 @@ const MAX_WORD_LETTER_COUNT = 20;
 const UNKNOWN_HANZI_COST = 20;
 /** The interjections m, n, ng and o and the suffix r would let most typos pass as Pinyin. */
 const MARGINAL_SYLLABLE_PATTERN = /^(?:[^aeiou]+|o)$/;
+const HALF_TYPED_INITIAL_PATTERN = / (?:[zcs]h|[b-df-hj-np-tw-z])$/;
 const RUN_PATTERN = /\p{Script=Han}+|[a-z][^\p{Script=Han}]*/gu;
 
 /**
@@ -58,6 +59,6 @@ function splitRun(index: SearchIndex, symbols: TypedSymbol[]): Match[] {
 
 /** Splits normalized `text` into dictionary words. Letters that are not Pinyin give no words. */
 export function splitSentence(index: SearchIndex, text: string): Match[] {
-  const runs = text.match(RUN_PATTERN) ?? [];
+  const runs = text.replace(HALF_TYPED_INITIAL_PATTERN, '').match(RUN_PATTERN) ?? [];
   return removeDuplicates(runs.flatMap((run) => splitRun(index, parseChinese(index, run))));
 }

@@ -11,41 +11,6 @@ const IRREGULAR_SPELLINGS = {
   whisky: 'whiskey',
 };
 
-/** Model-written: everyday British words, each with the American word that senses use. */
-export const BRITISH_WORDS: ReadonlyMap<string, string> = new Map(
-  Object.entries({
-    aubergine: 'eggplant',
-    biscuit: 'cookie',
-    cheque: 'check',
-    chemist: 'pharmacy',
-    coriander: 'cilantro',
-    courgette: 'zucchini',
-    film: 'movie',
-    flat: 'apartment',
-    football: 'soccer',
-    holiday: 'vacation',
-    jumper: 'sweater',
-    lift: 'elevator',
-    loo: 'toilet',
-    lorry: 'truck',
-    motorbike: 'motorcycle',
-    motorway: 'expressway',
-    nappy: 'diaper',
-    pavement: 'sidewalk',
-    petrol: 'gasoline',
-    prawn: 'shrimp',
-    rubbish: 'trash',
-    rucksack: 'backpack',
-    storey: 'floor',
-    sweets: 'candy',
-    takeaway: 'takeout',
-    torch: 'flashlight',
-    trainers: 'sneakers',
-    trousers: 'pants',
-    underground: 'subway',
-  }),
-);
-
 function translateSpelling(word: string, dialect: 'american' | 'british'): string | undefined {
   const translations = translateWord(word, { [dialect]: true, spelling: true, showall: true });
   return Object.values(translations)[0]?.details;

@@ -1,0 +1,59 @@
+import { getHeadwords, openSearchSource } from '@/test/support/searchSource';
+
+import { searchEntries } from './searchEntries';
+
+let source;
+
+beforeAll(async () => {
+  source = await openSearchSource('full');
+});
+
+const findHeadwords = (query: string) => getHeadwords(searchEntries(source, query, 'en-zh'));
+
+test.each([
+  ['punctuation', 'Water!', '水'],
+  ['"to"', 'to eat', '吃'],
+  ['a plural', 'apples', '苹果'],
+  ['an irregular plural', 'feet', '脚'],
+  ['the singular of a plural gloss', 'chopstick', '筷子'],
+  ['an irregular verb', 'bought', '买'],
+  ['a superlative', 'biggest', '大'],
+  ['a British spelling', 'colour', '颜色'],
+  ['an inflected British spelling', 'neighbours', '邻居'],
+  ['a half-typed British spelling', 'neighbou', '邻居'],
+  ['a British word', 'aubergines', '茄子'],
+  ['a clipped word', 'fridge', '冰箱'],
+  ['a contraction', 'you’re welcome', '不客气'],
+  ['a contraction written out', 'you are welcome', '不客气'],
+  ['words in another order', 'card credit', '信用卡'],
+  ['a half-typed last word', 'credit ca', '信用卡'],
+  ['a compound written open', 'tooth brush', '牙刷'],
+  ['the spaces of a Pinyin keyboard', 'wa\u2006te\u2006r', '水'],
+])('English with %s (%s) puts %s first', (_description, query, expected) => {
+  expect(findHeadwords(query)[0]).toBe(expected);
+});
+
+test.each([
+  ['teacher', '老师', '师'],
+  ['toilet', '厕所', '厕'],
+  ['eat', '吃', '食'],
+  ['eat', '吃', '餐'],
+  ['language', '语言', '话'],
+])('"%s" ranks %s above %s', (query, everydayWord, otherWord) => {
+  const headwords = findHeadwords(query).filter((hanzi) =>
+    [everydayWord, otherWord].includes(hanzi),
+  );
+  expect([...new Set(headwords)]).toEqual([everydayWord, otherWord]);
+});
+
+test('a phrase is found by some of its words', () => {
+  expect(findHeadwords('toilet where')).toContain('请问，洗手间在哪里？');
+});
+
+test('every word of the query is required', () => {
+  expect(findHeadwords('banana passport')).toEqual([]);
+});
+
+test('"news" is not read as a form of "new"', () => {
+  expect(findHeadwords('news')).not.toContain('新');
+});
