@@ -65,7 +65,11 @@ describe('English grades', () => {
   test('the synonym that the examples use ranks first', () => {
     const examples = [
       { hanzi: '太阳很大。', reading: 'tai4yang2 hen3 da4.', english: 'The sun is big.' },
-      { hanzi: '很热。', reading: 'hen3 re4.', english: 'It is hot.' },
+      ...Array.from('他她它塔塌踏榻獭', (hanzi) => ({
+        hanzi,
+        reading: 'ta1',
+        english: 'Unrelated.',
+      })),
     ];
     const entries = [
       createEntry('日', 'ri4', ['sun'], { frequency: 6 }),

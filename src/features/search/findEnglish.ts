@@ -15,7 +15,7 @@ const BASE_FORM_PENALTY = 6;
 /** "To book" asks for a verb, so 书 ranks below 预订. */
 const NON_VERB_PENALTY = 18;
 /** "Parking" is not 公园 "park". Verbs escape this penalty, because the gloss table has them too. */
-const VERB_FORM_PENALTY = 16;
+const VERB_FORM_PENALTY = 24;
 const JOINED_WORD_PENALTY = 6;
 
 function mergePostings(lists: readonly { postings: Uint32Array; penalty: number }[]): Uint32Array {
