@@ -130,7 +130,13 @@ function compileWord(
 /** Compiles every word, without examples or links to other entries. */
 export function compileWords(tables: ContentTables, cedict: Cedict): CompiledEntry[] {
   const words = joinWordTables(tables).map((rows) => compileWord(rows, cedict));
-  const lexicon = buildGlossLexicon(words.map((word) => word.evidence));
+  const englishText = [...cedict.values()]
+    .map((records) => records[0]?.english.join(' '))
+    .join(' ');
+  const lexicon = buildGlossLexicon(
+    words.map((word) => word.evidence),
+    englishText,
+  );
   return words.map(({ entry, evidence }) => ({
     ...entry,
     pos: entry.pos || inferPartsOfSpeech(evidence, lexicon).join(', '),

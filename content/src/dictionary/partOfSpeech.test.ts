@@ -1,6 +1,9 @@
 import { buildGlossLexicon, inferPartsOfSpeech } from './partOfSpeech';
 
-const lexicon = buildGlossLexicon([{ senses: ['big; huge'], sourceTags: ['adjective'] }]);
+const lexicon = buildGlossLexicon(
+  [{ senses: ['big; huge'], sourceTags: ['adjective'] }],
+  'to spend lavishly; stinginess',
+);
 
 test.each([
   ['a verb gloss overrides a noun tag', { senses: ['to run'], sourceTags: ['noun'] }, ['verb']],
@@ -16,6 +19,7 @@ test.each([
     ['conjunction'],
   ],
   ['the lexicon decides an untagged word', { senses: ['huge'] }, ['adjective']],
+  ['a derived form identifies an adjective', { senses: ['stingy'] }, ['adjective']],
   ['a suffix decides an unknown gloss', { senses: ['abruptly'] }, ['adverb']],
   ['the sense states a measure word', { senses: ['measure word for boats'] }, ['measure word']],
   [

@@ -35,11 +35,16 @@ const NOUN_FORM_PATTERN =
 /** Forms of an English gloss, used when neither tags nor the lexicon decide. */
 const FORM_PATTERNS: [PartOfSpeech, RegExp][] = [
   ['expression', /[!?]$|^(I|you|it|it's|don't|there is|please|how|what|why)\b/],
-  ['verb', /^(cannot|can't|can|unable to|not to|must|should) /],
+  ['verb', /^(cannot|can't|can|unable to|not to|must|should) |\bthere (is|are|will)\b/],
+  ['preposition', /^((due|owing|according|thanks) to|because of|regarding|concerning)$/],
+  [
+    'conjunction',
+    /^((even )?(if|though)|although|because|unless|whereas|but|(as long|as soon) as)$/,
+  ],
   ['number', /^([\d,]+|(twen|thir|for|fif|six|seven|eigh|nine)(ty|teen)|fourteen|eleven|twelve)$/],
   [
     'adverb',
-    /^(\w{3,}(?<!fami|f|supp|assemb|jel|bel|li)ly|(in|at|on|by|for|from|with|without|as|all|every|once|after) .*)$/,
+    /^(\w{3,}(?<!fami|friend|love|lone|live|f|supp|assemb|jel|bel|li)ly|(in|at|on|by|for|from|with|without|as|all|every|once|after) .*)$/,
   ],
   [
     'adjective',
@@ -65,18 +70,33 @@ function isVerbGloss(gloss: string): boolean {
   return /^to (?!(the|a|an|some|one's|this|that|what) )/.test(gloss);
 }
 
-/** Learns the lexicon from the words that have only one tag besides `verb`. */
-export function buildGlossLexicon(words: readonly PosEvidence[]): GlossLexicon {
+/** An English word that takes -ly or -ness, or follows "very", is usually an adjective. */
+function listAdjectives(englishText: string): string[] {
+  return (englishText.match(/\b[a-z]{4,}(?=(ly|ness)\b)|(?<=\bvery )[a-z]+/g) ?? []).map((stem) =>
+    stem.replace(/i$/, 'y'),
+  );
+}
+
+/**
+ * Learns the lexicon from the words that have only one tag besides `verb`, and for other glosses
+ * from the word forms in `englishText`.
+ */
+export function buildGlossLexicon(
+  words: readonly PosEvidence[],
+  englishText: string,
+): GlossLexicon {
   const votes = words.flatMap(({ senses, sourceTags }) => {
     const [tag, ...otherTags] = sourceTags.filter((sourceTag) => sourceTag !== 'verb');
     const isContentWord = tag === 'noun' || tag === 'adjective' || tag === 'adverb';
     if (!isContentWord || otherTags.length > 0) return [];
     return senses
-      .slice(0, 4)
+      .slice(0, 2)
       .flatMap(getBareGlosses)
       .map((gloss) => ({ gloss, tag }));
   });
-  const lexicon = new Map<string, PartOfSpeech>();
+  const lexicon = new Map<string, PartOfSpeech>(
+    listAdjectives(englishText).map((gloss) => [gloss, 'adjective']),
+  );
   for (const [gloss, glossVotes] of groupBy(votes, (vote) => vote.gloss)) {
     lexicon.set(gloss, findMode(glossVotes.map((vote) => vote.tag)) ?? 'noun');
   }
@@ -104,7 +124,8 @@ function classifySense(
     : findMode(glosses.flatMap((gloss) => classifyGloss(gloss, lexicon) ?? []));
   if (glosses.every((gloss) => NOUN_FORM_PATTERN.test(gloss))) return 'noun';
   const isDescriptive =
-    glosses.length > 1 && glosses.every((gloss) => classifyGloss(gloss, lexicon) === 'adjective');
+    (glosses.length > 1 || sourceTags.includes('verb')) &&
+    glosses.every((gloss) => classifyGloss(gloss, lexicon) === 'adjective');
   if (isDescriptive && sourceTags.every((tag) => tag === 'noun' || tag === 'verb'))
     return 'adjective';
   const possibleTags = sourceTags.filter((tag) => tag !== 'verb' && tag !== 'measure word');

@@ -22,6 +22,7 @@ const MIN_STANDALONE_FREQUENCY = 4.3;
 
 /** These are usually two words (三 个 人, 都 会), so each is one only if the translation says so. */
 const COMPOUND_TRANSLATIONS: Record<string, RegExp> = {
+  不得了: /^(?!.*(can't|cannot|couldn't))/i,
   个人: /personal|individual|private/i,
   人家: /household|other people/i,
   十分: /^(?!.*\b(ten|\w+ty|\d+)\b)/i,

@@ -7,12 +7,12 @@ const ENGLISH_SHAPE_PATTERN = /^[ !#-~]{1,100}$/;
 
 const BLOCKED_ENGLISH_WORDS = String.raw`
   fuck\w* shit\w* damn\w* hell ass asshole bitch\w* bastard\w* crap\w* piss\w* fart\w* poop\w* pee suck\w* screw\w*
-  sex\w* naked nude rap(e|ed|ist) breasts? boobs? penis virgin porn\w* prostitut\w* condoms? seduc\w* panties bra
+  sex\w* naked nude rap(e|ed|ist) breasts? boobs? penis virgin porn\w* prostitut\w* condoms? seduc\w* panties bra underwear
   kill\w* murder\w* suicide stab(bed|s)? shoot\w* shot guns? gunshots? pistols? rifles? bullets? bomb\w* tortur\w*
   strangl\w* punch\w* slap\w* beaten corpses? dead die[ds]? dying hanged executed terroris\w* kidnap\w* hostages?
   poison\w* steal revenge abus\w* slaves? nazis? hitler heroin cocaine marijuana drugs
   idiot\w* stupid\w* fools? foolish moron\w* dumb jerk losers? ugly fat retard\w* liars? cowards? crazy insane
-  freak\w* creep\w* disgust\w* pathetic hates? hated despise\w* gay lesbian racist jews? muslims?`;
+  freak\w* creep\w* disgust\w* pathetic useless alcoholic hates? hated despise\w* gay lesbian racist jews? muslims?`;
 
 const BLOCKED_ENGLISH_PATTERN = new RegExp(
   String.raw`\b(${BLOCKED_ENGLISH_WORDS.trim().replace(/\s+/g, '|')}|shut up|get lost|ma[dk]e love|(sleep|slept|sleeping) with|(beat|hit|kicked) (him|her|me|you|tom|mary))\b`,

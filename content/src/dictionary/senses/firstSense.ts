@@ -23,7 +23,7 @@ const SHORTENING_STEPS: ((gloss: string) => string)[] = [
   (gloss) => removeParentheticals(gloss),
   (gloss) =>
     gloss.replace(
-      /^(?!to )([^(]{4,}?) (used|made|worn|found|such as|which|that|especially|usually|equal|similar|consisting|resembling|mentioned|in (?:ancient|former|modern|present-day|north\w*|south\w*|east|west|central)|including|during|with|between|e\.g\.|i\.e\.) .*/,
+      /^(?!to |used )([^(]{4,}?) (used|made|worn|found|such as|which|that|especially|usually|equal|similar|consisting|resembling|mentioned|in (?:ancient|former|modern|present-day|north\w*|south\w*|east|west|central)|including|during|with|between|e\.g\.|i\.e\.) .*/,
       '$1',
     ),
 ];
@@ -56,7 +56,9 @@ function joinLeadingSynonyms(candidates: readonly string[]): string | undefined 
     return undefined;
   const text = `${first}; ${second}`;
   const haveSameForm = first.startsWith('to ') === second.startsWith('to ');
-  return haveSameForm && !/[(,]|measure word/.test(text) && isShortEnough(text) ? text : undefined;
+  return haveSameForm && !/[(,]|measure word|surname/.test(text) && isShortEnough(text)
+    ? text
+    : undefined;
 }
 
 /** Derives a flashcard-length first sense from the earliest of `candidates` that allows one. */
