@@ -15,7 +15,9 @@ import { measurePitchAt } from '@/test/support/content/packFixtures';
 const describeWithRecordings = hasRealRecordings() || process.env.CI ? describe : describe.skip;
 
 async function openPack(packId) {
-  const pack = await openDictionary(createDirectoryPackReader(path.join(__dirname, '../packs', packId)));
+  const pack = await openDictionary(
+    createDirectoryPackReader(path.join(__dirname, '../packs', packId)),
+  );
   return { ...pack, detailedEntries: await readDetailedEntries(pack) };
 }
 
@@ -56,13 +58,16 @@ test("the free pack's audio belongs to its own entries and the tone guide", () =
 test.each(['free', 'full'])('the %s pack credits each of its speakers', (packId) => {
   const { detailedEntries, catalog } = packs[packId];
   const creditText = JSON.stringify(catalog.credits.filter(({ kind }) => kind === 'voice'));
-  const nameParts = new Set(detailedEntries.flatMap(({ details }) => details.speakers.join(' ').split(' ')));
+  const nameParts = new Set(
+    detailedEntries.flatMap(({ details }) => details.speakers.join(' ').split(' ')),
+  );
   expect([...nameParts].filter((part) => !creditText.includes(part))).toEqual([]);
 });
 
 test("a clip is as long as its profile says, apart from the encoder's padding", async () => {
   for (const { entry, details } of packs.full.detailedEntries.filter((_, row) => row % 500 === 0)) {
-    const paddingMs = getDurationMs(await decodeClip(entry.clip)) - details.nativeProfile.durationMs;
+    const paddingMs =
+      getDurationMs(await decodeClip(entry.clip)) - details.nativeProfile.durationMs;
     expect(paddingMs).toBeGreaterThanOrEqual(0);
     expect(paddingMs).toBeLessThan(110);
   }
@@ -76,13 +81,17 @@ test('不用 starts with a rising tone', async () => {
 
 describeWithRecordings('with the real recordings (skipped when the sources are absent)', () => {
   test('more than 12,000 entries have a whole recording', () => {
-    const wholeEntries = packs.full.detailedEntries.filter(({ details }) => details.audioKind === 'whole');
+    const wholeEntries = packs.full.detailedEntries.filter(
+      ({ details }) => details.audioKind === 'whole',
+    );
     expect(wholeEntries.length).toBeGreaterThan(12_000);
     expect(packs.free.catalog.fullEdition.wholeRecordingCount).toBe(wholeEntries.length);
   });
 
   test('at most ten free words are joined', () => {
-    const joinedWords = packs.free.detailedEntries.filter(({ entry, details }) => !entry.isPhrase && details.audioKind === 'joined');
+    const joinedWords = packs.free.detailedEntries.filter(
+      ({ entry, details }) => !entry.isPhrase && details.audioKind === 'joined',
+    );
     expect(joinedWords.length).toBeLessThanOrEqual(10);
   });
 

@@ -1,6 +1,5 @@
-import { MPEGDecoder } from 'mpg123-decoder';
-
 import type { PcmAudio } from '@/src/features/pronunciation/signal/pcmAudio';
+import { MPEGDecoder } from 'mpg123-decoder';
 
 /** Decodes the first channel of an MP3 file at the file's own sample rate. */
 export async function decodeMp3(bytes: Uint8Array): Promise<PcmAudio> {

@@ -1,6 +1,5 @@
-import { createMp3Encoder } from 'wasm-media-encoders';
-
 import type { PcmAudio } from '@/src/features/pronunciation/signal/pcmAudio';
+import { createMp3Encoder } from 'wasm-media-encoders';
 
 /** The bit rate is constant, because players derive a clip's duration from its size. */
 const BITRATE_KBPS = 32;

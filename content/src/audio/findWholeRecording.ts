@@ -50,10 +50,11 @@ export function findWholeRecording(
       ? hasMatchingTranscript(recording, syllables)
       : hasSameReading(recording, syllables),
   );
-  const syllableRecording = index.monosyllablesByLetters
-    .get(syllables[0]?.letters ?? '')
-    ?.find((recording) => recording.kind === 'syllable' && hasSameReading(recording, syllables));
-  if (!syllableRecording) return textRecordings[0];
+  const homophones = (index.monosyllablesByLetters.get(syllables[0]?.letters ?? '') ?? []).filter(
+    (recording) => hasSameReading(recording, syllables),
+  );
+  const syllableRecording = homophones.find(({ kind }) => kind === 'syllable');
+  if (!syllableRecording) return textRecordings[0] ?? homophones[0];
 
   // A syllable clip is named by its reading, which is more certain than a decided reading.
   const preferredRecording = textRecordings.find(

@@ -1,6 +1,10 @@
 import { measureLevels } from '@/src/features/pronunciation/signal/measureLevels';
 import { getSpokenSyllables } from '@/src/pinyin/sandhi';
-import { SAMPLE_RATE, synthesizeVowel, TONE_CONTOURS_HZ } from '@/test/support/content/packFixtures';
+import {
+  SAMPLE_RATE,
+  synthesizeVowel,
+  TONE_CONTOURS_HZ,
+} from '@/test/support/content/packFixtures';
 
 import { joinPieces } from './joinPieces';
 
@@ -8,7 +12,10 @@ const FRAME_MS = 10;
 
 function joinSyllables(hanzi, reading, amplitudes = []) {
   const pieces = getSpokenSyllables(hanzi, reading).map((syllable, index) => ({
-    audio: synthesizeVowel(TONE_CONTOURS_HZ[1], { amplitude: amplitudes[index], paddingSeconds: 0 }),
+    audio: synthesizeVowel(TONE_CONTOURS_HZ[1], {
+      amplitude: amplitudes[index],
+      paddingSeconds: 0,
+    }),
     syllables: [syllable],
     replacesTone: syllable.tone !== 1,
     middlePitchHz: 250,

@@ -4,7 +4,12 @@ import { measureLevels } from '@/src/features/pronunciation/signal/measureLevels
 import { TARGET_LEVEL_DB } from '@/src/features/pronunciation/signal/normalizeLoudness';
 import { getDurationMs } from '@/src/features/pronunciation/signal/pcmAudio';
 import { encodeWav } from '@/src/features/pronunciation/signal/wav';
-import { createTemporaryDirectory, measurePitchAt, synthesizeVowel, writeFiles } from '@/test/support/content/packFixtures';
+import {
+  createTemporaryDirectory,
+  measurePitchAt,
+  synthesizeVowel,
+  writeFiles,
+} from '@/test/support/content/packFixtures';
 
 import { encodeMp3 } from './encodeMp3';
 import { loadRecording } from './loadRecording';

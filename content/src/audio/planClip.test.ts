@@ -4,12 +4,30 @@ import { planClip } from './planClip';
 import { createRecordingIndex } from './recordingIndex';
 
 const READINGS = {
-  你: ['ni3'], 泥: ['ni2'], 我: ['wo3'], 窝: ['wo1'], 水: ['shui3'], 茶: ['cha2'], 药: ['yao4'],
-  买: ['mai3'], 妈: ['ma1'], 站: ['zhan4'], 火: ['huo3'], 用: ['yong4'],
-  只: ['zhi1', 'zhi3'], 薄: ['bao2', 'bo2', 'bo4'], 吗: ['ma5', 'ma2'], 了: ['le5', 'liao3'],
-  你好: ['ni3hao3'], 东西: ['dong1xi5', 'dong1xi1'], 火车: ['huo3che1'], 可以: ['ke3yi3'], 大学: ['da4xue2'],
+  你: ['ni3'],
+  泥: ['ni2'],
+  我: ['wo3'],
+  窝: ['wo1'],
+  水: ['shui3'],
+  茶: ['cha2'],
+  药: ['yao4'],
+  买: ['mai3'],
+  妈: ['ma1'],
+  站: ['zhan4'],
+  火: ['huo3'],
+  用: ['yong4'],
+  只: ['zhi1', 'zhi3'],
+  薄: ['bao2', 'bo2', 'bo4'],
+  吗: ['ma5', 'ma2'],
+  了: ['le5', 'liao3'],
+  你好: ['ni3hao3'],
+  东西: ['dong1xi5', 'dong1xi1'],
+  火车: ['huo3che1'],
+  可以: ['ke3yi3'],
+  大学: ['da4xue2'],
 };
-const SYLLABLES = 'ni hao wo shui cha yao mai ma zhi bao bo dong xi huo che zhan ke yi da xue sheng bu yong le huan na er';
+const SYLLABLES =
+  'ni hao wo shui cha yao mai ma zhi bao bo dong xi huo che zhan ke yi da xue sheng bu yong le huan na er';
 
 const syllableRecordings = SYLLABLES.split(' ').flatMap((letters) =>
   [1, 2, 3, 4].map((tone) => createRecording('Syllables', 4, { pinyin: letters + tone })),
@@ -38,8 +56,14 @@ describe('whole clips', () => {
     expect(planFiles('水', 'shui3', createWords('First', 1, '水'))).toBe('whole: First/水');
   });
 
-  test.each([['只', 'zhi1'], ['只', 'zhi3'], ['薄', 'bao2']])('use the syllable for %s %s, which has several readings', (hanzi, reading) => {
-    expect(planFiles(hanzi, reading, createWords('First', 1, hanzi))).toBe(`whole: Syllables/${reading}`);
+  test.each([
+    ['只', 'zhi1'],
+    ['只', 'zhi3'],
+    ['薄', 'bao2'],
+  ])('use the syllable for %s %s, which has several readings', (hanzi, reading) => {
+    expect(planFiles(hanzi, reading, createWords('First', 1, hanzi))).toBe(
+      `whole: Syllables/${reading}`,
+    );
   });
 
   test('prefer the syllable to a character whose reading was decided', () => {
@@ -50,6 +74,11 @@ describe('whole clips', () => {
   test('use a decided neutral reading, which has no syllable clip', () => {
     const recording = createRecording('First', 1, { text: '吗', decidedReading: 'ma5' });
     expect(planFiles('吗', 'ma5', [recording])).toBe('whole: First/吗');
+  });
+
+  test('use a homophone for a character whose syllable has no clip', () => {
+    const recording = createRecording('First', 1, { text: '换', pinyin: 'huan4' });
+    expect(planFiles('焕', 'huan4', [recording])).toBe('whole: First/换');
   });
 
   test('never use a word whose reading is undecided', () => {
@@ -75,21 +104,29 @@ describe('whole clips', () => {
     ['joined', 'a full tone on a particle', 'ni2 xi3 huan5 cha2 ma1'],
   ])('a sentence is %s when its transcript has %s', (expectedKind, _difference, pinyin) => {
     const sentence = createRecording('Corpus', 7, { kind: 'sentence', text: '你喜欢茶吗', pinyin });
-    expect(planFiles('你喜欢茶吗？', 'ni3 xi3huan5 cha2 ma5?', [sentence])).toMatch(`${expectedKind}:`);
+    expect(planFiles('你喜欢茶吗？', 'ni3 xi3huan5 cha2 ma5?', [sentence])).toMatch(
+      `${expectedKind}:`,
+    );
   });
 });
 
 describe('joined clips', () => {
   test('use the longest pieces', () => {
-    expect(planFiles('火车站', 'huo3che1zhan4', createWords('First', 1, '火 火车 站'))).toBe('joined: First/火车 First/站');
+    expect(planFiles('火车站', 'huo3che1zhan4', createWords('First', 1, '火 火车 站'))).toBe(
+      'joined: First/火车 First/站',
+    );
   });
 
   test('use a homophone to stay in one voice', () => {
-    expect(planFiles('我要茶', 'wo3 yao4 cha2', createWords('First', 1, '我 药 茶'))).toBe('joined: First/我 First/药 First/茶');
+    expect(planFiles('我要茶', 'wo3 yao4 cha2', createWords('First', 1, '我 药 茶'))).toBe(
+      'joined: First/我 First/药 First/茶',
+    );
   });
 
   test('prefer one voice to a longer piece in another voice', () => {
-    expect(planFiles('火车站', 'huo3che1zhan4', createWords('Second', 2, '火车'))).toBe('joined: Syllables/huo3 Syllables/che1 Syllables/zhan4');
+    expect(planFiles('火车站', 'huo3che1zhan4', createWords('Second', 2, '火车'))).toBe(
+      'joined: Syllables/huo3 Syllables/che1 Syllables/zhan4',
+    );
   });
 
   test('say 不用 as bú yòng', () => {
@@ -97,11 +134,15 @@ describe('joined clips', () => {
   });
 
   test('make a raised third tone from a level tone of the same speaker', () => {
-    expect(planFiles('我买茶', 'wo3 mai3 cha2', createWords('First', 1, '我 窝 买 茶'))).toBe('joined: First/窝 First/买 First/茶');
+    expect(planFiles('我买茶', 'wo3 mai3 cha2', createWords('First', 1, '我 窝 买 茶'))).toBe(
+      'joined: First/窝 First/买 First/茶',
+    );
   });
 
   test('skip a word whose last tone changes before the next word', () => {
-    expect(planFiles('可以买', 'ke3yi3 mai3', createWords('First', 1, '可以 买'))).toBe('joined: Syllables/ke2 Syllables/yi2 Syllables/mai3');
+    expect(planFiles('可以买', 'ke3yi3 mai3', createWords('First', 1, '可以 买'))).toBe(
+      'joined: Syllables/ke2 Syllables/yi2 Syllables/mai3',
+    );
   });
 
   test('skip a word that straddles a word boundary', () => {

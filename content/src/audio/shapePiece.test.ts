@@ -1,6 +1,10 @@
 import { measureLevels } from '@/src/features/pronunciation/signal/measureLevels';
 import { getDurationMs } from '@/src/features/pronunciation/signal/pcmAudio';
-import { measurePitchAt, synthesizeVowel, TONE_CONTOURS_HZ } from '@/test/support/content/packFixtures';
+import {
+  measurePitchAt,
+  synthesizeVowel,
+  TONE_CONTOURS_HZ,
+} from '@/test/support/content/packFixtures';
 
 import { shapePiece } from './shapePiece';
 
@@ -35,7 +39,10 @@ test('turns a falling tone into a rising one', () => {
 });
 
 test('makes a neutral tone about half as long as a full tone', () => {
-  expect(getDurationMs(shapeSyllable(1, 5)) / getDurationMs(shapeSyllable(1, 1))).toBeCloseTo(0.5, 1);
+  expect(getDurationMs(shapeSyllable(1, 5)) / getDurationMs(shapeSyllable(1, 1))).toBeCloseTo(
+    0.5,
+    1,
+  );
 });
 
 test('makes a neutral tone quieter than a full tone', () => {

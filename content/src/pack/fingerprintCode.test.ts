@@ -11,9 +11,13 @@ function fingerprintWithImport(importedSource) {
 }
 
 test('changes when an imported module changes', async () => {
-  expect(await fingerprintWithImport('export const gain = 1;')).not.toBe(await fingerprintWithImport('export const gain = 2;'));
+  expect(await fingerprintWithImport('export const gain = 1;')).not.toBe(
+    await fingerprintWithImport('export const gain = 2;'),
+  );
 });
 
 test('ignores comments and types', async () => {
-  expect(await fingerprintWithImport('export const gain = 1;')).toBe(await fingerprintWithImport('/** In dB. */ export const gain: number = 1;'));
+  expect(await fingerprintWithImport('export const gain = 1;')).toBe(
+    await fingerprintWithImport('/** In dB. */ export const gain: number = 1;'),
+  );
 });

@@ -10,7 +10,9 @@ describe('with 11 MB of clips', () => {
   const shards = writeAudioShards(clips);
 
   test('every shard has 2 to 3 MB', () => {
-    expect([...shards.files.values()].map((bytes) => bytes.length)).toEqual(Array(5).fill(2_200_000));
+    expect([...shards.files.values()].map((bytes) => bytes.length)).toEqual(
+      Array(5).fill(2_200_000),
+    );
   });
 
   test("a clip's range holds the clip", () => {

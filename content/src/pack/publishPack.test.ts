@@ -1,9 +1,8 @@
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import JSZip from 'jszip';
-
 import { createTemporaryDirectory } from '@/test/support/content/packFixtures';
+import JSZip from 'jszip';
 
 import { isPackCurrent, publishPack } from './publishPack';
 import { hashBytes } from '../sources/fingerprint';
@@ -17,7 +16,11 @@ beforeEach(() => {
 
 function publishFiles(id, texts, fingerprint = 'first') {
   const files = new Map(Object.entries(texts).map(([name, text]) => [name, Buffer.from(text)]));
-  return publishPack(outputDirectory, { manifest: { id, version: 7, entryCount: 2 }, files }, fingerprint);
+  return publishPack(
+    outputDirectory,
+    { manifest: { id, version: 7, entryCount: 2 }, files },
+    fingerprint,
+  );
 }
 
 function readOutput(file) {
@@ -27,7 +30,12 @@ function readOutput(file) {
 test('describes the archive in full.json', async () => {
   await publishFiles('full', { 'entries.pack': 'rows' });
   const archive = readOutput('full-7.zip');
-  expect(JSON.parse(readOutput('full.json'))).toEqual({ version: 7, entryCount: 2, bytesTotal: archive.length, sha256: hashBytes(archive) });
+  expect(JSON.parse(readOutput('full.json'))).toEqual({
+    version: 7,
+    entryCount: 2,
+    bytesTotal: archive.length,
+    sha256: hashBytes(archive),
+  });
 });
 
 test('stores shards and deflates text in the archive', async () => {
@@ -44,7 +52,9 @@ test('gives archived files a constant date', async () => {
 
 test('lists the files of the free pack for the bundler', async () => {
   await publishFiles('free', { 'entries.pack': 'rows' });
-  expect(readOutput('freePackAssets.js').toString()).toContain("'entries.pack': require('./free/entries.pack')");
+  expect(readOutput('freePackAssets.js').toString()).toContain(
+    "'entries.pack': require('./free/entries.pack')",
+  );
 });
 
 test('removes files that only the previous build had', async () => {
@@ -56,7 +66,9 @@ test('removes files that only the previous build had', async () => {
 test('keeps the previous pack when a write fails', async () => {
   await publishFiles('free', { 'entries.pack': 'old', 'details.pack': 'old' });
   mkdirSync(path.join(outputDirectory, 'free/details.pack.tmp'));
-  await expect(publishFiles('free', { 'entries.pack': 'new', 'details.pack': 'new' }, 'second')).rejects.toThrow('EISDIR');
+  await expect(
+    publishFiles('free', { 'entries.pack': 'new', 'details.pack': 'new' }, 'second'),
+  ).rejects.toThrow('EISDIR');
   expect(readOutput('free/entries.pack').toString()).toBe('old');
   expect(isPackCurrent(outputDirectory, 'free', 'first')).toBe(true);
 });

@@ -1,9 +1,8 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { z } from 'zod';
-
 import type { PackInfo } from '@/src/api/schemas';
+import { z } from 'zod';
 
 import { createPackArchive } from './createPackArchive';
 import type { EncodedPack, PackId } from './encodePack';

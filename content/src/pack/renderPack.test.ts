@@ -4,7 +4,14 @@ import { loadEntryDetails, openDictionary } from '@/src/features/dictionary/dict
 import { createEntryId } from '@/src/features/dictionary/entry';
 import { compareEntryIds } from '@/src/features/dictionary/entryTable';
 import { encodeWav } from '@/src/features/pronunciation/signal/wav';
-import { createRecording, createTemporaryDirectory, measurePitchAt, synthesizeVowel, TONE_CONTOURS_HZ, writeFiles } from '@/test/support/content/packFixtures';
+import {
+  createRecording,
+  createTemporaryDirectory,
+  measurePitchAt,
+  synthesizeVowel,
+  TONE_CONTOURS_HZ,
+  writeFiles,
+} from '@/test/support/content/packFixtures';
 
 import { createRecordingScript } from './createRecordingScript';
 import { createDirectoryPackReader } from './directoryPackReader';
@@ -21,17 +28,30 @@ import { hashDirectoryContents } from '../sources/fingerprint';
 function createEntry(hanzi, reading, sense, tier, examples = []) {
   const isPhrase = reading.includes(' ');
   const id = createEntryId(hanzi, reading);
-  return { id, hanzi, reading, senses: [sense], tier, isPhrase, pos: 'noun', details: { examples } };
+  return {
+    id,
+    hanzi,
+    reading,
+    senses: [sense],
+    tier,
+    isPhrase,
+    pos: 'noun',
+    details: { examples },
+  };
 }
 
-const horse = createEntry('马', 'ma3', 'horse', 'free', [{ hanzi: '马吗？', reading: 'ma3 ma5?', english: 'A horse?' }]);
+const horse = createEntry('马', 'ma3', 'horse', 'free', [
+  { hanzi: '马吗？', reading: 'ma3 ma5?', english: 'A horse?' },
+]);
 const hemp = createEntry('麻', 'ma2', 'a locked sense', 'full');
 const fullPhrase = createEntry('妈骂', 'ma1 ma4', 'Mom scolds.', 'full');
 const freePhrase = createEntry('骂马吗？', 'ma4 ma3 ma5?', 'Scold the horse?', 'free');
 const entries = [horse, hemp, fullPhrase, freePhrase].sort(compareEntryIds);
 const phraseRows = [fullPhrase, freePhrase].map((phrase) => entries.indexOf(phrase));
 const catalog = {
-  categories: [{ id: 'farm', name: 'Farm', order: 0, sections: [{ name: 'All', rows: phraseRows }] }],
+  categories: [
+    { id: 'farm', name: 'Farm', order: 0, sections: [{ name: 'All', rows: phraseRows }] },
+  ],
   essentials: [],
   regionalRows: { mainland: [], taiwan: [] },
   firstWordRows: [],
@@ -40,11 +60,20 @@ const catalog = {
 };
 
 /** Builds a pack from four synthetic syllables and `sourceFiles`, and opens it. */
-async function buildTestPack(packId, sourceFiles = {}, cacheDirectory = createTemporaryDirectory()) {
+async function buildTestPack(
+  packId,
+  sourceFiles = {},
+  cacheDirectory = createTemporaryDirectory(),
+) {
   const directory = createTemporaryDirectory();
   const recordings = [1, 2, 3, 4].map((tone) => {
-    writeFiles(directory, { [`ma${tone}.wav`]: encodeWav(synthesizeVowel(TONE_CONTOURS_HZ[tone])) });
-    return createRecording('Syllables', 1, { pinyin: `ma${tone}`, file: path.join(directory, `ma${tone}.wav`) });
+    writeFiles(directory, {
+      [`ma${tone}.wav`]: encodeWav(synthesizeVowel(TONE_CONTOURS_HZ[tone])),
+    });
+    return createRecording('Syllables', 1, {
+      pinyin: `ma${tone}`,
+      file: path.join(directory, `ma${tone}.wav`),
+    });
   });
   writeFiles(directory, sourceFiles);
   recordings.push(...readAddedRecordings(path.join(directory, ADDED_RECORDINGS_DIRECTORY)));
@@ -57,7 +86,11 @@ async function buildTestPack(packId, sourceFiles = {}, cacheDirectory = createTe
     searchIndex: { keys: '', postings: new Uint8Array() },
   };
   const sources = { recordings, fetchRecordings: async () => {} };
-  const pack = await renderPack(packId, content, { sources, cacheDirectory, reportProgress: () => {} });
+  const pack = await renderPack(packId, content, {
+    sources,
+    cacheDirectory,
+    reportProgress: () => {},
+  });
   const outputDirectory = path.join(directory, 'packs');
   await publishPack(outputDirectory, pack, 'fingerprint');
   const reader = createDirectoryPackReader(path.join(outputDirectory, packId));
@@ -89,12 +122,19 @@ test("the free pack holds no locked entry's sense", () => {
 });
 
 test('the free pack describes the full edition', () => {
-  expect(freePack.catalog.fullEdition).toEqual({ wordCount: 2, phraseCount: 2, exampleCount: 1, wholeRecordingCount: 2 });
+  expect(freePack.catalog.fullEdition).toEqual({
+    wordCount: 2,
+    phraseCount: 2,
+    exampleCount: 1,
+    wholeRecordingCount: 2,
+  });
 });
 
 test('a build with an empty cache gives the same bytes', async () => {
   const { outputDirectory } = await buildTestPack('full');
-  expect(hashDirectoryContents(outputDirectory)).toBe(hashDirectoryContents(fullPack.outputDirectory));
+  expect(hashDirectoryContents(outputDirectory)).toBe(
+    hashDirectoryContents(fullPack.outputDirectory),
+  );
 });
 
 test('a changed source file is not served from the cache', async () => {
@@ -112,10 +152,20 @@ test('the entry list has the fields of the specification', async () => {
   const records = (await readDetailedEntries(fullPack)).map(createListRecord);
   expect(records).toHaveLength(4);
   expect(records).toContainEqual({
-    id: '马:ma3', hanzi: '马', pinyin: 'mǎ', pinyinPlain: 'ma', pinyinNumeric: 'ma3', pos: 'noun', senses: ['horse'],
+    id: '马:ma3',
+    hanzi: '马',
+    pinyin: 'mǎ',
+    pinyinPlain: 'ma',
+    pinyinNumeric: 'ma3',
+    pos: 'noun',
+    senses: ['horse'],
     examples: [{ zh: '马吗？', pinyin: 'mǎ ma?', en: 'A horse?' }],
-    isPhrase: false, phraseCategoryId: null, audioFile: expect.stringMatching(/^audio-00\.pack#\d+\+\d+$/),
-    tier: 'free', audioKind: 'whole', speaker: 'Syllables',
+    isPhrase: false,
+    phraseCategoryId: null,
+    audioFile: expect.stringMatching(/^audio-00\.pack#\d+\+\d+$/),
+    tier: 'free',
+    audioKind: 'whole',
+    speaker: 'Syllables',
   });
 });
 

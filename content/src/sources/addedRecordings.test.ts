@@ -15,13 +15,18 @@ test('reads the text, reading and speaker from the path', () => {
 });
 
 test("reads the licence from the speaker's directory", () => {
-  expect(readFiles({ 'Li Na/水_shui3.mp3': '', 'Li Na/licence.txt': 'CC BY 4.0\n' })).toMatchObject([{ licence: 'CC BY 4.0' }]);
+  expect(readFiles({ 'Li Na/水_shui3.mp3': '', 'Li Na/licence.txt': 'CC BY 4.0\n' })).toMatchObject(
+    [{ licence: 'CC BY 4.0' }],
+  );
 });
 
 test('ignores hidden files', () => {
   expect(readFiles({ 'Li Na/.DS_Store': '' })).toEqual([]);
 });
 
-test.each(['水_shui3.wav', 'Li Na/水.wav', 'Li Na/水_shui3.m4a', 'Li Na/你好_ni3.wav'])('rejects the path %s', (file) => {
-  expect(() => readFiles({ [file]: '' })).toThrow('Invalid recording path');
-});
+test.each(['水_shui3.wav', 'Li Na/水.wav', 'Li Na/水_shui3.m4a', 'Li Na/你好_ni3.wav'])(
+  'rejects the path %s',
+  (file) => {
+    expect(() => readFiles({ [file]: '' })).toThrow('Invalid recording path');
+  },
+);

@@ -38,8 +38,12 @@ beforeEach(() => {
     localDirectory: path.join(directory, 'local'),
     gitBaseUrl: pathToFileURL(remoteDirectory).href,
     cacheDirectory: path.join(directory, 'cache'),
-    textRepositories: [{ directory: 'text', name: 'owner/text', commit: textCommit, paths: ['cmn.txt'] }],
-    audioRepositories: [{ directory: 'audio', name: 'owner/audio', commit: audioCommit, paths: ['clips'] }],
+    textRepositories: [
+      { directory: 'text', name: 'owner/text', commit: textCommit, paths: ['cmn.txt'] },
+    ],
+    audioRepositories: [
+      { directory: 'audio', name: 'owner/audio', commit: audioCommit, paths: ['clips'] },
+    ],
   };
 });
 
@@ -82,7 +86,10 @@ describe('without a local directory', () => {
   test('fetches all clips under the pinned paths', async () => {
     const sources = await openSources();
     await sources.fetchAllFiles();
-    expect(listFiles(path.join(sources.path, 'audio'))).toEqual(['clips/cmn-水.mp3', 'clips/cmn-茶.mp3']);
+    expect(listFiles(path.join(sources.path, 'audio'))).toEqual([
+      'clips/cmn-水.mp3',
+      'clips/cmn-茶.mp3',
+    ]);
     expect(findSourcesDirectory(settings)).toBe(sources.path);
   });
 

@@ -11,7 +11,12 @@ import { interpolateAt } from '@/src/features/pronunciation/signal/statistics';
 export const SAMPLE_RATE = 22_050;
 
 /** Pitch in Hz of each tone, for a speaker whose middle pitch is 250 Hz. */
-export const TONE_CONTOURS_HZ = { 1: [310, 310], 2: [210, 205, 310], 3: [215, 165, 260], 4: [350, 190] };
+export const TONE_CONTOURS_HZ = {
+  1: [310, 310],
+  2: [210, 205, 310],
+  3: [215, 165, 260],
+  4: [350, 190],
+};
 
 const temporaryDirectories: string[] = [];
 
@@ -57,7 +62,11 @@ export function measurePitchAt(audio: PcmAudio, fraction: number): number {
   return semitonesToHertz(interpolateAt(voicedPitches, fraction));
 }
 
-export function createRecording(speaker: string, rank: number, fields: Partial<Recording>): Recording {
+export function createRecording(
+  speaker: string,
+  rank: number,
+  fields: Partial<Recording>,
+): Recording {
   return {
     file: `/${speaker}/${fields.text ?? fields.pinyin}`,
     text: '',

@@ -19,19 +19,29 @@ function decideFromTones(sharesByReading, heardTones) {
 }
 
 test('selects the only reading that the tones allow, even if it is not the main one', () => {
-  expect(decideFromTones({ jiao4hui4: 'main', jiao1hui4: 'common' }, [1, 4])).toEqual({ reading: 'jiao1hui4', evidence: 'pitch' });
+  expect(decideFromTones({ jiao4hui4: 'main', jiao1hui4: 'common' }, [1, 4])).toEqual({
+    reading: 'jiao1hui4',
+    evidence: 'pitch',
+  });
 });
 
 test('selects a neutral tone when a low syllable excludes a first tone', () => {
-  expect(decideFromTones({ di4fang5: 'main', di4fang1: 'common' }, [4, 3])?.reading).toBe('di4fang5');
+  expect(decideFromTones({ di4fang5: 'main', di4fang1: 'common' }, [4, 3])?.reading).toBe(
+    'di4fang5',
+  );
 });
 
 test('excludes a neutral tone when the syllable is high and level', () => {
-  expect(decideFromTones({ di4fang5: 'main', di4fang1: 'common' }, [4, 1])?.reading).toBe('di4fang1');
+  expect(decideFromTones({ di4fang5: 'main', di4fang1: 'common' }, [4, 1])?.reading).toBe(
+    'di4fang1',
+  );
 });
 
 test('selects the main reading of a word by rule when the other is rare', () => {
-  expect(decideFromTones({ gao4su5: 'main', gao4su4: 'rare' }, [4, null])).toEqual({ reading: 'gao4su5', evidence: 'rule' });
+  expect(decideFromTones({ gao4su5: 'main', gao4su4: 'rare' }, [4, null])).toEqual({
+    reading: 'gao4su5',
+    evidence: 'rule',
+  });
 });
 
 test.each([
