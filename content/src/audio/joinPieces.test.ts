@@ -6,6 +6,7 @@ import {
   TONE_CONTOURS_HZ,
 } from '@/test/support/content/packFixtures';
 
+import { applyEnvelope, concatenateAudio } from './editAudio';
 import { joinPieces } from './joinPieces';
 
 const FRAME_MS = 10;
@@ -49,6 +50,23 @@ test.each([
 test('levels pieces that were recorded 20 dB apart', () => {
   const levels = measureLevels(joinSyllables('妈妈', 'ma1 ma1', [0.3, 0.03]), 0.1);
   expect(Math.abs(levels[1] - levels[6])).toBeLessThan(1);
+});
+
+test('keeps a dark first vowel that precedes a bright sound, as in 不是', () => {
+  const segments = [[80], [600]].map((contourHz) => ({
+    audio: synthesizeVowel(contourHz, { seconds: 0.3, paddingSeconds: 0 }),
+    gapSeconds: 0,
+  }));
+  const audio = applyEnvelope(concatenateAudio(segments, SAMPLE_RATE), {
+    fadeInSeconds: 0.02,
+    fadeOutSeconds: 0.02,
+  });
+  const syllables = getSpokenSyllables('不是', 'bu4shi4');
+  const joined = joinPieces(
+    [{ audio, syllables, replacesTone: false, middlePitchHz: 250 }],
+    SAMPLE_RATE,
+  );
+  expect(joined.samples.length).toBeGreaterThanOrEqual(audio.samples.length);
 });
 
 test('adds no click where pieces start or end abruptly', () => {

@@ -31,6 +31,14 @@ function getGapSeconds({ syllables: [first] }: AudioPiece): number {
   return CLOSURE_INITIAL_PATTERN.test(first.letters) ? CLOSURE_SECONDS : -OVERLAP_SECONDS;
 }
 
+/** Said alone, 的 and 吧 start with a murmur that would fill half of the shortened particle. */
+function removePrevoicing({ audio, syllables }: AudioPiece): PcmAudio {
+  const isStopParticle = syllables.every(
+    ({ letters, tone }) => tone === NEUTRAL_TONE && UNASPIRATED_STOP_PATTERN.test(letters),
+  );
+  return isStopParticle ? trimToBurst(audio) : audio;
+}
+
 function startsClause(piece: AudioPiece | undefined): boolean {
   return piece?.syllables[0]?.startsClause ?? true;
 }
@@ -39,8 +47,7 @@ function startsClause(piece: AudioPiece | undefined): boolean {
 export function joinPieces(pieces: readonly AudioPiece[], sampleRate: number): PcmAudio {
   const segments = pieces.map((piece, index): AudioSegment => {
     const previousPiece = startsClause(piece) ? undefined : pieces[index - 1];
-    const mayBePrevoiced = UNASPIRATED_STOP_PATTERN.test(piece.syllables[0]?.letters ?? '');
-    const audio = shapePiece(mayBePrevoiced ? trimToBurst(piece.audio) : piece.audio, {
+    const audio = shapePiece(removePrevoicing(piece), {
       tones: piece.syllables.map(({ tone }) => tone),
       replacesTone: piece.replacesTone,
       previousTone: previousPiece?.syllables.at(-1)?.tone ?? null,

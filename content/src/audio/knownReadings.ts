@@ -1,4 +1,4 @@
-import { createEntryId } from '@/src/features/dictionary/entry';
+import { createEntryId, parseEntryId } from '@/src/features/dictionary/entry';
 
 import { type Cedict, convertCedictPinyin } from '../dictionary/cedict/loadCedict';
 import type { CompiledEntry } from '../dictionary/compiledDictionary';
@@ -14,7 +14,7 @@ export function createReadingLookup(
   entries: readonly Pick<CompiledEntry, 'id' | 'reading' | 'readingShare'>[],
   cedict: Cedict,
 ): ReadingLookup {
-  const entriesByText = groupBy(entries, ({ id }) => id.split(':')[0]);
+  const entriesByText = groupBy(entries, ({ id }) => parseEntryId(id).hanzi);
   return (text) => {
     const cedictReadings = (cedict.get(text) ?? []).map(({ pinyin }): KnownReading => ({
       reading: convertCedictPinyin(pinyin),

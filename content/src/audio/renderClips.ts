@@ -2,7 +2,6 @@ import path from 'node:path';
 
 import { type ClipPlan, listPlanRecordings } from './clipPlan';
 import type * as clipWorker from './clipWorker';
-import type { CacheContext, ClipJob, RenderedClip } from './clipWorker';
 import { selectPitchSamples } from './selectPitchSamples';
 import { awaitClips, runWithWorkers } from './workerPool';
 import { fingerprintCode } from '../pack/fingerprintCode';
@@ -16,7 +15,7 @@ export interface RenderOptions {
   reportProgress: ProgressReporter;
 }
 
-async function createCacheContext(cacheDirectory: string): Promise<CacheContext> {
+async function createCacheContext(cacheDirectory: string): Promise<clipWorker.CacheContext> {
   return {
     directory: path.join(cacheDirectory, 'clips'),
     codeFingerprints: {
@@ -29,7 +28,10 @@ async function createCacheContext(cacheDirectory: string): Promise<CacheContext>
 }
 
 /** A job omits the characters, so that homophones share their cache entries. */
-function createJob({ kind, pieces }: ClipPlan, pitchBySpeaker: Map<string, number>): ClipJob {
+function createJob(
+  { kind, pieces }: ClipPlan,
+  pitchBySpeaker: Map<string, number>,
+): clipWorker.ClipJob {
   return {
     kind,
     pieces: pieces.map(({ recording, erhuaRecording, syllables, replacesTone }) => ({
@@ -46,7 +48,7 @@ function createJob({ kind, pieces }: ClipPlan, pitchBySpeaker: Map<string, numbe
 export async function renderClips(
   plans: readonly ClipPlan[],
   options: RenderOptions,
-): Promise<RenderedClip[]> {
+): Promise<clipWorker.RenderedClip[]> {
   const { sources, reportProgress } = options;
   const recordings = plans.flatMap(listPlanRecordings);
   const pitchSamples = [...new Set(recordings.map(({ speaker }) => speaker))].map((speaker) => ({

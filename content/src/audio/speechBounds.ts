@@ -7,7 +7,7 @@ import { sliceAudio } from './editAudio';
 
 const LEVEL_FRAME_SECONDS = 0.01;
 /** An initial f or h is far quieter than its vowel. At the end, only reverberation is that quiet. */
-const ONSET_RANGE_DB = 38;
+const ONSET_RANGE_DB = 34;
 const DECAY_RANGE_DB = 27;
 const VOWEL_RANGE_DB = 20;
 /** Room noise lies below this frequency. */

@@ -7,6 +7,7 @@ import type { PackId } from './encodePack';
 import { fingerprintCode } from './fingerprintCode';
 import { isPackCurrent, publishPack } from './publishPack';
 import { renderPack } from './renderPack';
+import { FONTS_DIRECTORY } from '../fonts/fontFiles';
 import { CACHE_DIRECTORY, REPOSITORY_ROOT, TABLES_DIRECTORY } from '../sources/contentPaths';
 import type { ContentSources, ProgressReporter } from '../sources/contentSources';
 import { hashDirectoryContents, hashFile, hashJson } from '../sources/fingerprint';
@@ -25,7 +26,7 @@ async function fingerprintInputs(sources: ContentSources): Promise<string> {
     await fingerprintCode('content/src/audio/clipWorker.ts'),
     hashDirectoryContents(path.join(REPOSITORY_ROOT, 'content/src'), /\.mjs$/),
     hashFile(path.join(REPOSITORY_ROOT, 'content/package.json')),
-    hashDirectoryContents(path.join(REPOSITORY_ROOT, 'assets/fonts')),
+    hashDirectoryContents(FONTS_DIRECTORY),
     hashDirectoryContents(TABLES_DIRECTORY),
     sources.recordings,
     sources.fingerprint,

@@ -28,10 +28,10 @@ export interface SourceDirectory {
 }
 
 export function readSourceSettings(): SourceSettings {
-  const { CONTENT_SOURCES, CONTENT_GIT_BASE_URL } = process.env;
+  const localDirectory = process.env.CONTENT_SOURCES || '../shared/content-sources';
   return {
-    localDirectory: path.resolve(REPOSITORY_ROOT, CONTENT_SOURCES || '../shared/content-sources'),
-    gitBaseUrl: CONTENT_GIT_BASE_URL || 'https://github.com',
+    localDirectory: path.resolve(REPOSITORY_ROOT, localDirectory),
+    gitBaseUrl: process.env.CONTENT_GIT_BASE_URL || 'https://github.com',
     cacheDirectory: CACHE_DIRECTORY,
     textRepositories: TEXT_REPOSITORIES,
     audioRepositories: AUDIO_REPOSITORIES,

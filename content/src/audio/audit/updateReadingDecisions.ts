@@ -1,3 +1,4 @@
+import { createEntryId, parseEntryId } from '@/src/features/dictionary/entry';
 import { getSpokenSyllables } from '@/src/pinyin/sandhi';
 
 import { AUTOMATIC_EVIDENCE, decideReading } from './decideReading';
@@ -31,7 +32,7 @@ export async function updateReadingDecisions(
   const requests = ambiguousRecordings.flatMap((recording) =>
     getReadings(recording.text).map(({ reading, readingShare }) => ({
       recording,
-      reading: reading.toLowerCase().replace(/[^a-zü1-5]/g, ''),
+      reading: parseEntryId(createEntryId(recording.text, reading)).reading,
       readingShare,
       syllables: getSpokenSyllables(recording.text, reading),
     })),
