@@ -48,6 +48,7 @@ test.each([
   ['two common readings have the same tones', { tong2hang2: 'main', tong2xing2: 'common' }, [2, 2]],
   ['a character has two readings in one tone', { xue4: 'main', xie4: 'rare' }, [4]],
   ['the judge is unsure', { zhi3: 'main', zhi1: 'common' }, [null]],
+  ['a rare reading has another full tone', { jin3liang4: 'main', jin4liang4: 'rare' }, [null, 4]],
   ['the tones fit no reading', { zhi3: 'main', zhi1: 'common' }, [4]],
   ['the tones fit only a rare reading', { hao3chi1: 'main', hao4chi1: 'rare' }, [4, 1]],
 ])('decides nothing when %s', (_reason, sharesByReading, heardTones) => {

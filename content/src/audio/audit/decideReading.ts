@@ -7,7 +7,7 @@ export const AUTOMATIC_EVIDENCE = ['pitch', 'rule'] as const;
 
 /** One of a word's readings, with the verdicts of a recording judged against it. */
 export interface JudgedReading extends KnownReading {
-  syllables: readonly { tone: Tone }[];
+  syllables: readonly { letters: string; tone: Tone }[];
   verdicts: readonly ToneVerdict[];
 }
 
@@ -39,12 +39,24 @@ function isConsistent({ syllables }: JudgedReading, candidates: readonly JudgedR
   });
 }
 
+/** True when `other` is rare and differs from `main` only in which syllables are neutral. */
+function isRareStressVariant(other: JudgedReading, main: JudgedReading): boolean {
+  return (
+    other.readingShare === 'rare' &&
+    other.syllables.every(({ letters, tone }, index) => {
+      const mainSyllable = main.syllables[index];
+      if (mainSyllable?.letters !== letters) return false;
+      return tone === mainSyllable.tone || [tone, mainSyllable.tone].includes(NEUTRAL_TONE);
+    })
+  );
+}
+
 /**
  * Decides which of `candidates` a recording has, or returns null when that would be a guess.
  *
  * - `pitch`: the tones heard exclude every other reading.
  * - `rule`: the speakers read learners' word lists, so a word of several syllables has its main
- *   reading when the tones heard allow it and every other reading that they allow is rare.
+ *   reading when the tones heard allow only that and a rare variant in stress (gàosu, gàosù).
  */
 export function decideReading(
   candidates: readonly JudgedReading[],
@@ -58,8 +70,8 @@ export function decideReading(
       ? { reading: first.reading, evidence: 'pitch' }
       : null;
   }
-  const [usual, ...otherUsual] = consistent.filter(({ readingShare }) => readingShare !== 'rare');
-  const isDecided =
-    usual?.readingShare === 'main' && usual.syllables.length > 1 && otherUsual.length === 0;
-  return isDecided ? { reading: usual.reading, evidence: 'rule' } : null;
+  const main = consistent.find(({ readingShare }) => readingShare === 'main');
+  if (!main || main.syllables.length === 1) return null;
+  const isDecided = consistent.every((other) => other === main || isRareStressVariant(other, main));
+  return isDecided ? { reading: main.reading, evidence: 'rule' } : null;
 }
