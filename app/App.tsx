@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { DeviceContext } from '@/src/device/device';
 import { PlayerContext } from '@/src/features/player/usePlayer';
@@ -37,12 +37,15 @@ export function App(dependencies: AppDependencies) {
 
 /** The splash screen covers the wait. */
 function StartupGate({ ready }: { ready: Promise<void> }) {
-  const { showBoundary } = useErrorBoundary();
-  const [isReady, setIsReady] = useState(false);
+  const [result, setResult] = useState<PromiseSettledResult<void>>();
 
   useEffect(() => {
-    void ready.then(() => setIsReady(true), showBoundary).then(SplashScreen.hide);
-  }, [ready, showBoundary]);
+    void Promise.allSettled([ready]).then(([settledResult]) => {
+      setResult(settledResult);
+      SplashScreen.hide();
+    });
+  }, [ready]);
 
-  return isReady && <Navigation />;
+  if (!result) return null;
+  return result.status === 'rejected' ? <RecoveryScreen error={result.reason} /> : <Navigation />;
 }

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { renderScreenLayout, STACK_PRESENTATION } from '@/src/device/screenStacking';
 import { CategoryScreen } from '@/src/screens/category/CategoryScreen';
 import { CreditsScreen } from '@/src/screens/credits/CreditsScreen';
 import { EntryScreen } from '@/src/screens/entry/EntryScreen';
@@ -25,7 +26,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Entry" component={EntryScreen} />
       <Stack.Screen name="RecordCompare" component={RecordCompareScreen} />

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/src/components/Icon';
 import { MiniPlayer } from '@/src/components/MiniPlayer';
+import { renderScreenLayout } from '@/src/device/screenStacking';
 import { HistoryScreen } from '@/src/screens/history/HistoryScreen';
 import { ListsScreen } from '@/src/screens/lists/ListsScreen';
 import { PhrasesScreen } from '@/src/screens/phrases/PhrasesScreen';
@@ -42,6 +43,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarActiveTintColor: colors.text,

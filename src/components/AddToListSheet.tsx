@@ -40,6 +40,15 @@ export function AddToListSheet({ entryIds, suggestedName, onClose }: AddToListSh
         entryIds.length === 1 ? 'Add to list' : `Add ${formatEntryCount(entryIds.length)} to list`
       }
       onClose={onClose}
+      dialog={
+        isCreatingList && (
+          <NewListDialog
+            entryIds={entryIds}
+            suggestedName={suggestedName}
+            onClose={() => setIsCreatingList(false)}
+          />
+        )
+      }
       footer={
         <Button
           label="New list"
@@ -64,13 +73,6 @@ export function AddToListSheet({ entryIds, suggestedName, onClose }: AddToListSh
           onPress={() => toggleList(list)}
         />
       ))}
-      {isCreatingList && (
-        <NewListDialog
-          entryIds={entryIds}
-          suggestedName={suggestedName}
-          onClose={() => setIsCreatingList(false)}
-        />
-      )}
     </Sheet>
   );
 }

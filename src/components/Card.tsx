@@ -10,7 +10,7 @@ export function Card({ title, style, children, ...viewProps }: ViewProps & { tit
   return (
     <View style={[styles.card, style]} {...viewProps}>
       {title !== undefined && (
-        <AppText variant="heading" role="heading">
+        <AppText variant="heading" role="heading" aria-level={2}>
           {title}
         </AppText>
       )}

@@ -7,6 +7,7 @@ import { spacing } from '@/src/theme/metrics';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { ModalHost } from './ModalHost';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -36,24 +37,26 @@ export function Dialog({
   children,
 }: DialogProps) {
   return (
-    <Overlay title={title} onClose={onCancel} isDismissible={isDismissible} style={styles.overlay}>
-      <Card title={title} style={layout.shrink}>
-        <ScrollView keyboardShouldPersistTaps="handled">
-          {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
-          {children}
-        </ScrollView>
-        <View style={layout.wrappingRow}>
-          <Button label={cancelLabel} onPress={onCancel} style={layout.grow} />
-          <Button
-            label={confirmLabel}
-            kind={isDestructive ? 'destructive' : 'primary'}
-            isBusy={isBusy}
-            onPress={onConfirm}
-            style={layout.grow}
-          />
-        </View>
-      </Card>
-    </Overlay>
+    <ModalHost title={title} onRequestClose={onCancel}>
+      <Overlay onClose={onCancel} isDismissible={isDismissible} style={styles.overlay}>
+        <Card title={title} style={layout.shrink}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+            {children}
+          </ScrollView>
+          <View style={layout.wrappingRow}>
+            <Button label={cancelLabel} onPress={onCancel} style={layout.grow} />
+            <Button
+              label={confirmLabel}
+              kind={isDestructive ? 'destructive' : 'primary'}
+              isBusy={isBusy}
+              onPress={onConfirm}
+              style={layout.grow}
+            />
+          </View>
+        </Card>
+      </Overlay>
+    </ModalHost>
   );
 }
 

@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   return (
     <View style={styles.container}>
       <IconBadge icon={icon} size={58} />
-      <AppText variant="heading" role="heading" isCentered>
+      <AppText variant="heading" role="heading" aria-level={2} isCentered>
         {title}
       </AppText>
       <AppText variant="small" color="secondaryText" isCentered>

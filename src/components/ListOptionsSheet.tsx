@@ -22,8 +22,32 @@ export function ListOptionsSheet({ list, onClose, children }: ListOptionsSheetPr
   const deleteList = useDeleteList();
   const exportList = useExportList(list);
 
+  const dialogs = {
+    rename: (
+      <ListNameDialog
+        title="Rename list"
+        confirmLabel="Save"
+        initialName={list.name}
+        isSaving={renameList.isPending}
+        onSave={(name) => renameList.mutate({ listId: list.id, name }, { onSuccess: onClose })}
+        onCancel={() => setDialog(null)}
+      />
+    ),
+    delete: (
+      <Dialog
+        title="Delete this list?"
+        message={`“${list.name}” will be deleted. Your flashcard progress on its words is kept.`}
+        confirmLabel="Delete"
+        isDestructive
+        isBusy={deleteList.isPending}
+        onConfirm={() => deleteList.mutate(list.id)}
+        onCancel={() => setDialog(null)}
+      />
+    ),
+  };
+
   return (
-    <Sheet title={list.name} onClose={onClose}>
+    <Sheet title={list.name} dialog={dialog && dialogs[dialog]} onClose={onClose}>
       {children}
       <Button label="Rename" icon="pencil-outline" onPress={() => setDialog('rename')} />
       <Button
@@ -44,27 +68,6 @@ export function ListOptionsSheet({ list, onClose, children }: ListOptionsSheetPr
         kind="destructive"
         onPress={() => setDialog('delete')}
       />
-      {dialog === 'rename' && (
-        <ListNameDialog
-          title="Rename list"
-          confirmLabel="Save"
-          initialName={list.name}
-          isSaving={renameList.isPending}
-          onSave={(name) => renameList.mutate({ listId: list.id, name }, { onSuccess: onClose })}
-          onCancel={() => setDialog(null)}
-        />
-      )}
-      {dialog === 'delete' && (
-        <Dialog
-          title="Delete this list?"
-          message={`“${list.name}” will be deleted. Your flashcard progress on its words is kept.`}
-          confirmLabel="Delete"
-          isDestructive
-          isBusy={deleteList.isPending}
-          onConfirm={() => deleteList.mutate(list.id)}
-          onCancel={() => setDialog(null)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   type StyleProp,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/src/theme/metrics';
@@ -17,41 +15,30 @@ import { createStylesHook } from '@/src/theme/useColors';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
-  title: string;
   onClose(): void;
   isDismissible?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The scrim behind a sheet or a dialog. It is open for as long as it is mounted. */
-export function Overlay({ title, onClose, isDismissible = true, style, children }: OverlayProps) {
+/** The scrim behind a sheet or a dialog. */
+export function Overlay({ onClose, isDismissible = true, style, children }: OverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={!isDismissible}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={[styles.column, style, { paddingTop: insets.top + spacing.xl }]}>
-          {children}
-          <ToastHost />
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={!isDismissible}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.column, style, { paddingTop: insets.top + spacing.xl }]}>
+        {children}
+        <ToastHost />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

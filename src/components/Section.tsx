@@ -13,7 +13,7 @@ export function Overline(textProps: AppTextProps) {
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={layout.stack}>
-      <Overline role="heading" style={styles.sectionTitle}>
+      <Overline role="heading" aria-level={2} style={styles.sectionTitle}>
         {title}
       </Overline>
       {children}
@@ -24,7 +24,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
 /** The heading of a section in a full-width virtualised list. */
 export function ListSectionHeader({ title }: { title: string }) {
   return (
-    <Overline role="heading" style={styles.listSectionHeader}>
+    <Overline role="heading" aria-level={2} style={styles.listSectionHeader}>
       {title}
     </Overline>
   );

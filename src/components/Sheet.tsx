@@ -9,6 +9,7 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ModalHost } from './ModalHost';
 import { Overlay } from './Overlay';
 
 interface SheetProps {
@@ -19,7 +20,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, footer, children }: SheetProps) {
+/** While `dialog` is set, it is shown in place of the sheet. */
+export function Sheet({ dialog, ...sheetProps }: SheetProps & { dialog?: ReactNode }) {
+  return (
+    <ModalHost title={sheetProps.title} onRequestClose={sheetProps.onClose}>
+      {dialog || <SheetPanel {...sheetProps} />}
+    </ModalHost>
+  );
+}
+
+function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(160);
@@ -27,11 +37,17 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   useEffect(() => offsetY.set(withTiming(0, { duration: 220 })), [offsetY]);
 
   return (
-    <Overlay title={title} onClose={onClose} style={styles.overlay}>
+    <Overlay onClose={onClose} style={styles.overlay}>
       <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
         <View style={styles.handle} />
         <View style={[layout.row, styles.header]}>
-          <AppText variant="heading" role="heading" numberOfLines={2} style={layout.fill}>
+          <AppText
+            variant="heading"
+            role="heading"
+            aria-level={2}
+            numberOfLines={2}
+            style={layout.fill}
+          >
             {title}
           </AppText>
           <IconButton icon="close" label="Close" onPress={onClose} />

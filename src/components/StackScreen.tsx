@@ -45,6 +45,7 @@ export function StackScreen({
         <AppText
           variant="heading"
           role="heading"
+          aria-level={1}
           isCentered
           numberOfLines={2}
           maxFontSizeMultiplier={1.25}

@@ -21,7 +21,7 @@ export function TabScreen({ title, children }: TabScreenProps) {
   return (
     <View style={styles.screen}>
       <View style={[layout.row, styles.header, isKeyboardVisible && styles.hidden]}>
-        <AppText variant="title" role="heading" style={layout.fill}>
+        <AppText variant="title" role="heading" aria-level={1} style={layout.fill}>
           {title}
         </AppText>
         <IconButton

@@ -10,7 +10,7 @@ export function formatDay(time: number, now: number): string {
 }
 
 export function formatDayAndTime(time: number, now: number): string {
-  return `${formatDay(time, now)} at ${format(time, 'p')}`;
+  return `${formatDay(time, now)} at ${format(time, 'h:mm\u00a0a')}`;
 }
 
 /** Returns minutes and seconds: "1:05". */

@@ -5,8 +5,7 @@ import type { LayoutChangeEvent } from 'react-native';
 export function useLayoutSize() {
   const [size, setSize] = useState({ width: 0, height: 0 });
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A browser reports a covered screen as empty.
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    setSize({ width: layout.width, height: layout.height });
   }
   return { ...size, onLayout };
 }

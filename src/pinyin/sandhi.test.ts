@@ -34,6 +34,7 @@ test.each([
   ['十一个', 'shi2yi1 ge4'],
   ['星期一见', 'xing1qi1yi1 jian4'],
   ['一月', 'yi1yue4'],
+  ['地下一层', 'di4xia4 yi1 ceng2'],
 ])('%s (%s) is spoken as written', (hanzi, reading) => {
   expect(toSpokenReading(hanzi, reading)).toBe(reading);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { parseReading } from './reading';
-import { formatReading, toPlainPinyin } from './spelling';
+import { formatReading, locateSyllables, toPlainPinyin } from './spelling';
 
 const syllableArbitrary = fc.record({
   letters: fc.constantFrom(
@@ -97,4 +97,14 @@ test('formatReading leaves text without tone digits unchanged', () => {
       expect(formatReading(text, 'marks')).toBe(text);
     }),
   );
+});
+
+test.each([
+  ['marks', 1, 3, 'shǒujiān'],
+  ['marks', 3, 6, 'zài nǎr'],
+  ['digits', 2, 4, 'jian1 zai4'],
+])('locateSyllables finds %s syllables %i to %i', (toneStyle, start, end, expected) => {
+  const reading = 'xi3shou3jian1 zai4 na3r5?';
+  const range = locateSyllables(reading, toneStyle, { start, end });
+  expect(formatReading(reading, toneStyle).slice(range.start, range.end)).toBe(expected);
 });

@@ -96,7 +96,7 @@ const useStyles = createStylesHook((colors) => ({
     top: 0,
     left: 0,
     right: 0,
-    backgroundColor: colors.page,
+    backgroundColor: colors.card,
     boxShadow: shadows.accent,
     pointerEvents: 'none',
   },

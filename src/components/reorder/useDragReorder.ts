@@ -7,6 +7,7 @@ import { useDevice } from '@/src/device/device';
 import { createDragTracker, type Drag } from './dragTracker';
 
 export const DRAG_HANDLE_WIDTH = 48;
+export const MIN_DRAG_DISTANCE = 3;
 const SCROLL_INTERVAL_MS = 16;
 
 interface DragReorderOptions {
@@ -58,7 +59,7 @@ export function useDragReorder({
     .withTestId('reorder')
     .runOnJS(true)
     .hitSlop({ right: 0, width: DRAG_HANDLE_WIDTH })
-    .minDistance(3)
+    .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ y }) => tracker.grabRow(y, geometry))
     .onUpdate(({ y }) => {
       rowTop.set(tracker.moveRow(y));

@@ -63,7 +63,6 @@ export function createAudioOutput(): AudioOutput {
       player.play();
     },
     pause: () => player.pause(),
-    resume: () => player.play(),
     stop,
     getProgress: () => (player.duration > 0 ? player.currentTime / player.duration : 0),
     setNowPlaying(nowPlaying) {

@@ -16,7 +16,6 @@ export interface AudioOutput {
   /** Replaces the current sound, whose listener receives no further events. */
   play(sound: Sound, rate: number, listener: (event: OutputEvent) => void): void;
   pause(): void;
-  resume(): void;
   /** Releases the current sound, finished or not. Its listener receives no further events. */
   stop(): void;
   /** Returns the played fraction of the current sound, from 0 to 1. */

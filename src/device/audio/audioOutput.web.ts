@@ -4,24 +4,15 @@ const MIME_TYPES = { mp3: 'audio/mpeg', wav: 'audio/wav' };
 
 /** Uses the audio element directly, because expo-audio leaves its `play()` rejections unhandled. */
 export function createAudioOutput(): AudioOutput {
-  let current: { element: HTMLAudioElement; emitEvent(event: OutputEvent): void } | undefined;
+  let currentElement: HTMLAudioElement | undefined;
 
   function stop(): void {
-    const element = current?.element;
-    current = undefined;
-    if (!element) return;
-    const url = element.src;
-    element.removeAttribute('src');
-    element.load();
+    if (!currentElement) return;
+    const url = currentElement.src;
+    currentElement.removeAttribute('src');
+    currentElement.load();
+    currentElement = undefined;
     URL.revokeObjectURL(url);
-  }
-
-  function resume(): void {
-    const emitEvent = current?.emitEvent;
-    current?.element.play().catch((error: DOMException) => {
-      // AbortError means that pause() came first.
-      if (error.name !== 'AbortError') emitEvent?.('failed');
-    });
   }
 
   return {
@@ -30,8 +21,9 @@ export function createAudioOutput(): AudioOutput {
       const blob = new Blob([bytes as Uint8Array<ArrayBuffer>], { type: MIME_TYPES[format] });
       const element = new Audio(URL.createObjectURL(blob));
       const emitEvent = (event: OutputEvent) => {
-        if (current?.element === element) listener(event);
+        if (currentElement === element) listener(event);
       };
+      currentElement = element;
       element.playbackRate = rate;
       element.preservesPitch = true;
       element.onended = () => emitEvent('finished');
@@ -41,14 +33,15 @@ export function createAudioOutput(): AudioOutput {
         element.onplay = () => emitEvent('resumed');
         emitEvent('paused');
       };
-      current = { element, emitEvent };
-      resume();
+      element.play().catch((error: DOMException) => {
+        // AbortError means that pause() came first.
+        if (error.name !== 'AbortError') emitEvent('failed');
+      });
     },
-    pause: () => current?.element.pause(),
-    resume,
+    pause: () => currentElement?.pause(),
     stop,
     getProgress: () =>
-      current?.element.duration ? current.element.currentTime / current.element.duration : 0,
+      currentElement?.duration ? currentElement.currentTime / currentElement.duration : 0,
     setNowPlaying(nowPlaying) {
       navigator.mediaSession.metadata = nowPlaying && new MediaMetadata(nowPlaying);
     },

@@ -8,7 +8,7 @@ import { type LocalDate, toLocalDate } from './streak';
 
 const STORAGE_KEY = 'studyDays';
 
-const useStudyDaysStore = create<{ studyDays: ReadonlySet<LocalDate> }>(() => ({
+export const useStudyDaysStore = create<{ studyDays: ReadonlySet<LocalDate> }>(() => ({
   studyDays: new Set(),
 }));
 

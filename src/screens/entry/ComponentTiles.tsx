@@ -10,6 +10,8 @@ import type { EntryComponent } from '@/src/features/dictionary/entryDetails';
 import { layout } from '@/src/theme/layout';
 import { hanziSizes } from '@/src/theme/typography';
 
+const TILES_PER_ROW = 3;
+
 export function ComponentTiles({
   title,
   components,
@@ -28,7 +30,11 @@ export function ComponentTiles({
             shape="tile"
             disabled={entryId === undefined}
             onPress={() => entryId && openEntry(entryId)}
-            style={[styles.tile, entryId === undefined && styles.unlinked]}
+            style={[
+              styles.tile,
+              components.length <= TILES_PER_ROW && layout.grow,
+              entryId === undefined && styles.unlinked,
+            ]}
           >
             <HanziText hanzi={hanzi} reading={reading} size={hanziSizes.tile} />
             <PinyinText reading={reading} variant="strong" />
@@ -43,6 +49,6 @@ export function ComponentTiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '30%' },
+  tile: { minWidth: '31%' },
   unlinked: { opacity: 1, boxShadow: 'none' },
 });

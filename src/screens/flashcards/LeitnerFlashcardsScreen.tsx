@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
 import { EmptySourceScreen } from '@/src/components/EmptySourceScreen';
-import { formatNumber } from '@/src/components/formatCount';
+import { formatCount, formatNumber } from '@/src/components/formatCount';
 import { IconButton } from '@/src/components/IconButton';
 import { PlayButton } from '@/src/components/PlayButton';
 import { StackScreen } from '@/src/components/StackScreen';
-import { isNewCard } from '@/src/features/flashcards/leitner';
+import { isNewCard, type LeitnerCard } from '@/src/features/flashcards/leitner';
 import {
   countReviews,
   isBreakDue,
@@ -21,6 +21,13 @@ import { FlashcardScreen } from './FlashcardScreen';
 import { GRADE_BUTTON_HEIGHT, GradeButton } from './GradeButton';
 import { SessionSummary } from './SessionSummary';
 import type { ScreenProps } from '../routes';
+
+function describeCard(card: LeitnerCard): string {
+  if (isNewCard(card)) return 'New';
+  return card.lapses === 0
+    ? `Box ${card.box}`
+    : `Box ${card.box} · ${formatCount(card.lapses, 'lapse')}`;
+}
 
 export function LeitnerFlashcardsScreen(screenProps: ScreenProps<'LeitnerFlashcards'>) {
   const initialSession = useStudySession(screenProps.route.params.source, loadLeitnerSession);
@@ -84,7 +91,7 @@ function LeitnerReview({
       actions={undoButton}
       progress={{
         fraction: session.knownCount / (session.knownCount + session.queue.length),
-        label: `${isNewCard(card) ? 'New' : `Box ${card.box}`} · ${formatNumber(session.queue.length)} left`,
+        label: `${describeCard(card)} · ${formatNumber(session.queue.length)} left`,
       }}
       renderFooter={({ entry, wasRevealed, flipCard }) =>
         wasRevealed ? (

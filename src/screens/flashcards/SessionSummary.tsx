@@ -18,7 +18,7 @@ export function SessionSummary({ session }: { session: LeitnerSession }) {
   return (
     <ScrollingContent tabIndex={0}>
       <Card>
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" aria-level={2}>
           {nextDueTime === undefined ? 'Time for a break?' : 'All caught up'}
         </AppText>
         <AppText color="secondaryText">

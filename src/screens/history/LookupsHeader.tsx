@@ -27,7 +27,7 @@ export function LookupsHeader({ hasLookups }: { hasLookups: boolean }) {
 
   return (
     <View style={layout.row}>
-      <AppText variant="heading" role="heading" style={layout.fill}>
+      <AppText variant="heading" role="heading" aria-level={2} style={layout.fill}>
         Lookups
       </AppText>
       <Button

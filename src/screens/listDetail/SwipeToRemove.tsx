@@ -63,7 +63,9 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
             </AppText>
           </View>
         )}
-        <Animated.View style={[styles.row, rowPosition]}>{children(isSwiping)}</Animated.View>
+        <Animated.View style={[layout.fill, isSwiping && styles.swipedRow, rowPosition]}>
+          {children(isSwiping)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -77,5 +79,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: spacing.gutter,
     backgroundColor: colors.error,
   },
-  row: { flex: 1, backgroundColor: colors.page },
+  swipedRow: { backgroundColor: colors.page },
 }));

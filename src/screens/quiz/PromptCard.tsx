@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { HanziText } from '@/src/components/HanziText';
+import { Headword } from '@/src/components/Headword';
 import { IconButton } from '@/src/components/IconButton';
 import { PinyinText } from '@/src/components/PinyinText';
 import { Overline } from '@/src/components/Section';
@@ -14,6 +15,9 @@ import { maskHanzi } from '@/src/features/study/maskHanzi';
 import { layout } from '@/src/theme/layout';
 import { radii, spacing } from '@/src/theme/metrics';
 import { hanziSizes } from '@/src/theme/typography';
+
+/** On a shorter screen the prompt shrinks, so that all four choices stay in view. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 700;
 
 const INSTRUCTIONS: Record<QuestionType, string> = {
   'zh-en': 'What does this mean?',
@@ -49,6 +53,7 @@ export function PromptCard(props: PromptCardProps) {
 
 function Prompt({ answer, questionType, response }: PromptCardProps) {
   const playEntry = usePlayEntry();
+  const { height } = useWindowDimensions();
   if (questionType === 'en-zh') {
     return (
       <AppText variant="statistic" isCentered>
@@ -68,6 +73,7 @@ function Prompt({ answer, questionType, response }: PromptCardProps) {
       />
     );
   }
+  if (height >= MIN_HEIGHT_FOR_FULL_SIZE) return <Headword entry={answer} isCentered />;
   return (
     <>
       <HanziText

@@ -1,10 +1,16 @@
+import { View } from 'react-native';
+
 import { AppText } from '@/src/components/AppText';
-import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
-import { OptionRow } from '@/src/components/OptionRow';
+import { formatSeconds } from '@/src/components/formatTime';
+import { IconButton } from '@/src/components/IconButton';
+import { RaisedPressable } from '@/src/components/RaisedPressable';
 import { MAX_TAKES_PER_ENTRY, type Take } from '@/src/features/pronunciation/takes/takeStorage';
 import { usePlayTake } from '@/src/features/pronunciation/takes/usePlayTake';
 import { useDeleteTakes } from '@/src/features/pronunciation/takes/useTakes';
+import { layout } from '@/src/theme/layout';
+import { radii } from '@/src/theme/metrics';
+import { createStylesHook } from '@/src/theme/useColors';
 
 interface TakePickerProps {
   takes: readonly Take[];
@@ -13,36 +19,72 @@ interface TakePickerProps {
 }
 
 export function TakePicker({ takes, pickedTake, onPick }: TakePickerProps) {
+  const styles = useStyles();
   const playTake = usePlayTake();
   const { mutate: deleteTakes, isPending } = useDeleteTakes();
 
-  function pickTake(take: Take) {
-    onPick(take.id);
-    void playTake(take, 1);
+  function renderSlot(index: number) {
+    const take = takes[index];
+    if (!take) return <View key={index} style={styles.emptySlot} />;
+    const isPicked = take === pickedTake;
+    return (
+      <RaisedPressable
+        key={index}
+        role="radio"
+        aria-checked={isPicked}
+        aria-label={`Take ${index + 1}`}
+        isAccent={isPicked}
+        onPress={() => {
+          onPick(take.id);
+          void playTake(take, 1);
+        }}
+        style={styles.slot}
+      >
+        <AppText variant="button" color={isPicked ? 'onAccent' : 'text'}>
+          {index + 1}
+        </AppText>
+        <AppText
+          variant="hint"
+          color={isPicked ? 'onAccent' : 'caption'}
+          maxFontSizeMultiplier={1.1}
+        >
+          {formatSeconds(take.durationMs)}
+        </AppText>
+      </RaisedPressable>
+    );
   }
 
   return (
     <Card>
-      <OptionRow
-        label="Your takes"
-        options={takes.map((take, index) => ({
-          value: take,
-          label: `${index + 1}`,
-          spokenLabel: `Take ${index + 1}`,
-        }))}
-        value={pickedTake}
-        onChange={pickTake}
-      />
-      <AppText variant="hint" color="caption">
-        The last {MAX_TAKES_PER_ENTRY} are kept, newest on the right.
-      </AppText>
-      <Button
-        label={`Delete take ${takes.indexOf(pickedTake) + 1}`}
-        icon="trash-outline"
-        kind="destructive"
-        disabled={isPending}
-        onPress={() => deleteTakes({ takeId: pickedTake.id })}
-      />
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <AppText variant="strong">Your takes</AppText>
+          <AppText variant="hint" color="caption">
+            The last {MAX_TAKES_PER_ENTRY} are kept.
+          </AppText>
+        </View>
+        <IconButton
+          icon="trash-outline"
+          label={`Delete take ${takes.indexOf(pickedTake) + 1}`}
+          disabled={isPending}
+          onPress={() => deleteTakes({ takeId: pickedTake.id })}
+        />
+      </View>
+      <View role="radiogroup" aria-label="Your takes" style={styles.slots}>
+        {Array.from({ length: MAX_TAKES_PER_ENTRY }, (_, index) => renderSlot(index))}
+      </View>
     </Card>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  slots: { flexDirection: 'row', gap: 5 },
+  slot: { flex: 1, minHeight: 52 },
+  emptySlot: {
+    flex: 1,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
+}));

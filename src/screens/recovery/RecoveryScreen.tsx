@@ -1,6 +1,6 @@
-import type { FallbackProps } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { EmptyState } from '@/src/components/EmptyState';
@@ -41,7 +41,7 @@ function identifyProblem(error: unknown, isOwner: boolean): keyof typeof PROBLEM
   return error instanceof DamagedPackError && isOwner ? 'damagedPack' : 'unexpected';
 }
 
-export function RecoveryScreen({ error }: FallbackProps) {
+export function RecoveryScreen({ error }: { error: unknown }) {
   const device = useDevice();
   const problem = identifyProblem(error, useIsOwner());
   const { actionLabel, ...description } = PROBLEMS[problem];
@@ -54,6 +54,9 @@ export function RecoveryScreen({ error }: FallbackProps) {
 
   return (
     <ScrollingContent contentContainerStyle={styles.content}>
+      <AppText variant="title" role="heading" aria-level={1} isCentered>
+        Tingshuo
+      </AppText>
       <Card>
         <EmptyState {...description}>
           <Button

@@ -9,6 +9,7 @@ import { PinyinText } from '@/src/components/PinyinText';
 import { StackScreen } from '@/src/components/StackScreen';
 import { UnlockedEntryGate } from '@/src/components/UnlockedEntryGate';
 import { useLayoutSize } from '@/src/components/useLayoutSize';
+import type { Entry } from '@/src/features/dictionary/entry';
 import { SLOW_RATE } from '@/src/features/playback/playSound';
 import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
 import { layout } from '@/src/theme/layout';
@@ -65,16 +66,16 @@ export function ShowScreen({ route, navigation }: ScreenProps<'Show'>) {
             </>
           }
         >
-          <FittedCharacters hanzi={entry.hanzi} />
+          <FittedCharacters entry={entry} />
         </StackScreen>
       )}
     </UnlockedEntryGate>
   );
 }
 
-function FittedCharacters({ hanzi }: { hanzi: string }) {
+function FittedCharacters({ entry }: { entry: Entry }) {
   const { width, height, onLayout } = useLayoutSize();
-  const { lines, fontSize } = fitCharacters(hanzi, { width, height });
+  const { lines, fontSize } = fitCharacters(entry, { width, height });
   return (
     <View onLayout={onLayout} style={styles.area}>
       <View testID="shown-characters" accessible {...CHINESE_LANGUAGE_PROPS}>

@@ -45,7 +45,7 @@ export function OfferCard({ entryId }: { entryId: string | undefined }) {
           size={Math.min(getHeadwordSize(entry.hanzi), hanziSizes.large)}
         />
       )}
-      <AppText variant="statistic" role="heading">
+      <AppText variant="statistic" role="heading" aria-level={2}>
         {entry
           ? `Unlock this and ${formatNumber(lockedCount - 1)} more`
           : `Unlock ${formatNumber(lockedCount)} more entries`}

@@ -3,6 +3,7 @@ import { findEntriesByHeadword, isReadingOfEntry } from '@/src/features/search/f
 import { normalizeText } from '@/src/features/search/normalizeText';
 import type { SearchSource } from '@/src/features/search/searchEntries';
 import { extractHanzi } from '@/src/pinyin/reading';
+import { formatReading } from '@/src/pinyin/spelling';
 import { hasTone, joinSymbols, parseTypedPinyin } from '@/src/pinyin/typedPinyin';
 
 import { checkRowCount } from './importLimits';
@@ -23,6 +24,20 @@ function readTonedPinyin(text: string, syllableCount: number): string | undefine
   return new RegExp(`^(?:${SYLLABLE_SHAPE}){${syllableCount}}$`).exec(joinSymbols(symbols))?.[0];
 }
 
+function stripSeparators(pinyin: string): string {
+  return pinyin
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+}
+
+/** Search takes an unmarked syllable for any tone and u for ü, which would merge two readings. */
+function isExactSpelling({ reading }: Entry, pinyin: string): boolean {
+  return [reading, formatReading(reading, 'marks')]
+    .map(stripSeparators)
+    .includes(stripSeparators(pinyin));
+}
+
 function selectReading(
   source: SearchSource,
   entries: Entry[],
@@ -32,6 +47,7 @@ function selectReading(
     (text) => text.length <= MAX_TEXT_LENGTH && extractHanzi(text).length === 0,
   );
   const findByReading = (pinyin: string) =>
+    entries.find((entry) => isExactSpelling(entry, pinyin)) ??
     entries.find((entry) => isReadingOfEntry(source, entry, pinyin));
   for (const text of texts) {
     const entry = findByReading(text);

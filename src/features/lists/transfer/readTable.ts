@@ -16,6 +16,8 @@ const DELIMITER_SAMPLE_ROW_COUNT = 200;
 const PLECO_CATEGORY_PREFIX = '//';
 const ANKI_HEADER_PATTERN = /^#([a-z ]+):(.*)$/;
 const ANKI_METADATA_HEADERS = ['guid column', 'notetype column', 'deck column', 'tags column'];
+/** The back of an Anki card often holds the Pinyin and the meaning on separate lines. */
+const LINE_BREAK_PATTERN = /<br ?\/?>|<\/?div>|\n/;
 const ANKI_MARKUP_PATTERN = /<[^<>]*>|\[sound:[^[\]]*\]|&nbsp;/g;
 
 function parseRows(text: string, delimiter: string, preview = 0): string[][] {
@@ -60,7 +62,9 @@ export function readTable(rawText: string): TableRow[] {
       category = line.slice(PLECO_CATEGORY_PREFIX.length);
     } else if (line !== '') {
       const metadataColumns = ANKI_METADATA_HEADERS.map((name) => Number(ankiHeaders.get(name)));
-      const cells = rawCells.filter((_, index) => !metadataColumns.includes(index + 1));
+      const cells = rawCells
+        .filter((_, index) => !metadataColumns.includes(index + 1))
+        .flatMap((cell) => cell.split(LINE_BREAK_PATTERN));
       const deck = rawCells[Number(ankiHeaders.get('deck column')) - 1] ?? ankiHeaders.get('deck');
       rows.push({
         rowNumber: rowIndex + 1,

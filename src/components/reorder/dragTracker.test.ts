@@ -1,0 +1,39 @@
+import { createDragTracker } from './dragTracker';
+
+const GEOMETRY = { rowCount: 20, rowHeight: 50, viewportHeight: 400 };
+
+function startDrag({ scrollOffset = 0, fromY, toY }, geometry = GEOMETRY) {
+  const tracker = createDragTracker();
+  tracker.setScrollOffset(scrollOffset);
+  tracker.grabRow(fromY, geometry);
+  tracker.moveRow(toY);
+  return tracker;
+}
+
+test('indexes account for the scroll offset', () => {
+  expect(startDrag({ scrollOffset: 200, fromY: 25, toY: 130 }).getDrag(GEOMETRY)).toEqual({
+    fromIndex: 4,
+    toIndex: 6,
+  });
+});
+
+test('a gesture below the last row drags nothing', () => {
+  const geometry = { ...GEOMETRY, rowCount: 2 };
+  expect(startDrag({ fromY: 300, toY: 10 }, geometry).getDrag(geometry)).toBeNull();
+});
+
+test('the list scrolls down at its bottom edge', () => {
+  expect(startDrag({ fromY: 25, toY: 390 }).getEdgeScrollOffset(GEOMETRY)).toBeGreaterThan(0);
+});
+
+test('the list scrolls up at its top edge', () => {
+  expect(
+    startDrag({ scrollOffset: 200, fromY: 225, toY: 10 }).getEdgeScrollOffset(GEOMETRY),
+  ).toBeLessThan(200);
+});
+
+test('the list does not scroll past its end', () => {
+  expect(
+    startDrag({ scrollOffset: 600, fromY: 25, toY: 390 }).getEdgeScrollOffset(GEOMETRY),
+  ).toBeNull();
+});

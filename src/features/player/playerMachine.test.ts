@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+
+import { createSeededRandom } from '@/test/support/seededRandom';
+
+import { createPlayerState, reducePlayer } from './playerMachine';
+
+/** Returns the first state and the state after each event. */
+function runEvents(
+  events,
+  {
+    entryIds = 'abc',
+    speaksEnglish = false,
+    isRepeating = false,
+    isShuffled = false,
+    seed = 1,
+  } = {},
+) {
+  const random = createSeededRandom(seed);
+  const states = [
+    createPlayerState(
+      { title: 'Food', entryIds: [...entryIds] },
+      { isRepeating, isShuffled },
+      random,
+    ),
+  ];
+  for (const event of events)
+    states.push(reducePlayer(states.at(-1), event, { speaksEnglish, random }));
+  return states;
+}
+
+const getEntryId = ({ order, position }) => order[position];
+const describeState = (state) =>
+  state.status === 'playing' ? `${getEntryId(state)} ${state.step}` : state.status;
+
+test('each entry plays Chinese, then English, then the gap', () => {
+  const states = runEvents(Array(5).fill('stepFinished'), { entryIds: 'ab', speaksEnglish: true });
+  expect(states.map(describeState)).toEqual([
+    'a chinese',
+    'a english',
+    'a gap',
+    'b chinese',
+    'b english',
+    'ended',
+  ]);
+});
+
+test('repeat starts over after a gap', () => {
+  const states = runEvents(['stepFinished', 'stepFinished'], { entryIds: 'a', isRepeating: true });
+  expect(states.map(describeState)).toEqual(['a chinese', 'a gap', 'a chinese']);
+});
+
+test('previous stops at the first entry', () => {
+  expect(runEvents(['next', 'previous', 'previous']).map(getEntryId)).toEqual(['a', 'b', 'a', 'a']);
+});
+
+test('resuming plays the interrupted entry again', () => {
+  expect(runEvents(['stepFinished', 'pause', 'play']).map(describeState)).toEqual([
+    'a chinese',
+    'a gap',
+    'paused',
+    'a chinese',
+  ]);
+});
+
+test('a failed clip is skipped', () => {
+  expect(describeState(runEvents(['stepFailed'], { speaksEnglish: true }).at(-1))).toBe(
+    'b chinese',
+  );
+});
+
+test('a repeating list in which every clip fails ends', () => {
+  expect(runEvents(Array(3).fill('stepFailed'), { isRepeating: true }).at(-1).status).toBe('ended');
+});
+
+test('shuffle plays each entry once a round, and none twice in a row', () => {
+  fc.assert(
+    fc.property(fc.nat(), (seed) => {
+      const played = runEvents(Array(9).fill('next'), {
+        entryIds: 'abcde',
+        isShuffled: true,
+        isRepeating: true,
+        seed,
+      }).map(getEntryId);
+      expect([played.slice(0, 5), played.slice(5)].map((round) => round.sort().join(''))).toEqual([
+        'abcde',
+        'abcde',
+      ]);
+      expect(played[5]).not.toBe(played[4]);
+    }),
+  );
+});
+
+test('toggling shuffle keeps the current entry', () => {
+  fc.assert(
+    fc.property(fc.nat(), fc.boolean(), (seed, isShuffled) => {
+      const [, before, after] = runEvents(['next', 'toggleShuffle'], { isShuffled, seed });
+      expect(getEntryId(after)).toBe(getEntryId(before));
+    }),
+  );
+});

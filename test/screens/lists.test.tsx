@@ -1,0 +1,98 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { readListEntryIds } from '@/src/features/lists/listStorage';
+
+import {
+  createDeviceWithList,
+  FOOD_IDS,
+  openFoodList,
+  pressLabel,
+  pressText,
+  renderApp,
+} from '../support/renderApp';
+
+describe('Lists', () => {
+  test('a name is checked on save', async () => {
+    await renderApp();
+    await pressText('Lists');
+    await pressText('New list');
+    fireEvent.changeText(screen.getByLabelText('List name'), 'x'.repeat(41));
+    await pressText('Create');
+    expect(await screen.findByText('Use 40 characters or fewer.')).toBeVisible();
+  });
+
+  test('a ready-made list is added in one tap', async () => {
+    const { device } = await renderApp();
+    await pressText('Lists');
+    await pressText('First words');
+    await screen.findByLabelText('Options for First words');
+    expect(await readListEntryIds(device.database)).toHaveLength(30);
+  });
+
+  test('a file over 5 MB is refused without being read', async () => {
+    const { device } = await renderApp();
+    const readText = jest.fn();
+    device.pickTextFile.mockResolvedValue({ name: 'words.txt', size: 6_000_000, readText });
+    for (const text of ['Lists', 'Import', 'Choose a file']) await pressText(text);
+    expect(await screen.findByText(/over the 5 MB limit/)).toBeVisible();
+    expect(readText).not.toHaveBeenCalled();
+  });
+
+  test('a checkbox in the Add to list sheet adds the entry', async () => {
+    await renderApp({ device: await createDeviceWithList() });
+    for (const text of ['Hello', 'Add to list', 'Food']) await pressText(text);
+    expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(/4 entries/);
+  });
+});
+
+describe('List Detail', () => {
+  test('an empty list says how to fill it', async () => {
+    await openFoodList([]);
+    expect(await screen.findByText('Add words from any entry.')).toBeVisible();
+  });
+
+  test('an entry can be moved without dragging', async () => {
+    const { database } = await openFoodList();
+    await pressLabel('Move 水');
+    await pressText('Move down');
+    await screen.findByText('Position 2 of 3');
+    await waitFor(async () =>
+      expect(await readListEntryIds(database)).toEqual(['茶:cha2', '水:shui3', '米饭:mi3fan4']),
+    );
+  });
+
+  test('Undo brings a removed entry back', async () => {
+    const { database } = await openFoodList();
+    await pressLabel('Move 茶');
+    await pressText('Remove from list');
+    await pressText('Undo');
+    await screen.findByLabelText('Move 茶');
+    expect(await readListEntryIds(database)).toEqual(FOOD_IDS);
+  });
+
+  test('deleting the list returns to the Lists tab', async () => {
+    await openFoodList();
+    await pressLabel('List options');
+    await pressText('Delete list');
+    await pressText('Delete');
+    expect(await screen.findByText('No lists yet')).toBeVisible();
+  });
+});
+
+describe('Player', () => {
+  test('Next shows the following entry', async () => {
+    await openFoodList();
+    await pressText('Play list');
+    await pressLabel('Next');
+    expect(await screen.findByTestId('headword')).toHaveTextContent('茶');
+  });
+
+  test('the mini player keeps control after the Player is left', async () => {
+    const { audioOutput } = await openFoodList();
+    await pressText('Play list');
+    await waitFor(() => expect(audioOutput.isSounding).toBe(true));
+    await pressLabel('Minimize');
+    await pressLabel('Pause list');
+    expect(audioOutput.isSounding).toBe(false);
+  });
+});

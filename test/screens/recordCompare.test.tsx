@@ -1,0 +1,99 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createSilence, createSyllable } from '../support/fakeAudio';
+import { pressLabel, pressText, renderApp, setAppState } from '../support/renderApp';
+import { createTestDevice } from '../support/testDevice';
+
+/** Opens Record & Compare for 茶 chá. */
+async function openComparison(permission = 'granted') {
+  const device = createTestDevice();
+  device.microphone.permission = permission;
+  await renderApp({ device });
+  await pressText(/^tea/);
+  await pressText('Record & Compare');
+  await screen.findByText('No take yet');
+  return device;
+}
+
+async function recordTake(
+  { microphone },
+  audio,
+  [startEvent, stopEvent] = ['pressIn', 'pressOut'],
+) {
+  fireEvent(await screen.findByLabelText('Hold to record'), startEvent);
+  await act(async () => microphone.emitAudio(audio));
+  fireEvent(screen.getByLabelText('Stop recording'), stopEvent);
+  await act(async () => microphone.emitAudio(createSilence(0.1)));
+  await screen.findByLabelText('Hold to record');
+}
+
+test('a rising take matches a second tone', async () => {
+  await recordTake(await openComparison(), createSyllable(110, 175));
+  expect(await screen.findByText('Matches')).toBeVisible();
+});
+
+test('a falling take is heard as tone 4, with a hint', async () => {
+  await recordTake(await openComparison(), createSyllable(320, 170));
+  expect(
+    await screen.findByText(/sounded like tone 4, not tone 2. Start in the middle/),
+  ).toBeVisible();
+});
+
+test.each(['accessibilityTap', 'press'])(
+  'a screen reader records with %s alone',
+  async (eventName) => {
+    await recordTake(await openComparison(), createSyllable(200, 300), [eventName, eventName]);
+    expect(await screen.findByLabelText('Take 1')).toBeVisible();
+  },
+);
+
+test('Play both plays the native clip and then the take', async () => {
+  const device = await openComparison();
+  await recordTake(device, createSyllable(200, 300));
+  await pressText('Play both');
+  await waitFor(() => expect(device.audioOutput.isSounding).toBe(true));
+  await act(async () => device.audioOutput.emitEvent('finished'));
+  expect(device.audioOutput.playedSounds).toMatchObject([{ format: 'mp3' }, { format: 'wav' }]);
+});
+
+test('a full disk is reported', async () => {
+  const device = await openComparison();
+  device.files.capacityBytes = 0;
+  await recordTake(device, createSyllable(200, 300));
+  expect(await screen.findByText(/Couldn't save that take/)).toBeVisible();
+});
+
+test.each([
+  ['a call', () => setAppState('inactive')],
+  ['leaving the screen', () => pressLabel('Back')],
+])('%s closes the microphone', async (_name, interruptTake) => {
+  const { microphone } = await openComparison();
+  fireEvent(screen.getByLabelText('Hold to record'), 'pressIn');
+  await waitFor(() => expect(microphone.isOpen).toBe(true));
+  await interruptTake();
+  await waitFor(() => expect(microphone.isOpen).toBe(false));
+});
+
+test('a denied microphone links to the system settings', async () => {
+  const { microphone } = await openComparison('denied');
+  await pressText('Open settings');
+  expect(microphone.openSettings).toHaveBeenCalled();
+});
+
+test('the permission is checked again on return', async () => {
+  const { microphone } = await openComparison('denied');
+  await setAppState('background');
+  microphone.permission = 'granted';
+  await setAppState('active');
+  expect(await screen.findByLabelText('Hold to record')).toBeVisible();
+});
+
+test('"Delete my recordings" removes the files', async () => {
+  const device = await openComparison();
+  await recordTake(device, createSyllable(200, 300));
+  for (const label of ['Back', 'Back', 'Settings']) await pressLabel(label);
+  await pressText('Delete my recordings');
+  await pressText('Delete');
+  await screen.findByText('Your recordings were deleted.');
+  expect(device.files.listPaths('recordings')).toEqual([]);
+});

@@ -1,0 +1,130 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { readCards, saveCard } from '@/src/features/flashcards/cardStorage';
+
+import { FOOD_IDS, openFoodList, pressLabel, pressText, renderApp } from '../support/renderApp';
+
+async function startFlashcards(mode, { storedBox, entryIds = FOOD_IDS } = {}) {
+  const device = await openFoodList(entryIds);
+  const card = { entryId: '水:shui3', box: storedBox, dueAt: 0, lastReviewedAt: 0, lapses: 1 };
+  if (storedBox)
+    await act(() => device.database.transact((transaction) => saveCard(transaction, card)));
+  await pressText('Flashcards');
+  await pressText(`Flashcards ${mode}`);
+  return device;
+}
+
+async function answerCard(grade) {
+  await pressText('Show answer');
+  await pressText(grade);
+  await screen.findByLabelText('Undo last answer');
+}
+
+async function startQuiz(entryIds, questionType = 'Chinese→English') {
+  const device = await openFoodList(entryIds);
+  await pressText('Quiz');
+  await screen.findByText('Question type');
+  await pressText(questionType);
+  await pressText('Start quiz');
+  await screen.findAllByTestId('quiz-choice');
+  return device;
+}
+
+describe('Flashcards', () => {
+  test('the front gives neither Pinyin nor meaning away', async () => {
+    await startFlashcards('Simple');
+    await screen.findByText('Tap to flip');
+    expect(screen.queryByText(/shuǐ|water/)).toBeNull();
+  });
+
+  test('Simple mode keeps no schedule', async () => {
+    const { database } = await startFlashcards('Simple');
+    await pressText('Tap to flip');
+    await pressText('Next');
+    await screen.findByText('2 of 3');
+    expect(await readCards(database)).toEqual([]);
+  });
+
+  test('locked entries are left out', async () => {
+    await startFlashcards('Simple', { entryIds: ['图书馆:tu2shu1guan3', '水:shui3'] });
+    expect(await screen.findByText('1 of 1')).toBeVisible();
+  });
+
+  test('"Knew it" moves box 2 to box 3, due in 3 days @check-08', async () => {
+    const { database } = await startFlashcards('Leitner', { storedBox: 2 });
+    await answerCard('Knew it');
+    const [card] = await readCards(database);
+    expect(card).toMatchObject({ box: 3, dueAt: card.lastReviewedAt + 3 * 86_400_000 });
+  });
+
+  test('"Didn\'t" returns box 4 to box 1 and adds a lapse @check-09', async () => {
+    const { database } = await startFlashcards('Leitner', { storedBox: 4 });
+    await answerCard("Didn't");
+    expect(await readCards(database)).toMatchObject([{ box: 1, lapses: 2 }]);
+  });
+
+  test('undoing a first answer makes the card new again', async () => {
+    const { database } = await startFlashcards('Leitner');
+    await answerCard('Knew it');
+    await pressLabel('Undo last answer');
+    await screen.findByText('New · 3 left');
+    expect(await readCards(database)).toEqual([]);
+  });
+
+  test('a failed save keeps the card on screen', async () => {
+    const { database } = await startFlashcards('Leitner');
+    await pressText('Show answer');
+    database.transact = () => Promise.reject(new Error('database or disk is full'));
+    await pressText('Knew it');
+    await screen.findByText(/Couldn't save/);
+    expect(screen.getByText('New · 3 left')).toBeVisible();
+  });
+});
+
+describe('Quiz', () => {
+  test('a double tap counts once', async () => {
+    const { playHaptic } = await startQuiz(['水:shui3']);
+    const rightChoice = screen.getByText('water');
+    await act(async () => [1, 2].forEach(() => fireEvent.press(rightChoice)));
+    expect(playHaptic.mock.calls).toEqual([['success']]);
+  });
+
+  test('the result shows the percentage', async () => {
+    await startQuiz(['水:shui3']);
+    await pressText('water');
+    await pressText('See result');
+    expect(await screen.findByText('100%')).toBeVisible();
+  });
+
+  test('the clock starts only after an audio prompt has played', async () => {
+    const { audioOutput } = await startQuiz(FOOD_IDS, 'Audio→meaning');
+    await act(() => new Promise((resolve) => setTimeout(resolve, 1200)));
+    expect(screen.getByText('20 s')).toBeVisible();
+    await act(async () => audioOutput.emitEvent('finished'));
+    expect(await screen.findByText(/^1\d s$/)).toBeVisible();
+  });
+
+  test('leaving asks first', async () => {
+    await startQuiz(FOOD_IDS);
+    await pressLabel('Close');
+    expect(await screen.findByText('Leave this quiz?')).toBeVisible();
+  });
+});
+
+describe('Study and History', () => {
+  test('a learner with no lists can start from the phrase book', async () => {
+    await renderApp();
+    await pressText('Study');
+    await pressText('Start');
+    expect(await screen.findByText('New · 120 left')).toBeVisible();
+  });
+
+  test('a flashcard session starts the streak', async () => {
+    await startFlashcards('Leitner');
+    await answerCard('Knew it');
+    await pressLabel('Close');
+    await pressLabel('Back');
+    await pressText('History');
+    expect(await screen.findByText("You've studied today.")).toBeVisible();
+  });
+});

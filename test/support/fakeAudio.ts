@@ -1,0 +1,82 @@
+export function createFakeAudioOutput() {
+  let listener;
+  const output = {
+    /** Every sound that was started, as `{ format, bytes, rate }`. */
+    playedSounds: [],
+    nowPlaying: null,
+    isSounding: false,
+    play(sound, rate, soundListener) {
+      output.playedSounds.push({ ...sound, rate });
+      output.isSounding = true;
+      listener = soundListener;
+    },
+    pause() {
+      output.isSounding = false;
+    },
+    stop() {
+      output.isSounding = false;
+      listener = undefined;
+    },
+    getProgress: () => 0.5,
+    setNowPlaying(nowPlaying) {
+      output.nowPlaying = nowPlaying;
+    },
+    emitEvent: (event) => listener?.(event),
+  };
+  return output;
+}
+
+export function createFakeEnglishVoice() {
+  let listener;
+  const voice = {
+    spokenTexts: [],
+    speak(text, speechListener) {
+      voice.spokenTexts.push(text);
+      listener = speechListener;
+    },
+    stop: jest.fn(),
+    emitEvent: (event) => listener(event),
+  };
+  return voice;
+}
+
+export function createFakeMicrophone() {
+  let onChunk;
+  const microphone = {
+    permission: 'granted',
+    isOpen: false,
+    getPermission: async () => microphone.permission,
+    requestPermission: async () => microphone.permission,
+    openSettings: jest.fn(async () => true),
+    async openStream(chunkListener) {
+      onChunk = chunkListener;
+      microphone.isOpen = true;
+      return { close: async () => void (microphone.isOpen = false) };
+    },
+    /** Delivers `samples` in chunks of 100 ms, as a phone does. */
+    emitAudio({ samples, sampleRate }) {
+      for (let offset = 0; offset < samples.length; offset += sampleRate / 10) {
+        onChunk({ samples: samples.subarray(offset, offset + sampleRate / 10), sampleRate });
+      }
+    },
+  };
+  return microphone;
+}
+
+export function createSilence(seconds, sampleRate = 16_000) {
+  return { samples: new Float32Array(seconds * sampleRate), sampleRate };
+}
+
+/** One vowel-like syllable of half a second that glides between two pitches, with silence around it. */
+export function createSyllable(startHz, endHz) {
+  const { samples, sampleRate } = createSilence(1.5);
+  const sampleCount = sampleRate / 2;
+  let phase = 0;
+  for (let index = 0; index < sampleCount; index++) {
+    const progress = index / sampleCount;
+    phase += (2 * Math.PI * (startHz + (endHz - startHz) * progress ** 2)) / sampleRate;
+    const harmonics = Math.sin(phase) + Math.sin(2 * phase) / 2 + Math.sin(3 * phase) / 3;
+    samples[sampleCount + index] = 0.2 * Math.sin(Math.PI * progress) ** 0.5 * harmonics;
+  }
+  return { samples, sampleRate };
+}

@@ -1,0 +1,48 @@
+import { getActiveDictionary } from '@/src/features/dictionary/dictionaryStore';
+import { isPackBusy } from '@/src/features/upgrade/packStatus';
+import { createUpgradeStore } from '@/src/features/upgrade/upgradeStore';
+
+import { createFakeBilling, createTestDevice } from './testDevice';
+import { createSmallArchive } from './testPacks';
+import { createFakeBackend } from '../fakeBackend';
+
+/** A phone with the app's upgrade store running. `launchApp` starts the app again on its storage. */
+export async function createUpgradeHarness(archiveOptions?) {
+  let store;
+  const harness = {
+    device: createTestDevice(),
+    billing: createFakeBilling(),
+    backend: createFakeBackend(await createSmallArchive(archiveOptions)),
+    getState: () => store.getState(),
+    subscribe: (listener) => store.subscribe(listener),
+    async launchApp() {
+      store = createUpgradeStore({ ...harness, backend: harness.backend.client });
+      await store.getState().initialize();
+    },
+    async waitForPack() {
+      while (isPackBusy(store.getState().pack)) await new Promise(setImmediate);
+      return store.getState().pack;
+    },
+    async buyAndWait() {
+      await store.getState().buy();
+      return harness.waitForPack();
+    },
+    async retryDownload() {
+      await store.getState().downloadPack();
+      return store.getState().pack;
+    },
+    async relaunchAndWait() {
+      await harness.launchApp();
+      await store.getState().synchronize();
+      return harness.waitForPack();
+    },
+  };
+  await harness.launchApp();
+  return harness;
+}
+
+/** Returns "free" or "full 2". */
+export function describeActivePack() {
+  const { id, version } = getActiveDictionary().manifest;
+  return id === 'free' ? id : `${id} ${version}`;
+}
