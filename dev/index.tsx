@@ -6,7 +6,6 @@ import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
-
 import { createLocalBilling } from './localBilling';
 import freePackAssets from './packs/freePackAssets';
 
@@ -22,5 +21,8 @@ const billingOutcome = z
 const device = createDevice(freePackAssets);
 const billing = createLocalBilling(billingOutcome);
 const backend = createBackendClient(backendUrl, fetch);
+
+// For the debugger's console, and for the benchmark, which seeds the database through it.
+Object.assign(globalThis, { tingshuoDevice: device });
 
 registerRootComponent(() => <App device={device} billing={billing} backend={backend} />);

@@ -1,0 +1,75 @@
+import {
+  buyFullEdition,
+  expectPlayback,
+  findButton,
+  findByTestId,
+  findText,
+  openEntry,
+  pressButton,
+  recordTake,
+} from './support/actions';
+import { feedSilence, feedSpeech, test } from './support/fakeMicrophone';
+import { expect } from './support/fixtures';
+
+async function openComparison(page, entryId) {
+  await openEntry(page, entryId);
+  await pressButton(page, /^Record & Compare/);
+}
+
+test('a denied microphone is explained, and once granted a 3 s take saves and plays @check-11', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await openComparison(page, '你好:ni3hao3');
+  await expect(findText(page, /needs the microphone to record your voice/)).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Open settings' })).toBeVisible();
+
+  await feedSpeech('你好');
+  await context.grantPermissions(['microphone']);
+  await pressButton(page, 'Check again');
+  await recordTake(page, 3);
+  await page.reload();
+  await pressButton(page, 'Play mine');
+  await expectPlayback(page, { kind: 'audio/wav' });
+});
+
+test.describe('with the microphone granted', () => {
+  test.use({ permissions: ['microphone'] });
+
+  test('the screen tells mā from mà', async ({ page }) => {
+    await buyFullEdition(page);
+    await openComparison(page, '妈:ma1');
+    await feedSpeech('妈');
+    await recordTake(page, 3);
+    await expect(findByTestId(page, 'verdict')).toContainText('Matches');
+    await feedSpeech('骂');
+    await recordTake(page, 3);
+    await expect(findText(page, /妈 sounded like tone 4/)).toBeVisible();
+  });
+
+  test('a silent take is not saved', async ({ page }) => {
+    await feedSilence();
+    await openComparison(page, '水:shui3');
+    await recordTake(page, 1);
+    await expect(findText(page, /We didn't hear a voice/)).toBeVisible();
+    await expect(findButton(page, 'Play mine')).toBeDisabled();
+  });
+
+  test('a brief tap asks to keep holding', async ({ page }) => {
+    await feedSilence();
+    await openComparison(page, '水:shui3');
+    await pressButton(page, 'Hold to record');
+    await expect(findText(page, /Keep holding/)).toBeVisible();
+  });
+
+  test('a screen reader starts and stops a take without holding', async ({ page }) => {
+    await feedSpeech('水');
+    await openComparison(page, '水:shui3');
+    await expect(findText(page, 'No take yet')).toBeVisible();
+    await findButton(page, 'Hold to record').dispatchEvent('click');
+    await expect(findButton(page, 'Stop recording')).toContainText(/[3-9]\.\d s/);
+    await findButton(page, 'Stop recording').dispatchEvent('click');
+    await expect(page.getByRole('radio', { name: 'Take 1' })).toBeChecked();
+  });
+});

@@ -1,0 +1,121 @@
+import { expect } from '@playwright/test';
+
+import { readSounds } from './audioProbe';
+
+export function findButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).last();
+}
+
+/** Covered screens stay in the DOM, so text is looked for among visible elements. */
+export function findText(scope, text) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true }).last();
+}
+
+export function findByTestId(page, testId) {
+  return page
+    .locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`)
+    .filter({ visible: true });
+}
+
+export function findRows(page) {
+  return findByTestId(page, 'entry-row');
+}
+
+/** FlashList recycles rows, so their order in the DOM is not their order on the screen. */
+export function readRowTexts(rows, selector = '[lang="zh-CN"]') {
+  return rows.evaluateAll(
+    (elements, textSelector) =>
+      elements
+        .sort(
+          (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+        )
+        .map((element) => element.querySelector(textSelector).textContent),
+    selector,
+  );
+}
+
+export async function pressButton(scope, name) {
+  await findButton(scope, name).click();
+}
+
+export async function chooseOption(page, name) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function typeQuery(page, query) {
+  await page.getByRole('searchbox').fill(query);
+}
+
+export async function openEntry(page, entryId) {
+  await page.goto(`/entry/${encodeURIComponent(entryId)}`);
+}
+
+export async function nameList(page, name, confirmLabel = 'Create') {
+  await page.getByLabel('List name').fill(name);
+  await pressButton(page, confirmLabel);
+}
+
+/** Imports Pleco text and ends on the Lists tab. */
+export async function importLists(page, lines) {
+  await page.goto('/import');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /Choose a file/);
+  await (
+    await fileChooser
+  ).setFiles({ name: 'words.txt', mimeType: 'text/plain', buffer: Buffer.from(lines.join('\n')) });
+  await pressButton(page, /^Save /);
+  await expect(findByTestId(page, 'list-row').first()).toBeVisible();
+}
+
+export async function openNewList(page, name, words) {
+  await importLists(page, [`//${name}`, ...words]);
+  await pressButton(page, new RegExp(`^${name} [\\d,]+ entr`));
+  await expect(findRows(page).first()).toBeVisible();
+}
+
+export async function buyFullEdition(page) {
+  await page.goto('/upgrade');
+  await pressButton(page, /^Buy for/);
+  await expect(findText(page, 'Everything is unlocked')).toBeVisible({ timeout: 120_000 });
+  await pressButton(page, 'Done');
+}
+
+/** Presses the mouse on `target` and moves it. The caller releases it. */
+export async function startDrag(page, target, { deltaX = 0, deltaY = 0 }) {
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
+}
+
+export async function recordTake(page, seconds) {
+  await findButton(page, 'Hold to record').hover();
+  await page.mouse.down();
+  await page.waitForFunction(
+    (minSeconds) =>
+      Number(
+        document.querySelector('[aria-label="Stop recording"]')?.textContent.match(/[\d.]+/),
+      ) >= minSeconds,
+    seconds,
+  );
+  await page.mouse.up();
+  await expect(findButton(page, 'Hold to record')).toBeVisible();
+}
+
+export async function answerCard(page, grade) {
+  await pressButton(page, 'Show answer');
+  await pressButton(page, new RegExp(`^${grade}`));
+  await expect(findButton(page, /^Knew it/)).toBeHidden();
+}
+
+/** Waits until the playback time of the latest sound has really advanced. */
+export async function expectPlayback(page, expected = { kind: 'audio/mpeg' }) {
+  await expect.poll(async () => (await readSounds(page)).at(-1)).toMatchObject(expected);
+  await expect
+    .poll(async () => (await readSounds(page)).at(-1).playedSeconds)
+    .toBeGreaterThan(0.15);
+}
