@@ -1,6 +1,7 @@
 import { compareEntryIds } from '@/src/features/dictionary/entryTable';
 
 import { buildCatalog } from './buildCatalog';
+import { correctReadings } from './cedict/correctReadings';
 import { type Cedict, loadCedict } from './cedict/loadCedict';
 import type { CompiledDictionary, CompiledEntry } from './compiledDictionary';
 import { compilePhrases } from './compilePhrases';
@@ -26,10 +27,13 @@ export function compileEntries(
   const phrases = compilePhrases(tables.categories, wordIndex);
   const phraseIds = new Set(phrases.map((phrase) => phrase.id));
   const entries = [...words.filter((word) => !phraseIds.has(word.id)), ...phrases];
+  const includedPairs = sentencePairs.filter(
+    ({ credit }) => !tables.excludedSentences.some((row) => credit.includes(`#${row.tatoeba_id} `)),
+  );
   return attachExamples(
-    linkEntries(entries, wordIndex, tables.componentGlosses),
+    linkEntries(entries, wordIndex, tables),
     [...tables.examples, ...tables.supplementaryExamples],
-    indexSentences(sentencePairs, createSentenceLexicon(wordIndex, cedict)),
+    indexSentences(includedPairs, createSentenceLexicon(wordIndex, cedict)),
   ).sort(compareEntryIds);
 }
 
@@ -45,7 +49,8 @@ export async function compileDictionary({
   const tables = loadTables();
   const hasGlyph = loadGlyphCoverage();
   const sentencePairs = sourcesDirectory === null ? [] : readTatoeba(sourcesDirectory);
-  const entries = compileEntries(tables, await loadCedict(), sentencePairs);
+  const cedict = correctReadings(await loadCedict(), tables.readingCorrections);
+  const entries = compileEntries(tables, cedict, sentencePairs);
   const catalog = buildCatalog(entries, tables);
   const errors = [
     ...findCatalogErrors(catalog, hasGlyph),

@@ -20,7 +20,7 @@ const phrase = {
   replies: [],
 };
 
-function compileTables(overrides) {
+function compileTables(overrides, sentencePairs) {
   const tables = {
     headwords: [{ ...word, hsk2: 1, source_pos: [], frequency: 5.5 }],
     extraWords: [],
@@ -29,17 +29,44 @@ function compileTables(overrides) {
     freeWords: [],
     readingShares: [],
     reviews: [],
+    senseCorrections: [],
+    wordTiles: [],
+    measureWordGlosses: [],
+    excludedSentences: [],
     componentGlosses: [],
     examples: [],
     supplementaryExamples: [],
     categories: [],
     ...overrides,
   };
-  return compileEntries(tables, cedict);
+  return compileEntries(tables, cedict, sentencePairs);
 }
 
 const compileWithPhrase = (overrides) =>
   compileTables({ categories: [{ id: 'basics', phrases: [{ ...phrase, ...overrides }] }] });
+
+describe('corrections', () => {
+  test('a sense correction replaces the later senses', () => {
+    const [entry] = compileTables({ senseCorrections: [{ ...word, later_senses: ['cheers'] }] });
+    expect(entry.senses).toEqual(['to thank', 'cheers']);
+  });
+
+  test('a sense correction for an unknown word fails', () => {
+    expect(() =>
+      compileTables({ senseCorrections: [{ hanzi: '谢', reading: 'xie4', later_senses: [] }] }),
+    ).toThrow('谢:xie4: listed in sense-corrections.tsv');
+  });
+
+  test.each([
+    ['12', 0],
+    ['1', 1],
+  ])('excluding Tatoeba id %s leaves %i examples of sentence 12', (excludedId, expectedCount) => {
+    const [entry] = compileTables({ excludedSentences: [{ tatoeba_id: excludedId }] }, [
+      { chinese: '谢谢，谢谢！', english: 'Thanks!', credit: 'Tatoeba #11 (a) & #12 (b)' },
+    ]);
+    expect(entry.details.examples).toHaveLength(expectedCount);
+  });
+});
 
 describe('word reviews', () => {
   test('a first sense is not repeated among the other senses', () => {

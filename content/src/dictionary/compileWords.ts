@@ -10,7 +10,12 @@ import { assignReadingShares, computeReadingFrequency, type ReadingShare } from 
 import { defineWord } from './senses/defineWord';
 import { resolveSenses } from './senses/resolveSenses';
 import { type ContentTables, indexRowsById } from './tables/loadTables';
-import type { DefinedWordRow, HeadwordRow, ReviewRow } from './tables/rowSchemas';
+import type {
+  DefinedWordRow,
+  HeadwordRow,
+  ReviewRow,
+  SenseCorrectionRow,
+} from './tables/rowSchemas';
 
 /** What the tables state about one word. */
 interface WordRows {
@@ -18,6 +23,7 @@ interface WordRows {
   headword: HeadwordRow;
   tableRow?: DefinedWordRow;
   review?: ReviewRow;
+  senseCorrection?: SenseCorrectionRow;
   isFromPublisher: boolean;
   isFree: boolean;
   readingShare: ReadingShare;
@@ -31,6 +37,7 @@ function joinWordTables(tables: ContentTables): WordRows[] {
   ]);
   const publisherWords = indexRowsById('publisher-words.tsv', tables.publisherWords);
   const reviews = indexRowsById('word-reviews', tables.reviews);
+  const senseCorrections = indexRowsById('sense-corrections.tsv', tables.senseCorrections);
   const freeWords = indexRowsById('free-words.tsv', tables.freeWords);
 
   for (const [id, { hanzi, reading }] of [...ownWords, ...publisherWords]) {
@@ -38,6 +45,7 @@ function joinWordTables(tables: ContentTables): WordRows[] {
   }
   for (const [tableName, rows] of Object.entries({
     'word-reviews': reviews,
+    'sense-corrections.tsv': senseCorrections,
     'free-words.tsv': freeWords,
   })) {
     const unknownIds = [...rows.keys()].filter((id) => !headwords.has(id));
@@ -52,6 +60,7 @@ function joinWordTables(tables: ContentTables): WordRows[] {
     headword,
     tableRow: publisherWords.get(id) ?? ownWords.get(id),
     review: publisherWords.has(id) ? undefined : reviews.get(id),
+    senseCorrection: publisherWords.has(id) ? undefined : senseCorrections.get(id),
     isFromPublisher: publisherWords.has(id),
     isFree: freeWords.has(id),
     readingShare: shares.get(id) ?? 'main',
@@ -63,6 +72,10 @@ function selectReading({ headword, tableRow, review }: WordRows): string {
   const reading = tableRow?.reading ?? headword.reading;
   if (!review) return reading;
   return reading.includes(' ') && !review.reading.includes(' ') ? reading : review.reading;
+}
+
+function capitalizeReading(reading: string): string {
+  return reading.charAt(0).toUpperCase() + reading.slice(1);
 }
 
 export function createEmptyDetails(): CompiledEntry['details'] {
@@ -137,8 +150,9 @@ export function compileWords(tables: ContentTables, cedict: Cedict): CompiledEnt
     words.map((word) => word.evidence),
     englishText,
   );
-  return words.map(({ entry, evidence }) => ({
-    ...entry,
-    pos: entry.pos || inferPartsOfSpeech(evidence, lexicon).join(', '),
-  }));
+  return words.map(({ entry, evidence }) => {
+    const pos = entry.pos || inferPartsOfSpeech(evidence, lexicon).join(', ');
+    const reading = pos.startsWith('name') ? capitalizeReading(entry.reading) : entry.reading;
+    return { ...entry, pos, reading };
+  });
 }

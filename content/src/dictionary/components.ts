@@ -67,14 +67,14 @@ function listCharacterUses(words: readonly CompiledEntry[], wordIndex: WordIndex
     return parseReading(word.reading.toLowerCase()).map(({ letters, tone }, index) => {
       const key = { hanzi: characters[index] ?? '', reading: `${letters}${tone}` };
       const character = findWord(wordIndex, key) ?? wordIndex.get(key.hanzi)?.[0];
-      // In a longer word, a gloss equal to the whole meaning is an abbreviation: 维 for 维生素.
+      // In a name or a longer word, a gloss equal to the whole meaning is an abbreviation: 维 for 维生素.
       const matchingGloss = glossesById
         .get(character?.id ?? '')
         ?.find(
           ({ text, stems }, glossIndex) =>
             stems.length > 0 &&
             stems.every((stem) => wordStems.has(stem)) &&
-            (characters.length === 2 ||
+            ((characters.length === 2 && !isProperName(word.reading)) ||
               glossIndex === 0 ||
               text.toLowerCase() !== word.senses[0].toLowerCase()),
         );
@@ -91,16 +91,18 @@ function isTranscribedName({ hanzi, reading }: CompiledEntry): boolean {
 }
 
 /**
- * Returns the character tiles of each of `words` by entry id. A tile shows the character's meaning
- * that the word shares (机 in 机会: "opportunity"), or else its usual meaning in compounds.
+ * Returns the character tiles of each of `words` by entry id. A tile shows its gloss in
+ * `tables.wordTiles`, or the character's meaning that the word shares (机 in 机会: "opportunity"), or
+ * else its usual meaning in compounds.
  */
 export function createCharacterTiles(
   words: readonly CompiledEntry[],
   wordIndex: WordIndex,
-  glossRows: ContentTables['componentGlosses'],
+  tables: Pick<ContentTables, 'componentGlosses' | 'wordTiles'>,
 ): Map<string, EntryComponent[]> {
   const uses = listCharacterUses(words, wordIndex);
-  const glossRowsById = indexRowsById('component-glosses.tsv', glossRows);
+  const glossRowsById = indexRowsById('component-glosses.tsv', tables.componentGlosses);
+  const tileRowsById = indexRowsById('word-tiles.tsv', tables.wordTiles);
   const selectGloss = ({ word, hanzi, reading, character, matchingGloss }: CharacterUse) => {
     if (TRANSCRIPTION_CHARACTERS.includes(hanzi) && isTranscribedName(word))
       return '(for its sound)';
@@ -108,10 +110,10 @@ export function createCharacterTiles(
       character && (glossRowsById.get(character.id)?.gloss ?? getFirstGloss(character));
     return SUFFIX_GLOSSES[hanzi + reading] ?? matchingGloss ?? usualGloss ?? '';
   };
-  const createTile = (use: CharacterUse) => ({
+  const createTile = (use: CharacterUse, index: number) => ({
     hanzi: use.hanzi,
     reading: use.reading,
-    gloss: selectGloss(use),
+    gloss: tileRowsById.get(use.word.id)?.glosses[index] ?? selectGloss(use),
     entryId: use.character?.id,
   });
   return new Map(
@@ -142,11 +144,16 @@ function describeMeasureWord(measureWord: CompiledEntry, noun: CompiledEntry): s
   return usage && usage.length <= MAX_TILE_GLOSS_LENGTH ? `for ${usage}` : 'measure word';
 }
 
-export function linkMeasureWords(noun: CompiledEntry, wordIndex: WordIndex): EntryComponent[] {
+export function linkMeasureWords(
+  noun: CompiledEntry,
+  wordIndex: WordIndex,
+  glossRowsById: ReadonlyMap<string, { gloss: string }>,
+): EntryComponent[] {
   return noun.details.measureWords.map((measureWord) => {
     const entry = findWord(wordIndex, measureWord);
     if (!entry) return measureWord;
     const { hanzi, reading, id } = entry;
-    return { hanzi, reading, gloss: describeMeasureWord(entry, noun), entryId: id };
+    const gloss = glossRowsById.get(id)?.gloss ?? describeMeasureWord(entry, noun);
+    return { hanzi, reading, gloss, entryId: id };
   });
 }

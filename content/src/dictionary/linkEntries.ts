@@ -3,7 +3,7 @@ import { extractHanzi, parseReading } from '@/src/pinyin/reading';
 import type { CompiledEntry } from './compiledDictionary';
 import { createCharacterTiles, linkMeasureWords } from './components';
 import { groupBy } from './groupBy';
-import type { ContentTables } from './tables/loadTables';
+import { type ContentTables, indexRowsById } from './tables/loadTables';
 import { compareByFrequency, findWord, type WordIndex } from './wordIndex';
 
 const MAX_COMPOUND_COUNT = 12;
@@ -50,7 +50,7 @@ function compareFreeThenShortest(first: CompiledEntry, second: CompiledEntry): n
 export function linkEntries(
   entries: readonly CompiledEntry[],
   wordIndex: WordIndex,
-  componentGlosses: ContentTables['componentGlosses'],
+  tables: ContentTables,
 ): CompiledEntry[] {
   const getCompoundIds = createContainerLookup(
     [...wordIndex.values()]
@@ -68,14 +68,15 @@ export function linkEntries(
   const characterTiles = createCharacterTiles(
     entries.filter((entry) => entry.details.components.length === 0),
     wordIndex,
-    componentGlosses,
+    tables,
   );
+  const measureWordGlosses = indexRowsById('measure-word-glosses.tsv', tables.measureWordGlosses);
   return entries.map((entry) => ({
     ...entry,
     details: {
       ...entry.details,
       components: characterTiles.get(entry.id) ?? entry.details.components,
-      measureWords: linkMeasureWords(entry, wordIndex),
+      measureWords: linkMeasureWords(entry, wordIndex, measureWordGlosses),
       compoundIds: getCompoundIds(entry.id),
       phraseIds: getPhraseIds(entry.id),
     },

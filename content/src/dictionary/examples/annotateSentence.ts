@@ -22,13 +22,18 @@ const MIN_STANDALONE_FREQUENCY = 4.3;
 
 /** These are usually two words (三 个 人, 都 会), so each is one only if the translation says so. */
 const COMPOUND_TRANSLATIONS: Record<string, RegExp> = {
+  一家: /famil|household/i,
   不得了: /^(?!.*(can't|cannot|couldn't))/i,
   个人: /personal|individual|private/i,
+  人们: /^(?!.*\b(old|elderly)\b)/i,
   人家: /household|other people/i,
   十分: /^(?!.*\b(ten|\w+ty|\d+)\b)/i,
+  年前: /new year|end of the year/i,
   得了: /enough/i,
   才能: /talent|abilit/i,
+  把门: /guard|goal/i,
   把手: /handle|knob/i,
+  早就: /already|long|should|ago|always|knew/i,
   有的: /\bsome\b/i,
   的话: /\b(if|unless|permitting)\b/i,
   要是: /\b(if|wish)\b/i,
@@ -109,7 +114,7 @@ function isPossibleCoincidence(hanzi: string, lexicon: SentenceLexicon): boolean
   );
 }
 
-/** True when each name inside the translation is the meaning of a word, and so is not split up. */
+/** True when each name inside the translation is the meaning of a capitalized word. */
 function coversEnglishNames(
   english: string,
   words: readonly SentenceWord[],
@@ -118,7 +123,33 @@ function coversEnglishNames(
   return (english.match(/(?<=[\w,] |M(rs?|s)\. )[A-Z][a-z]+/g) ?? [])
     .filter((name) => !NON_NAME_PATTERN.test(name))
     .flatMap(extractStems)
-    .every((stem) => words.some((word) => lexicon(word.hanzi)?.stems.has(stem)));
+    .every((stem) =>
+      words.some((word) => isProperName(word.reading) && lexicon(word.hanzi)?.stems.has(stem)),
+    );
+}
+
+/**
+ * True when a one-character word may belong with its neighbor. It forms a word with
+ * another lone character (原 版), or a very common word with the start of the next one (之 间隔).
+ */
+function hasUncertainBoundary(
+  words: readonly SentenceWord[],
+  lexicon: SentenceLexicon,
+  isTranslated: (word: LexiconWord) => boolean,
+): boolean {
+  const getFrequency = (hanzi: string) => lexicon(hanzi)?.frequency ?? 0;
+  return words.some(({ hanzi, punctuation }, index) => {
+    const nextHanzi = words[index + 1]?.hanzi;
+    if (hanzi.length > 1 || punctuation !== '' || !nextHanzi) return false;
+    const spanningWord = lexicon(hanzi + nextHanzi.charAt(0));
+    if (!spanningWord || NUMERAL_PATTERN.test(hanzi)) return false;
+    if (nextHanzi.length > 1)
+      return spanningWord.frequency > Math.max(getFrequency(nextHanzi), TRUSTED_WORD_FREQUENCY);
+    const minFrequency = isTranslated(spanningWord)
+      ? CORE_CHARACTER_FREQUENCY
+      : MIN_STANDALONE_FREQUENCY;
+    return Math.min(getFrequency(hanzi), getFrequency(nextHanzi)) < minFrequency;
+  });
 }
 
 /** Splits a sentence into words with readings. Returns undefined when any reading is uncertain. */
@@ -163,6 +194,9 @@ export function annotateSentence(
       precedingText += hanzi + trailingPunctuation;
     }
   }
-  const isCertain = !hasUnlistedRepetition(words) && coversEnglishNames(english, words, lexicon);
+  const isCertain =
+    !hasUnlistedRepetition(words) &&
+    !hasUncertainBoundary(words, lexicon, isTranslated) &&
+    coversEnglishNames(english, words, lexicon);
   return isCertain ? joinAffixes(words) : undefined;
 }

@@ -13,6 +13,7 @@ test.each([
   ['digits', '我有3本书。', 'I have three books.'],
   ['an insult in the Chinese', '他是个笨蛋。', "He isn't bright."],
   ['violence in the English', '他朝我开了一枪。', 'He shot at me.'],
+  ['yuan translated as dollars', '这本书五元。', 'This book is five dollars.'],
   ['two sentences', '你好。再见。', 'Hello. Goodbye.'],
 ])('rejects %s', (_name, chinese, english) => {
   expect(isSuitableSentence({ chinese, english })).toBe(false);

@@ -24,7 +24,12 @@ const BLOCKED_CHINESE_PATTERN =
 
 /** Spellings left by conversion from traditional characters, and frequent typing errors. */
 const NONSTANDARD_SPELLING_PATTERN =
-  /甚么|显着|着名|转帐|团对|(?<![显名原土编])著(?![名作称])|沈[默重]|计画|彷佛|部份|身分|藉|的很[好快多慢晚早]|在那[里儿]?？|的得|在也|好象|(?<![这那什怎多要])么|[他她你我]门|那一[个天]？/;
+  /甚么|日圆|显着|着名|转帐|团对|(?<![显名原土编])著(?![名作称])|沈[默重]|计画|彷佛|部份|身分|藉|的很[好快多慢晚早]|在那[里儿]?？|的得|在也|好象|(?<![这那什怎多要])么|[他她你我]门|那一[个天]？/;
+
+/** Tatoeba often translates 元 and 块 as "dollar", which a learner would take for their meaning. */
+function hasConvertedCurrency(chinese: string, english: string): boolean {
+  return /\$|\b(dollar|buck)s?\b/i.test(english) && !/美[元金]/.test(chinese);
+}
 
 /** True for a short, decent sentence in standard simplified spelling. */
 export function isSuitableSentence({ chinese, english }: SentencePair): boolean {
@@ -33,6 +38,7 @@ export function isSuitableSentence({ chinese, english }: SentencePair): boolean 
     ENGLISH_SHAPE_PATTERN.test(english) &&
     hasOnlyStandardHanzi(chinese) &&
     !NONSTANDARD_SPELLING_PATTERN.test(chinese) &&
+    !hasConvertedCurrency(chinese, english) &&
     !BLOCKED_CHINESE_PATTERN.test(chinese) &&
     !BLOCKED_ENGLISH_PATTERN.test(english)
   );

@@ -203,6 +203,8 @@ const READING_CONDITIONS: Record<string, Record<string, Condition>> = {
   薄: { bao2: matchEnglish(/\bthin\b/) },
   血: { xue4: matchEnglish(/\bbl(ood|eed)/) },
   喂: { wei4: matchEnglish(/\bfe+d/) },
+  // On its own, 儿 is the erhua suffix of an unlisted word, so no reading applies.
+  儿: {},
   吧: { ba5: isFinalParticle },
   啊: { a5: isFinalParticle, a1: isIsolated },
   呀: { ya5: isFinalParticle },

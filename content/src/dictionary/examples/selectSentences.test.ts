@@ -1,4 +1,5 @@
 import { findSourcesDirectory } from '../../sources/sourceDirectory';
+import { correctReadings } from '../cedict/correctReadings';
 import { loadCedict } from '../cedict/loadCedict';
 import { compileWords } from '../compileWords';
 import { formatSentence } from '../sentence';
@@ -17,8 +18,8 @@ let words;
 let lexicon;
 
 beforeAll(async () => {
-  const cedict = await loadCedict();
   tables = loadTables();
+  const cedict = correctReadings(await loadCedict(), tables.readingCorrections);
   words = compileWords(tables, cedict);
   lexicon = createSentenceLexicon(createWordIndex(words), cedict);
 }, COMPILE_TIMEOUT_MS);
@@ -35,6 +36,8 @@ describe('annotateSentence', () => {
     ['我只喝咖啡。', 'I only drink coffee.', 'wo3 zhi3 he1 ka1fei1.'],
     ['爷爷种了花。', 'Grandpa planted flowers.', 'ye2ye5 zhong4 le5 hua1.'],
     ['我们都会游泳。', 'We can all swim.', 'wo3men5 dou1 hui4 you2yong3.'],
+    ['我有三条狗。', 'I have three dogs.', 'wo3 you3 san1 tiao2 gou3.'],
+    ['那是一家医院。', 'That is a hospital.', 'na4 shi4 yi1 jia1 yi1yuan4.'],
     ['来了三十五个人。', 'Thirty-five people came.', 'lai2 le5 san1shi2wu3 ge4 ren2.'],
   ])('reads %s', (chinese, english, expected) => {
     expect(formatSentence(annotateSentence({ chinese, english }, lexicon)).reading).toBe(expected);
@@ -43,6 +46,8 @@ describe('annotateSentence', () => {
   test.each([
     ['a polyphone that no rule decides', '草又长了。', 'The lawn needs mowing again.'],
     ['a name that is not in the dictionary', '我认识马大明。', 'I know Ma Daming.'],
+    ['a name made of ordinary words', '我去中央公园。', 'I go to Central Park.'],
+    ['an uncertain word boundary', '我们之间隔着一条河。', 'We are separated by a river.'],
     ['two words that look like one', '她急着想回家。', 'She is in a hurry to go home.'],
   ])('drops a sentence with %s', (_name, chinese, english) => {
     expect(annotateSentence({ chinese, english }, lexicon)).toBeUndefined();

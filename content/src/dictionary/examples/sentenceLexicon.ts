@@ -1,4 +1,5 @@
 import { type Cedict, convertCedictPinyin } from '../cedict/loadCedict';
+import { addWordSpacing } from '../headwords/wordSpacing';
 import { extractSenseStems } from '../senses/glosses';
 import { resolveSenses } from '../senses/resolveSenses';
 import type { WordIndex } from '../wordIndex';
@@ -20,6 +21,17 @@ export type SentenceLexicon = (hanzi: string) => LexiconWord | undefined;
 /** The Zipf frequency assumed for a CC-CEDICT word that is too rare to be an entry. */
 const MIN_WORD_FREQUENCY = 2;
 
+/** CC-CEDICT lists some of these as terms (三条, "three of a kind"), but they are two words. */
+const NUMBER_AND_MEASURE_PATTERN =
+  /^[一二两三四五六七八九十几][个条只本张位件场次杯天年周岁点分号口头道门面手项节折]$/;
+
+/** CC-CEDICT terms whose characters are almost always separate words in a sentence. */
+const COINCIDENTAL_TERMS = new Set(
+  '下腰 两国 不可解 别理 另一 回事 层楼 岁时 换工 数月 有雄心 最喜爱 印欧语言 大雪 理化 等分 去路 无期 海里 居里夫人 棒极了 短时间 前几天'.split(
+    ' ',
+  ),
+);
+
 function describeEntry(hanzi: string, wordIndex: WordIndex): LexiconWord | undefined {
   const entries = wordIndex.get(hanzi) ?? [];
   const usualEntries = entries.filter((entry) => entry.readingShare !== 'rare');
@@ -36,23 +48,35 @@ function describeEntry(hanzi: string, wordIndex: WordIndex): LexiconWord | undef
   );
 }
 
-function describeCedictWord(hanzi: string, cedict: Cedict): LexiconWord | undefined {
+function describeCedictWord(
+  hanzi: string,
+  cedict: Cedict,
+  wordIndex: WordIndex,
+): LexiconWord | undefined {
+  if (NUMBER_AND_MEASURE_PATTERN.test(hanzi) || COINCIDENTAL_TERMS.has(hanzi)) return undefined;
   const records = cedict.get(hanzi) ?? [];
   // A longer term (旅行支票) is left to be split into its words, unless it is an idiom or a name.
-  const senses = resolveSenses(cedict, records)
-    .filter(
-      ({ kind, isIdiom }) =>
-        kind === 'name' || (kind === 'everyday' && (hanzi.length < 4 || isIdiom)),
-    )
-    .map(({ text }) => text);
-  if (senses.length === 0) return undefined;
+  const senses = resolveSenses(cedict, records).filter(
+    ({ kind, isIdiom }) =>
+      kind === 'name' || (kind === 'everyday' && (hanzi.length < 4 || isIdiom)),
+  );
+  const [firstSense] = senses;
+  if (!firstSense) return undefined;
+  const getFrequency = (word: string) => wordIndex.get(word)?.[0]?.frequency;
+  const readings = records.map((record) =>
+    addWordSpacing(
+      { hanzi, reading: convertCedictPinyin(record.pinyin) },
+      firstSense,
+      getFrequency,
+    ),
+  );
   return {
-    readings: [...new Set(records.map((record) => convertCedictPinyin(record.pinyin)))],
+    readings: [...new Set(readings)],
     hasRareReadings: false,
-    pos: senses[0]?.startsWith('to ') ? 'verb' : 'noun',
+    pos: firstSense.text.startsWith('to ') ? 'verb' : 'noun',
     frequency: MIN_WORD_FREQUENCY,
     isEntry: false,
-    stems: new Set(extractSenseStems(senses)),
+    stems: new Set(extractSenseStems(senses.map(({ text }) => text))),
   };
 }
 
@@ -64,7 +88,7 @@ export function createSentenceLexicon(wordIndex: WordIndex, cedict: Cedict): Sen
   return (hanzi) => {
     const cachedWord = cache.get(hanzi);
     if (cachedWord !== null) return cachedWord;
-    const word = describeEntry(hanzi, wordIndex) ?? describeCedictWord(hanzi, cedict);
+    const word = describeEntry(hanzi, wordIndex) ?? describeCedictWord(hanzi, cedict, wordIndex);
     cache.set(hanzi, word);
     return word;
   };

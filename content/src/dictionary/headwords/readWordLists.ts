@@ -3,6 +3,7 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { decode } from '@msgpack/msgpack';
+import { pinyin } from 'pinyin-pro';
 import { z } from 'zod';
 
 import { readRecordingTables } from '../../sources/recordingTables';
@@ -24,7 +25,7 @@ export interface WordLists {
   /** The Chinese clauses of Tatoeba, in simplified characters. */
   everydayClauses: readonly string[];
   recordedWords: ReadonlySet<string>;
-  /** Letters and tone digit. */
+  /** Letters and tone digit of each syllable clip and one-character word clip. */
   recordedSyllables: ReadonlySet<string>;
 }
 
@@ -105,8 +106,8 @@ export function readWordLists(sourcesDirectory: string): WordLists {
     recordedWords: new Set(recordings.filter((row) => row.kind === 'word').map((row) => row.text)),
     recordedSyllables: new Set(
       recordings
-        .filter((row) => row.kind === 'syllable')
-        .map((row) => row.pinyin.replace('v', 'ü')),
+        .filter((row) => row.kind === 'syllable' || (row.kind === 'word' && row.text.length === 1))
+        .map((row) => (row.pinyin || pinyin(row.text, { toneType: 'num' })).replace('v', 'ü')),
     ),
   };
 }

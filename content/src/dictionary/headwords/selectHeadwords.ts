@@ -1,6 +1,7 @@
 import { extractHanzi, isHanzi } from '@/src/pinyin/reading';
 import { toPlainPinyin } from '@/src/pinyin/spelling';
 
+import { correctReadings } from '../cedict/correctReadings';
 import type { Cedict } from '../cedict/loadCedict';
 import { GB2312_HANZI, hasOnlyStandardHanzi, isTraditional } from '../characterSets';
 import { groupBy } from '../groupBy';
@@ -13,7 +14,7 @@ import { type ContentTables, getRowId, indexRowsById } from '../tables/loadTable
 import type { HeadwordRow, WordKey } from '../tables/rowSchemas';
 
 /** The number of distinct headwords that keeps the full pack under 75 MB. */
-const HEADWORD_BUDGET = 17_400;
+const HEADWORD_BUDGET = 17_415;
 const COMMONEST_WORD_COUNT = 2500;
 const HSK_ADVANCED_LEVEL = 7;
 
@@ -25,6 +26,10 @@ const EVERYDAY_USE_BONUS = 0.4;
 
 /** The frequency list predates words such as 扫码, so extra words get at least this frequency. */
 const MIN_EXTRA_WORD_FREQUENCY = 3;
+
+/** In Zipf units: an expression such as 什么时候 is about a tenth as frequent as its rarest word. */
+const EXPRESSION_PENALTY = 1;
+const MAX_EXPRESSION_FREQUENCY = 4.8;
 
 function isSimplifiedWord(text: string): boolean {
   return Array.from(text).every((character) => isHanzi(character) && !isTraditional(character));
@@ -53,6 +58,16 @@ function listRequiredWords(tables: ContentTables, lists: WordLists, cedict: Cedi
 
 function createFrequencyLookup(lists: WordLists, cedict: Cedict) {
   return (hanzi: string) => (cedict.has(hanzi) ? (lists.frequencies.get(hanzi) ?? 0) : undefined);
+}
+
+/** The frequency list holds single words, so the frequency of a spaced expression is estimated. */
+function estimateFrequency({ hanzi, reading }: WordKey, lists: WordLists): number {
+  const getFrequency = (word: string) => lists.frequencies.get(word);
+  const listedFrequency = getFrequency(hanzi);
+  if (listedFrequency !== undefined || !reading.includes(' ')) return listedFrequency ?? 0;
+  const words = segmentText(hanzi, getFrequency) ?? [hanzi];
+  const estimate = Math.min(...words.map((word) => getFrequency(word) ?? 0)) - EXPRESSION_PENALTY;
+  return Number(Math.min(estimate, MAX_EXPRESSION_FREQUENCY).toFixed(2));
 }
 
 /** Adds the commonest everyday words to `words` until it reaches the budget. */
@@ -85,8 +100,9 @@ function fillBudget(words: Set<string>, lists: WordLists, context: ReadingContex
 export function selectHeadwords(
   tables: ContentTables,
   lists: WordLists,
-  cedict: Cedict,
+  sourceCedict: Cedict,
 ): HeadwordRow[] {
+  const cedict = correctReadings(sourceCedict, tables.readingCorrections);
   const definedWords = [
     ...tables.extraWords,
     ...tables.supplementaryWords,
@@ -153,7 +169,7 @@ export function selectHeadwords(
         hsk2: levels?.hsk2,
         hsk3: levels?.hsk3,
         source_pos: hskWord?.tags ?? [],
-        frequency: Math.max(lists.frequencies.get(hanzi) ?? 0, minFrequency),
+        frequency: Math.max(estimateFrequency(word, lists), minFrequency),
       };
     }),
   );

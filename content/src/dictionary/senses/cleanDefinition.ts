@@ -56,6 +56,7 @@ const EXPANSIONS: [RegExp, string][] = [
   [/\babbr\./g, 'abbreviated'],
   [/\b[Cc]lassifier\b/g, 'measure word'],
   [/\bbound form\b/g, 'in compounds'],
+  [/(?<![.]|etc)\.\.(?!\.)/g, ' ...'],
   [/\betc\b(?!\.)/g, 'etc.'],
 ];
 

@@ -41,12 +41,37 @@ test('terminates on circular pointers', () => {
   expect(senses).toEqual([]);
 });
 
-test('orders slang, literary senses and surnames after the everyday sense', () => {
+test('orders literary senses and surnames after the everyday sense', () => {
   const { senses } = defineRecords(
     createRecord('牛', 'Niu2', ['surname Niu']),
-    createRecord('牛', 'niu2', ['(literary) a star', '(slang) great', 'cow']),
+    createRecord('牛', 'niu2', ['(literary) a star', 'cow']),
   );
-  expect(senses).toEqual(['cow', '(slang) great', '(literary) a star', 'surname Niu']);
+  expect(senses).toEqual(['cow', '(literary) a star', 'surname Niu']);
+});
+
+test.each([
+  ['slang', ['duck', '(slang) gigolo']],
+  ['crude wording', ['small bird', '(fig.) penis']],
+  ['a Latin name', ['camphor tree (plant)', 'Cinnamomum camphora']],
+  ['a bare label', ['state', '(bound form)']],
+  ['an unspecified name', ['Fen River (in Shanxi)', 'name of a river']],
+  ['a rewording', ['plain silk', 'silk (cloth), plain']],
+  ['a verb phrase without "to"', ['to be used to', 'used to']],
+  ['an elaboration', ['qigong', 'qigong, a system of breathing']],
+])('omits %s as a later sense', (_description, definitions) => {
+  expect(defineRecords(createRecord('甲', 'jia3', definitions)).senses).toEqual([definitions[0]]);
+});
+
+test('keeps a later sense that shares one word with the first', () => {
+  const definitions = ['rice (grain)', 'rice wine'];
+  expect(defineRecords(createRecord('甲', 'jia3', definitions)).senses).toEqual(definitions);
+});
+
+test('removes a qualifier together with its repeated gloss', () => {
+  const { senses } = defineRecords(
+    createRecord('球拍', 'qiu2 pai1', ['(tennis, badminton etc) racket; (cricket) bat']),
+  );
+  expect(senses[1]).toBe('(cricket) bat');
 });
 
 test('starts with the traditional spelling that more words use', () => {

@@ -1,6 +1,7 @@
 /** A sense is an optional usage label and one or more glosses: `(informal) dad; father`. */
 
 const LEADING_LABELS_PATTERN = /^(\([^()]*\) )+/;
+const REGISTER_LABEL_PATTERN = /^\((informal|figurative|literary|old|archaic|dialect|Taiwan)\) $/;
 const PARENTHETICAL_PATTERN = /\s*\((?:[^()]|\([^()]*\))*\)/g;
 
 /** Splits `sense` at the semicolons that are outside parentheses. */
@@ -21,9 +22,11 @@ export function removeParentheticals(
   return text.replace(PARENTHETICAL_PATTERN, (match) => (shouldRemove(match) ? '' : match)).trim();
 }
 
+/** "to be used to" equals "used to", but a one-word verb differs from its noun: "to shout". */
 function normalizeGloss(gloss: string): string {
   return gloss
     .toLowerCase()
+    .replace(/^to (be )?(?=\w+ \w)/, '')
     .replace(/^(an?|the) (?!(few|little)\b)/, '')
     .replace(/[^a-z\d]/g, '');
 }
@@ -45,7 +48,12 @@ export function removeRepeatedGlosses(senses: readonly string[]): string[] {
       if (!seenGlosses.has(key) && !repeatsFirstSense) newGlosses.push(gloss);
       seenGlosses.add(key);
     }
-    return newGlosses.length > 0 ? [label + newGlosses.join('; ')] : [];
+    if (newGlosses.length === 0) return [];
+    const text = newGlosses.join('; ');
+    // In `(tennis) racket; (cricket) bat`, the leading qualifier belongs to its own gloss only.
+    const isLabelOrphaned =
+      text.startsWith('(') && !body.startsWith('(') && !REGISTER_LABEL_PATTERN.test(label);
+    return [isLabelOrphaned ? text : label + text];
   });
 }
 

@@ -32,6 +32,8 @@ export interface Sense {
   isBoundForm: boolean;
   isIdiom: boolean;
   isProperName: boolean;
+  /** True for a sense of the character from which an erhua word is formed: 带 for 带儿. */
+  isFromErhuaBase: boolean;
 }
 
 const LABEL_PATTERNS: [SenseKind, RegExp][] = [
@@ -79,6 +81,7 @@ function createSenses(record: CedictRecord, definition: string): Sense[] {
       isBoundForm: definition.includes('(bound form'),
       isIdiom: record.english.some((english) => /\b(idiom|proverb)\b[,)]/.test(english)),
       isProperName: isName,
+      isFromErhuaBase: false,
     },
   ];
 }
@@ -123,7 +126,11 @@ function resolveDefinition(
     };
   }
   if (/erhua|abbr|short|contract|equivalent/.test(relation)) {
-    return { senses: targetSenses, isFallback: false };
+    const isFromErhuaBase = relation.includes('erhua') && hanzi.length === 1;
+    return {
+      senses: targetSenses.map((sense) => ({ ...sense, isFromErhuaBase })),
+      isFallback: false,
+    };
   }
   return {
     senses: targetSenses

@@ -11,13 +11,17 @@ import {
   creditRowSchema,
   definedWordRowSchema,
   exampleRowSchema,
+  excludedSentenceRowSchema,
   headwordRowSchema,
   hskReadingRowSchema,
   phraseRowSchema,
+  readingCorrectionRowSchema,
   readingShareRowSchema,
   reviewRowSchema,
+  senseCorrectionRowSchema,
   type WordKey,
   wordKeySchema,
+  wordTileRowSchema,
 } from './rowSchemas';
 import { TABLES_DIRECTORY } from '../../sources/contentPaths';
 
@@ -39,9 +43,14 @@ export function loadTables() {
       .filter((fileName) => fileName.endsWith('.tsv'))
       .sort()
       .flatMap((fileName) => readRows(`word-reviews/${fileName}`, reviewRowSchema)),
+    readingCorrections: readRows('reading-corrections.tsv', readingCorrectionRowSchema),
+    senseCorrections: readRows('sense-corrections.tsv', senseCorrectionRowSchema),
+    wordTiles: readRows('word-tiles.tsv', wordTileRowSchema),
+    measureWordGlosses: readRows('measure-word-glosses.tsv', componentGlossRowSchema),
     componentGlosses: readRows('component-glosses.tsv', componentGlossRowSchema),
     examples: readRows('examples.tsv', exampleRowSchema),
     supplementaryExamples: readRows('supplementary-examples.tsv', exampleRowSchema),
+    excludedSentences: readRows('excluded-sentences.tsv', excludedSentenceRowSchema),
     categories: readRows('phrase-categories.tsv', categoryRowSchema).map((category) => ({
       ...category,
       phrases: readRows(`phrases/${category.id}.tsv`, phraseRowSchema),

@@ -83,6 +83,18 @@ export const reviewRowSchema = wordKeySchema.extend({
   bound: createOptionalCell(z.enum(['bound', 'free'])),
 });
 
+export const readingCorrectionRowSchema = wordKeySchema.extend({
+  corrected_reading: createOptionalCell(reading),
+});
+
+export const senseCorrectionRowSchema = wordKeySchema.extend({
+  later_senses: createListCell('|', text),
+});
+
+export const wordTileRowSchema = wordKeySchema
+  .extend({ glosses: createListCell('|', text) })
+  .refine((row) => row.glosses.length === row.hanzi.length, 'Expected one gloss per character');
+
 export const componentGlossRowSchema = wordKeySchema.extend({ gloss: text });
 
 export const readingShareRowSchema = wordKeySchema.extend({
@@ -96,6 +108,11 @@ export const exampleRowSchema = z
     'Expected hanzi to contain word',
   )
   .refine(hasReadingPerWord, 'Expected the same word count in hanzi and reading');
+
+export const excludedSentenceRowSchema = z.object({
+  tatoeba_id: z.string().regex(/^\d+$/),
+  reason: text,
+});
 
 export const categoryRowSchema = z.object({ id: z.string().regex(/^[a-z-]+$/), name: text });
 
@@ -125,6 +142,8 @@ export const creditRowSchema = z.object({
 });
 
 export type PartOfSpeech = z.infer<typeof partOfSpeechSchema>;
+export type ReadingCorrectionRow = z.infer<typeof readingCorrectionRowSchema>;
+export type SenseCorrectionRow = z.infer<typeof senseCorrectionRowSchema>;
 export type WordKey = z.infer<typeof wordKeySchema>;
 export type HskReadingRow = z.infer<typeof hskReadingRowSchema>;
 export type HeadwordRow = z.infer<typeof headwordRowSchema>;
