@@ -1,25 +1,30 @@
-import { type AudioStatus, createAudioPlayer } from 'expo-audio';
+import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 
 import type { AudioOutput, OutputEvent, Sound } from './audioOutput.types';
-import { applyPlaybackMode, markClipEnded } from './audioSession';
+import { applyPlaybackMode, cancelSessionRelease, scheduleSessionRelease } from './audioSession';
 
-/** Scratch files rotate, so that a new sound never overwrites one that a player still has open. */
+/** Scratch files rotate, so that a new sound never overwrites one that the player still has open. */
 const SCRATCH_FILE_COUNT = 4;
 
-function createStatusListener(listener: (event: OutputEvent) => void) {
+/**
+ * Status events are queued and do not name their sound, so the previous sound's can arrive after
+ * `replace()`. The properties of `player` always describe the current sound.
+ */
+function createStatusListener(player: AudioPlayer, listener: (event: OutputEvent) => void) {
   let state: 'starting' | 'playing' | 'paused' = 'starting';
   return (status: AudioStatus) => {
-    // iOS reports the end of a clip as a pause just before it reports `didJustFinish`.
-    const isAtEnd = status.currentTime >= status.duration;
     if (status.error) {
       listener('failed');
     } else if (status.didJustFinish) {
-      listener('finished');
-    } else if (status.playing) {
+      const isStale = player.currentTime < status.currentTime / 2;
+      if (!isStale) listener('finished');
+    } else if (player.playing) {
       if (state === 'paused') listener('resumed');
       state = 'playing';
-    } else if (state === 'playing' && !status.isBuffering && !isAtEnd) {
+    } else if (state === 'playing' && !player.isBuffering) {
+      // iOS reports the end of a clip as a pause just before it reports `didJustFinish`.
+      if (player.currentTime >= player.duration) return;
       state = 'paused';
       listener('paused');
     }
@@ -27,25 +32,13 @@ function createStatusListener(listener: (event: OutputEvent) => void) {
 }
 
 export function createAudioOutput(): AudioOutput {
-  // After a single clip iOS releases the session and other apps' music resumes. A playlist must
-  // keep the session, or its next clip cannot start in the background.
-  const clipPlayer = createAudioPlayer(null, { updateInterval: 100 });
-  const playlistPlayer = createAudioPlayer(null, {
-    updateInterval: 100,
-    keepAudioSessionActive: true,
-  });
-  let player = clipPlayer;
+  // Without `keepAudioSessionActive`, iOS deactivates the session 100 ms after every pause, which
+  // stops a recording or a next sound that is still loading.
+  const player = createAudioPlayer(null, { updateInterval: 100, keepAudioSessionActive: true });
   let subscription: { remove(): void } | undefined;
+  let isOnLockScreen = false;
   let soundCount = 0;
   void applyPlaybackMode();
-
-  function stop(): void {
-    if (!subscription) return;
-    subscription.remove();
-    subscription = undefined;
-    player.pause();
-    markClipEnded();
-  }
 
   function writeScratchFile({ bytes, format }: Sound): string {
     const file = new File(Paths.cache, `sound-${soundCount++ % SCRATCH_FILE_COUNT}.${format}`);
@@ -56,26 +49,38 @@ export function createAudioOutput(): AudioOutput {
 
   return {
     play(sound, rate, listener) {
+      cancelSessionRelease();
       subscription?.remove();
       player.replace({ uri: writeScratchFile(sound) });
-      subscription = player.addListener('playbackStatusUpdate', createStatusListener(listener));
+      subscription = player.addListener(
+        'playbackStatusUpdate',
+        createStatusListener(player, listener),
+      );
       player.setPlaybackRate(rate, 'high');
       player.play();
     },
     pause: () => player.pause(),
-    stop,
+    stop() {
+      if (!subscription) return;
+      subscription.remove();
+      subscription = undefined;
+      player.pause();
+      // A playlist has to keep the session, or its next clip cannot start in the background.
+      if (!isOnLockScreen) scheduleSessionRelease();
+    },
     getProgress: () => (player.duration > 0 ? player.currentTime / player.duration : 0),
     setNowPlaying(nowPlaying) {
       if (!nowPlaying) {
-        playlistPlayer.clearLockScreenControls();
-        player = clipPlayer;
-      } else if (player === playlistPlayer) {
-        playlistPlayer.updateLockScreenMetadata(nowPlaying);
+        // Unlike `clearLockScreenControls`, this also works while Android's service is binding.
+        player.setActiveForLockScreen(false);
+        scheduleSessionRelease();
+      } else if (isOnLockScreen) {
+        player.updateLockScreenMetadata(nowPlaying);
       } else {
-        stop();
-        player = playlistPlayer;
-        playlistPlayer.setActiveForLockScreen(true, nowPlaying);
+        cancelSessionRelease();
+        player.setActiveForLockScreen(true, nowPlaying);
       }
+      isOnLockScreen = nowPlaying !== null;
     },
   };
 }

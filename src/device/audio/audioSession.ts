@@ -1,4 +1,5 @@
-import { setAudioModeAsync } from 'expo-audio';
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 /** Every field is given, because iOS resets omitted ones to their defaults. */
 export function applyPlaybackMode(): Promise<void> {
@@ -13,15 +14,18 @@ export function applyPlaybackMode(): Promise<void> {
   });
 }
 
-/** expo-audio deactivates the iOS session 100 ms after a clip, which would stop a new recording. */
-const SESSION_RELEASE_DELAY_MS = 150;
-let sessionReleasedAt = 0;
+/** Longer than the gap between consecutive sounds, so that they share one activation. */
+const SESSION_RELEASE_DELAY_MS = 1000;
+let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
-export function markClipEnded(): void {
-  sessionReleasedAt = Date.now() + SESSION_RELEASE_DELAY_MS;
+/** Deactivates the iOS audio session once it is idle, which lets other apps' audio resume. */
+export function scheduleSessionRelease(): void {
+  // Android abandons audio focus by itself, and there this call would disable all later playback.
+  if (Platform.OS !== 'ios') return;
+  cancelSessionRelease();
+  releaseTimer = setTimeout(() => void setIsAudioActiveAsync(false), SESSION_RELEASE_DELAY_MS);
 }
 
-export async function waitForSessionRelease(): Promise<void> {
-  const delayMs = Math.min(sessionReleasedAt - Date.now(), SESSION_RELEASE_DELAY_MS);
-  if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+export function cancelSessionRelease(): void {
+  clearTimeout(releaseTimer);
 }

@@ -1,10 +1,22 @@
-import { AudioModule, setAudioModeAsync } from 'expo-audio';
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
 
 import { microphone } from './microphone';
+import { scheduleSessionRelease } from '../audio/audioSession';
 
+jest.useFakeTimers();
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo-linking', () => ({}));
 jest.mock('expo-audio', () => ({
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(),
   AudioModule: { AudioStream: jest.fn() },
 }));
 
@@ -44,4 +56,25 @@ test('a stereo buffer becomes mono at its own sample rate', async () => {
     channels: 2,
   });
   expect(onChunk).toHaveBeenCalledWith({ samples: Float32Array.of(1, 0.5), sampleRate: 48_000 });
+});
+
+test('a recording that follows a clip keeps the session active', async () => {
+  scheduleSessionRelease();
+  await microphone.openStream(() => {});
+  jest.runAllTimers();
+  expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
+});
+
+test('an expired one-time permission can be requested again', async () => {
+  requestRecordingPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  await microphone.requestPermission();
+  getRecordingPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  expect(await microphone.getPermission()).toBe('undetermined');
+});
+
+test('a permission that the user has just denied stays denied', async () => {
+  requestRecordingPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  await microphone.requestPermission();
+  getRecordingPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  expect(await microphone.getPermission()).toBe('denied');
 });

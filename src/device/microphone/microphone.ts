@@ -6,14 +6,25 @@ import {
 import { openSettings } from 'expo-linking';
 
 import { type Microphone, REQUESTED_SAMPLE_RATE } from './microphone.types';
-import { applyPlaybackMode, waitForSessionRelease } from '../audio/audioSession';
+import { applyPlaybackMode, cancelSessionRelease } from '../audio/audioSession';
+
+let wasLastRequestDenied = false;
 
 export const microphone: Microphone = {
-  getPermission: async () => (await getRecordingPermissionsAsync()).status,
-  requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
+  async getPermission() {
+    const { status, canAskAgain } = await getRecordingPermissionsAsync();
+    // Android also reports an expired "Only this time" grant as denied.
+    return status === 'denied' && canAskAgain && !wasLastRequestDenied ? 'undetermined' : status;
+  },
+
+  async requestPermission() {
+    const { status } = await requestRecordingPermissionsAsync();
+    wasLastRequestDenied = status === 'denied';
+    return status;
+  },
 
   async openStream(onChunk) {
-    await waitForSessionRelease();
+    cancelSessionRelease();
     const stream = new AudioModule.AudioStream({
       sampleRate: REQUESTED_SAMPLE_RATE,
       channels: 1,
