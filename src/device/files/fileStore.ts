@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { excludeFromBackup } from '@/modules/backup-exclusion';
 
@@ -11,20 +11,27 @@ const ROOT_DIRECTORY_NAME = 'local';
 export function createFileStore(): FileStore {
   const root = new Directory(Paths.document, ROOT_DIRECTORY_NAME);
 
-  function writeFile(path: string, bytes: Uint8Array, append: boolean): void {
+  function writeFile(path: string, bytes: Uint8Array, mode: FileMode): void {
     const file = new File(root, path);
     if (!file.exists) {
       file.create({ intermediates: true });
       excludeFromBackup(root.uri);
     }
-    file.write(bytes, { append });
+    // On a full disk a handle throws, whereas `file.write` can stop short without an error on
+    // Android, and appends with an uncatchable Objective-C exception on iOS.
+    const handle = file.open(mode);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   }
 
   return {
     readText: async (path) => new File(root, path).text(),
     readBytes: async (path, range) => readFileBytes(new File(root, path), range),
-    writeBytes: async (path, bytes) => writeFile(path, bytes, false),
-    appendBytes: async (path, bytes) => writeFile(path, bytes, true),
+    writeBytes: async (path, bytes) => writeFile(path, bytes, FileMode.Truncate),
+    appendBytes: async (path, bytes) => writeFile(path, bytes, FileMode.Append),
     async getSize(path) {
       const file = new File(root, path);
       return file.exists ? file.size : 0;
