@@ -1,19 +1,23 @@
+import type { Tone } from '@/src/pinyin/reading';
 import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
+import { classifyPhones } from './classifyPhones';
 import { createContour, createEmptyContour, type Contour } from './createContour';
+import { measureFrames, type Frames } from './measureFrames';
+import { predictProbabilities } from './network';
+import { estimateMiddlePitch, estimatePitchRange } from './pitchRange';
 import { summarizePitch, type PitchSummary } from './pitchSummary';
 import { segmentSyllables } from './segmentSyllables';
+import { hasWrongSyllableCount } from './syllableCount';
 import { extractSyllablePitches } from './syllablePitch';
-import { runTaskInSlices } from './task';
-import { createPitchTrackingTask } from './trackPitch';
-import { hertzToSemitones } from './units';
-import { decideVerdict, type ToneVerdict } from './verdict';
+import { findSignalProblem, type TakeProblem } from './takeProblem';
+import { runTaskInSlices, type Task } from './task';
+import { extractToneFeatures } from './toneFeatures';
+import { FITTED_TONE_MODEL, getEntryLength, type ToneModel } from './toneModel';
+import { decideVerdict, inferSpokenTone, MAX_JUDGED_SYLLABLES, type ToneVerdict } from './verdict';
 import type { PcmAudio } from '../signal/pcmAudio';
-import { computeMean, computeSum, interpolateAt } from '../signal/statistics';
 
-export const MAX_JUDGED_SYLLABLES = 4;
-
-export type TakeProblem = 'silence' | 'noise' | 'hum' | 'syllableCount';
+export { MAX_JUDGED_SYLLABLES, type TakeProblem };
 
 export interface TakeInput {
   /** The take after `trimSilence` and `normalizeLoudness`. */
@@ -33,42 +37,58 @@ export interface TakeAnalysis {
   pitchSummary: PitchSummary | null;
 }
 
-const TONE_TEMPLATES = [
-  [3, 3, 3],
-  [-3, -2, 3],
-  [-3, -7, -4],
-  [5, 1, -5],
-];
-
-function classifyContour(contour: Contour): number[] | null {
-  const points = contour.filter((point) => point !== null);
-  if (points.length === 0) return null;
-  const likelihoods = TONE_TEMPLATES.map((template) => {
-    const errors = points.map(
-      (point, index) => (point - interpolateAt(template, index / (points.length - 1))) ** 2,
-    );
-    return Math.exp(-computeMean(errors) / 2);
-  });
-  return likelihoods.map((likelihood) => likelihood / computeSum(likelihoods));
+/** An analysis before thresholds turn it into verdicts. */
+export interface TakeClassification extends Omit<TakeAnalysis, 'verdicts'> {
+  /** For each syllable, the input of `decideVerdict`. It does not depend on the expected tones. */
+  toneProbabilities: (number[] | null)[];
 }
 
-export async function analyzeTake({
-  audio,
-  syllables,
-  earlierTakes,
-}: TakeInput): Promise<TakeAnalysis> {
-  const track = await runTaskInSlices(createPitchTrackingTask(audio));
-  const pitches = extractSyllablePitches(track, segmentSyllables(track, syllables.length));
-  const tones = syllables.map(({ tone }) => tone);
-  const pitchSummary = summarizePitch(pitches, tones);
-  const summaries = pitchSummary ? [...earlierTakes, pitchSummary] : [];
-  const middle = computeMean(summaries.map(({ middleHz }) => hertzToSemitones(middleHz)));
-  const contours = pitches.map((pitch) =>
-    pitchSummary ? createContour(pitch, middle) : createEmptyContour(),
+export function* classifyTake(
+  frames: Frames,
+  { syllables, earlierTakes }: Omit<TakeInput, 'audio'>,
+  { phoneNetwork, countNetwork, toneNetwork }: Omit<ToneModel, 'thresholds'>,
+): Task<TakeClassification> {
+  const rejectTake = (problem: TakeProblem): TakeClassification => ({
+    contours: syllables.map(createEmptyContour),
+    toneProbabilities: syllables.map(() => null),
+    problem,
+    pitchSummary: null,
+  });
+  const signalProblem = findSignalProblem(frames);
+  if (signalProblem) return rejectTake(signalProblem);
+  const phoneScores = yield* classifyPhones(frames, phoneNetwork);
+  const spellings = syllables.map(({ letters }) => letters);
+  const segmentation = yield* segmentSyllables(phoneScores, spellings);
+  const take = { frames, phoneScores, spellings, segmentation };
+  if (yield* hasWrongSyllableCount(take, countNetwork)) return rejectTake('syllableCount');
+
+  const pitches = extractSyllablePitches(frames.pitch, segmentation.finals);
+  const range = estimatePitchRange(earlierTakes);
+  yield;
+  const toneProbabilities = extractToneFeatures(pitches, range).map(
+    (features) => features && predictProbabilities(toneNetwork, features),
   );
-  const verdicts =
-    syllables.length > MAX_JUDGED_SYLLABLES
-      ? null
-      : tones.map((tone, index) => decideVerdict(classifyContour(contours[index]!), tone));
-  return { contours, verdicts, problem: pitchSummary ? null : 'noise', pitchSummary };
+  const spokenTones = syllables.map(({ tone }, index): Tone =>
+    inferSpokenTone(toneProbabilities[index] ?? null, tone),
+  );
+  const pitchSummary = summarizePitch(pitches, spokenTones);
+  if (!pitchSummary) return rejectTake('noise');
+
+  const middlePitch = estimateMiddlePitch(range, pitchSummary);
+  const contours = pitches.map((pitch) => createContour(pitch, middlePitch));
+  return { contours, toneProbabilities, problem: null, pitchSummary };
+}
+
+/** Measures a take's pitch contours and judges its tones, without blocking the event loop. */
+export async function analyzeTake(input: TakeInput): Promise<TakeAnalysis> {
+  const frames = await runTaskInSlices(measureFrames(input.audio));
+  const { toneProbabilities, ...analysis } = await runTaskInSlices(
+    classifyTake(frames, input, FITTED_TONE_MODEL),
+  );
+  if (input.syllables.length > MAX_JUDGED_SYLLABLES) return { ...analysis, verdicts: null };
+  const thresholds = FITTED_TONE_MODEL.thresholds[getEntryLength(input.syllables.length)];
+  const verdicts = input.syllables.map(({ tone }, index) =>
+    decideVerdict(toneProbabilities[index] ?? null, tone, thresholds),
+  );
+  return { ...analysis, verdicts };
 }

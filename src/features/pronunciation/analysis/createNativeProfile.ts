@@ -1,10 +1,14 @@
 import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
+import { classifyPhones } from './classifyPhones';
 import { createContour, createEmptyContour } from './createContour';
+import { measureFrames } from './measureFrames';
 import type { NativeProfile } from './nativeProfile';
 import { summarizePitch } from './pitchSummary';
 import { segmentSyllables } from './segmentSyllables';
 import { extractSyllablePitches } from './syllablePitch';
+import { runTaskSync } from './task';
+import { FITTED_TONE_MODEL } from './toneModel';
 import { isVoiced, trackPitch } from './trackPitch';
 import { hertzToSemitones, semitonesToHertz } from './units';
 import { computeWaveform } from '../signal/computeWaveform';
@@ -26,8 +30,11 @@ export function createNativeProfile(
   syllables: readonly Pick<SpokenSyllable, 'letters' | 'tone'>[],
   middlePitchHz: number | null,
 ): NativeProfile {
-  const track = trackPitch(audio);
-  const pitches = extractSyllablePitches(track, segmentSyllables(track, syllables.length));
+  const frames = runTaskSync(measureFrames(audio));
+  const phoneScores = runTaskSync(classifyPhones(frames, FITTED_TONE_MODEL.phoneNetwork));
+  const spellings = syllables.map(({ letters }) => letters);
+  const { finals } = runTaskSync(segmentSyllables(phoneScores, spellings));
+  const pitches = extractSyllablePitches(frames.pitch, finals);
   const tones = syllables.map(({ tone }) => tone);
   const summary = summarizePitch(pitches, tones);
   const contours = summary

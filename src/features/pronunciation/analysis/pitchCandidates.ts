@@ -8,16 +8,25 @@ export const WINDOW_LENGTH = 128;
 
 const MIN_LAG = 5; // 640 Hz
 const MAX_LAG = 66; // 48 Hz
+const SUSTAINED_LAG = 18; // 5.6 ms
+/** The share of a candidate's clarity that depends on its being sustained. */
+const SUSTAINED_WEIGHT = 0.4;
 const MIN_CLARITY = 0.25;
 const MAX_CANDIDATE_COUNT = 5;
 /** Every multiple of a period is a period too, so a longer lag has to be clearer to win. */
-const COST_PER_OCTAVE = 0.04;
+const COST_PER_OCTAVE = 0.05;
 
 export interface PitchCandidate {
   semitones: number;
   /** The normalised autocorrelation at this pitch: 1 for a perfectly periodic window. */
   clarity: number;
   score: number;
+}
+
+interface Peak {
+  /** In samples. */
+  period: number;
+  height: number;
 }
 
 const autocorrelator = Autocorrelator.forNumberArray(WINDOW_LENGTH);
@@ -37,22 +46,17 @@ function computeNormalizedCorrelation(window: Float32Array): number[] {
 }
 
 /** Fits a cosine through a peak and its neighbours. A parabola underestimates peaks this narrow. */
-function refinePeak(lag: number, before: number, peak: number, after: number): PitchCandidate {
-  const frequency = Math.acos(Math.max(-0.9, (before + after) / (2 * peak)));
-  const phase = Math.atan2(after - before, 2 * peak * Math.sin(frequency));
-  const period = lag + (frequency > 0 ? phase / frequency : 0);
-  const clarity = Math.min(1, peak / Math.cos(phase));
+function refinePeak(lag: number, before: number, value: number, after: number): Peak {
+  const frequency = Math.acos(Math.max(-0.9, (before + after) / (2 * value)));
+  const phase = Math.atan2(after - before, 2 * value * Math.sin(frequency));
   return {
-    semitones: hertzToSemitones(PITCH_SAMPLE_RATE / period),
-    clarity,
-    score: clarity - COST_PER_OCTAVE * Math.log2(period / MIN_LAG),
+    period: lag + (frequency > 0 ? phase / frequency : 0),
+    height: Math.min(1, value / Math.cos(phase)),
   };
 }
 
-/** Returns the likeliest pitches of WINDOW_LENGTH samples at PITCH_SAMPLE_RATE, best first. */
-export function findPitchCandidates(window: Float32Array): PitchCandidate[] {
-  const values = computeNormalizedCorrelation(window);
-  const candidates: PitchCandidate[] = [];
+function findPeaks(values: number[]): Peak[] {
+  const peaks: Peak[] = [];
   let hasCrossedZero = false;
   for (let lag = 1; lag <= MAX_LAG; lag++) {
     const value = values[lag]!;
@@ -61,7 +65,39 @@ export function findPitchCandidates(window: Float32Array): PitchCandidate[] {
     if (!hasCrossedZero || lag < MIN_LAG || value < MIN_CLARITY) continue;
     const before = values[lag - 1]!;
     const after = values[lag + 1]!;
-    if (value > before && value >= after) candidates.push(refinePeak(lag, before, value, after));
+    if (value > before && value >= after) peaks.push(refinePeak(lag, before, value, after));
   }
+  return peaks;
+}
+
+/**
+ * Returns the lowest height among the multiples of a peak's period, up to SUSTAINED_LAG. The first
+ * formant of a low or creaky voice rings like a high pitch, but dies away within a few cycles.
+ */
+function measureSustainedClarity({ period, height }: Peak, peaks: Peak[]): number {
+  let clarity = height;
+  let lag = period;
+  for (let index = 0; index < peaks.length && lag < SUSTAINED_LAG; index++) {
+    const peak = peaks[index]!;
+    if (Math.abs(peak.period - lag - period) > period / 5) continue;
+    clarity = Math.min(clarity, peak.height);
+    lag = peak.period;
+  }
+  return lag < SUSTAINED_LAG ? 0 : clarity;
+}
+
+/** Returns the likeliest pitches of WINDOW_LENGTH samples at PITCH_SAMPLE_RATE, best first. */
+export function findPitchCandidates(window: Float32Array): PitchCandidate[] {
+  const peaks = findPeaks(computeNormalizedCorrelation(window));
+  const candidates = peaks.map((peak) => {
+    const clarity =
+      (1 - SUSTAINED_WEIGHT) * peak.height +
+      SUSTAINED_WEIGHT * measureSustainedClarity(peak, peaks);
+    return {
+      semitones: hertzToSemitones(PITCH_SAMPLE_RATE / peak.period),
+      clarity,
+      score: clarity - COST_PER_OCTAVE * Math.log2(peak.period / MIN_LAG),
+    };
+  });
   return candidates.sort((a, b) => b.score - a.score).slice(0, MAX_CANDIDATE_COUNT);
 }

@@ -20,7 +20,7 @@ export const pitchSummarySchema = z.object({
 export type PitchSummary = z.infer<typeof pitchSummarySchema>;
 
 /** The mean pitch of each tone, in semitones from a native speaker's median pitch. */
-const TONE_HEIGHTS: Record<Tone, number> = { 1: 2.8, 2: -1.2, 3: -4.5, 4: 0.5, 5: -2 };
+const TONE_HEIGHTS: Record<Tone, number> = { 1: 3.9, 2: -0.6, 3: -3.6, 4: 1.2, 5: -1.3 };
 
 /** Summarises `syllables` said in `tones`. Returns null when none is voiced. */
 export function summarizePitch(

@@ -5,7 +5,7 @@ import {
   type PitchCandidate,
 } from './pitchCandidates';
 import { runTaskSync, type Task } from './task';
-import { FRAME_SECONDS } from './units';
+import { FRAME_SECONDS, getFrameStride } from './units';
 import { filterAudio, resampleByAveraging } from '../signal/filterAudio';
 import { measureLevels } from '../signal/measureLevels';
 import type { PcmAudio } from '../signal/pcmAudio';
@@ -23,12 +23,13 @@ export interface PitchTrack {
 
 export const VOICE_SAMPLE_RATE = 8000;
 
-const LOW_PASS_HZ = 700;
-const HIGH_PASS_HZ = 70;
+/** Low enough to weaken the first formant against the fundamental. */
+const LOW_PASS_HZ = 330;
+const HIGH_PASS_HZ = 80;
 /** Frames further than this below the peak level are unvoiced without being examined. */
 const VOICED_RANGE_DB = 42;
 /** The score that a candidate has to beat. It rises in frames below QUIET_LEVEL_DB. */
-const UNVOICED_SCORE = 0.42;
+const UNVOICED_SCORE = 0.34;
 const QUIET_LEVEL_DB = -18;
 const UNVOICED_SCORE_PER_DB = 0.012;
 const VOICING_CHANGE_COST = 0.3;
@@ -82,13 +83,17 @@ export function* createPitchTrackingTask(audio: PcmAudio): Task<PitchTrack> {
   const padded = new Float32Array(harmonics.samples.length + WINDOW_LENGTH);
   padded.set(harmonics.samples, WINDOW_LENGTH / 2);
 
+  const stride = getFrameStride(levels.length);
   const clarity = new Float32Array(levels.length);
   let paths: PathNode[] = [{ semitones: NaN, score: 0, previous: null }];
+  let candidates: PitchCandidate[] = [];
   for (const [frame, level] of levels.entries()) {
-    yield;
-    const start = Math.round((frame + 0.5) * FRAME_SECONDS * PITCH_SAMPLE_RATE);
-    const window = padded.subarray(start, start + WINDOW_LENGTH);
-    const candidates = level > -VOICED_RANGE_DB ? findPitchCandidates(window) : [];
+    if (frame % stride === 0) {
+      yield;
+      const start = Math.round((frame + stride / 2) * FRAME_SECONDS * PITCH_SAMPLE_RATE);
+      const window = padded.subarray(start, start + WINDOW_LENGTH);
+      candidates = level > -VOICED_RANGE_DB ? findPitchCandidates(window) : [];
+    }
     clarity[frame] = candidates[0]?.clarity ?? 0;
     const unvoiced = {
       semitones: NaN,

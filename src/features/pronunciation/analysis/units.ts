@@ -11,3 +11,11 @@ export function hertzToSemitones(hertz: number): number {
 export function semitonesToHertz(semitones: number): number {
   return REFERENCE_HZ * 2 ** (semitones / 12);
 }
+
+/** 1.75 s. Longer speech is slow or a phrase, and neither needs the full time resolution. */
+const MAX_FULL_RESOLUTION_FRAMES = 140;
+
+/** Returns how many consecutive frames share one result of an expensive measurement. */
+export function getFrameStride(frameCount: number): number {
+  return frameCount > MAX_FULL_RESOLUTION_FRAMES ? 2 : 1;
+}

@@ -4,6 +4,9 @@ export type FullTone = Exclude<Tone, typeof NEUTRAL_TONE>;
 
 export const FULL_TONES: readonly FullTone[] = [1, 2, 3, 4];
 
+/** Longer entries get contours only. */
+export const MAX_JUDGED_SYLLABLES = 4;
+
 export type ToneVerdict =
   | { kind: 'match' }
   | { kind: 'differentTone'; heardTone: FullTone }
@@ -21,7 +24,7 @@ export interface VerdictThresholds {
 export function decideVerdict(
   probabilities: readonly number[] | null,
   expectedTone: Tone,
-  thresholds: VerdictThresholds = { minHeardProbability: 0.6, maxRejectedProbability: 0.05 },
+  thresholds: VerdictThresholds,
 ): ToneVerdict {
   if (expectedTone === NEUTRAL_TONE) return { kind: 'ungraded' };
   if (!probabilities) return { kind: 'unsure' };
@@ -31,4 +34,15 @@ export function decideVerdict(
   if (heardTone === expectedTone) return { kind: 'match' };
   const isRejected = probabilities[expectedTone - 1]! < thresholds.maxRejectedProbability;
   return heardTone && isRejected ? { kind: 'differentTone', heardTone } : { kind: 'unsure' };
+}
+
+/** The prior odds that a learner says the expected tone rather than any one other. */
+const EXPECTED_TONE_ODDS = 8;
+
+/** Returns the tone most likely said, for estimating the pitch range. It is never shown. */
+export function inferSpokenTone(probabilities: readonly number[] | null, expectedTone: Tone): Tone {
+  if (!probabilities || expectedTone === NEUTRAL_TONE) return expectedTone;
+  const getPosterior = (tone: FullTone) =>
+    probabilities[tone - 1]! * (tone === expectedTone ? EXPECTED_TONE_ODDS : 1);
+  return FULL_TONES.reduce((best, tone) => (getPosterior(tone) > getPosterior(best) ? tone : best));
 }

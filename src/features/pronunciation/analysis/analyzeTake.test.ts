@@ -1,0 +1,201 @@
+import { createHum, createPinkNoise, createWhiteNoise, mixNoise } from '@/bench/tones/noise';
+import { createRandom } from '@/bench/tones/random';
+import { addRoomNoise, synthesizeSpeech, TONE_SHAPES } from '@/bench/tones/syntheticVoice';
+
+import { analyzeTake } from './analyzeTake';
+import { createNativeProfile } from './createNativeProfile';
+import { pitchSummarySchema } from './pitchSummary';
+import { normalizeLoudness } from '../signal/normalizeLoudness';
+import { trimSilence } from '../signal/trimSilence';
+
+const SAMPLE_RATE = 16_000;
+const MATCH = { kind: 'match' };
+const UNSURE = { kind: 'unsure' };
+
+const createSyllables = (tones) => tones.map((tone) => ({ letters: 'ma', tone }));
+
+function recordTones(shapeNames, voiceOptions = {}) {
+  const speech = synthesizeSpeech(
+    shapeNames.map((name) => TONE_SHAPES[name]),
+    voiceOptions,
+  );
+  return normalizeLoudness(trimSilence(addRoomNoise(speech)));
+}
+
+function analyzeAudio(audio, expectedTones, earlierTakes = []) {
+  return analyzeTake({ audio, syllables: createSyllables(expectedTones), earlierTakes });
+}
+
+async function summarizeTakes(tones, middleHz) {
+  const takes = tones.map((tone) => analyzeAudio(recordTones([tone], { middleHz }), [tone]));
+  return (await Promise.all(takes)).map((take) => take.pitchSummary);
+}
+
+function measureMeanDistance(contours, otherContours) {
+  const otherPoints = otherContours.flat();
+  const distances = contours
+    .flat()
+    .map((point, index) => Math.abs((point ?? NaN) - otherPoints[index]));
+  return distances.reduce((sum, distance) => sum + distance) / distances.length;
+}
+
+describe.each([105, 250])('a voice with a middle pitch of %i Hz', (middleHz) => {
+  test.each([1, 2, 3, 4])('matches tone %i on the first take', async (tone) => {
+    const { verdicts } = await analyzeAudio(recordTones([tone], { middleHz }), [tone]);
+    expect(verdicts).toEqual([MATCH]);
+  });
+
+  test.each([
+    [1, 4],
+    [4, 1],
+    [2, 4],
+    [3, 1],
+  ])('hears tone %i when tone %i is expected', async (heardTone, expectedTone) => {
+    const { verdicts } = await analyzeAudio(recordTones([heardTone], { middleHz }), [expectedTone]);
+    expect(verdicts).toEqual([{ kind: 'differentTone', heardTone }]);
+  });
+
+  test('accepts a half third tone inside a word', async () => {
+    const { verdicts } = await analyzeAudio(recordTones(['halfThird', 1], { middleHz }), [3, 1]);
+    expect(verdicts).toEqual([MATCH, MATCH]);
+  });
+
+  test('accepts a lone half third tone once the range is known', async () => {
+    const earlierTakes = await summarizeTakes([1, 2, 3, 4], middleHz);
+    const { verdicts } = await analyzeAudio(
+      recordTones(['halfThird'], { middleHz }),
+      [3],
+      earlierTakes,
+    );
+    expect(verdicts).toEqual([MATCH]);
+  });
+
+  test('does not call a lone half third tone wrong before the range is known', async () => {
+    const { verdicts } = await analyzeAudio(recordTones(['halfThird'], { middleHz }), [3]);
+    expect([MATCH, UNSURE]).toContainEqual(verdicts[0]);
+  });
+});
+
+describe('verdicts', () => {
+  test.each([16_000, 44_100, 48_000])('cover four syllables at %i Hz', async (sampleRate) => {
+    const { verdicts } = await analyzeAudio(
+      recordTones([4, 1, 2, 3], { sampleRate }),
+      [4, 1, 2, 3],
+    );
+    expect(verdicts).toEqual([MATCH, MATCH, MATCH, MATCH]);
+  });
+
+  test('cover slow speech', async () => {
+    const { verdicts } = await analyzeAudio(
+      recordTones([2, 4, 1], { syllableSeconds: 0.8 }),
+      [2, 4, 1],
+    );
+    expect(verdicts).toEqual([MATCH, MATCH, MATCH]);
+  });
+
+  test('single out the wrong syllable', async () => {
+    const { verdicts } = await analyzeAudio(recordTones([1, 4]), [1, 2]);
+    expect(verdicts).toEqual([MATCH, { kind: 'differentTone', heardTone: 4 }]);
+  });
+
+  test('leave a neutral tone ungraded', async () => {
+    const { verdicts } = await analyzeAudio(recordTones([1, 5]), [1, 5]);
+    expect(verdicts).toEqual([MATCH, { kind: 'ungraded' }]);
+  });
+
+  test('are not given for five syllables', async () => {
+    const tones = [1, 2, 3, 4, 1];
+    expect(await analyzeAudio(recordTones(tones), tones)).toMatchObject({
+      verdicts: null,
+      problem: null,
+    });
+  });
+
+  test('survive hum 20 dB below the speech', async () => {
+    const hum = createHum(2 * SAMPLE_RATE, SAMPLE_RATE, 120);
+    const audio = trimSilence(mixNoise(synthesizeSpeech([TONE_SHAPES[2]]), hum, 20));
+    expect((await analyzeAudio(audio, [2])).verdicts).toEqual([MATCH]);
+  });
+});
+
+describe('problems', () => {
+  const sampleCount = 1.5 * SAMPLE_RATE;
+
+  test.each([
+    ['no samples', 'silence', new Float32Array(0)],
+    ['digital silence', 'silence', new Float32Array(sampleCount)],
+    ['white noise', 'noise', createWhiteNoise(sampleCount, createRandom(1))],
+    ['pink noise', 'noise', createPinkNoise(sampleCount, createRandom(1))],
+    ['50 Hz hum', 'hum', createHum(sampleCount, SAMPLE_RATE, 50)],
+    ['60 Hz hum', 'hum', createHum(sampleCount, SAMPLE_RATE, 60)],
+    ['120 Hz hum', 'hum', createHum(sampleCount, SAMPLE_RATE, 120)],
+    ['120 Hz hum as short as a syllable', 'hum', createHum(SAMPLE_RATE / 2, SAMPLE_RATE, 120)],
+    ['a steady 220 Hz tone', 'hum', createHum(sampleCount, SAMPLE_RATE, 220)],
+  ])('%s is reported as %s', async (_name, problem, samples) => {
+    const analysis = await analyzeAudio({ samples, sampleRate: SAMPLE_RATE }, [1]);
+    expect(analysis).toMatchObject({ problem, verdicts: [UNSURE], pitchSummary: null });
+  });
+
+  test.each([
+    [[1, 4], [1]],
+    [[1], [1, 4]],
+    [
+      [1, 4, 2],
+      [1, 4],
+    ],
+    [
+      [1, 4],
+      [1, 4, 2, 1],
+    ],
+  ])('saying %j for %j is a wrong syllable count', async (spokenTones, expectedTones) => {
+    expect(await analyzeAudio(recordTones(spokenTones), expectedTones)).toMatchObject({
+      problem: 'syllableCount',
+      verdicts: expectedTones.map(() => UNSURE),
+    });
+  });
+
+  test('a fragment of a long phrase is a wrong syllable count', async () => {
+    const { problem } = await analyzeAudio(recordTones([1, 4]), [1, 4, 2, 1, 3, 4, 1, 2]);
+    expect(problem).toBe('syllableCount');
+  });
+});
+
+describe('contours', () => {
+  test.each([[[1]], [[3]], [[1, 4, 2, 3, 1, 2, 4, 4, 1, 3, 2, 1, 4, 2, 3]]])(
+    "a man's first take of %j overlays a woman's native clip",
+    async (tones) => {
+      const native = createNativeProfile(
+        recordTones(tones, { middleHz: 250, syllableSeconds: 0.3 }),
+        createSyllables(tones),
+        250,
+      );
+      const { contours } = await analyzeAudio(recordTones(tones, { middleHz: 115 }), tones);
+      expect(measureMeanDistance(contours, native.contours)).toBeLessThan(1.5);
+    },
+  );
+
+  test('ignore a range learnt from another speaker', async () => {
+    const audio = recordTones([1, 4], { middleHz: 110 });
+    const afterOtherSpeaker = await analyzeAudio(
+      audio,
+      [1, 4],
+      await summarizeTakes([1, 2, 3, 4], 250),
+    );
+    const firstTake = await analyzeAudio(audio, [1, 4]);
+    expect(measureMeanDistance(afterOtherSpeaker.contours, firstTake.contours)).toBeLessThan(0.5);
+  });
+});
+
+describe('pitch summary', () => {
+  test('survives storage as JSON', async () => {
+    const { pitchSummary } = await analyzeAudio(recordTones([2]), [2]);
+    expect(pitchSummarySchema.parse(JSON.parse(JSON.stringify(pitchSummary)))).toEqual(
+      pitchSummary,
+    );
+  });
+
+  test('finds the middle pitch from a wrong tone', async () => {
+    const { pitchSummary } = await analyzeAudio(recordTones([1], { middleHz: 200 }), [3]);
+    expect(Math.abs(pitchSummary.middleHz - 200)).toBeLessThan(12);
+  });
+});

@@ -1,0 +1,100 @@
+import type { PhoneScores } from './classifyPhones';
+import type { Frames } from './measureFrames';
+import { predictProbabilities, type Network } from './network';
+import { getSyllablePhones } from './phoneClasses';
+import { scoreSyllableCounts, type Segmentation } from './segmentSyllables';
+import type { FrameSpan } from './syllablePitch';
+import type { Task } from './task';
+import { isVoiced } from './trackPitch';
+import { MAX_JUDGED_SYLLABLES } from './verdict';
+import { clamp, computeSum, interpolateAt } from '../signal/statistics';
+
+export interface SegmentedTake {
+  frames: Frames;
+  phoneScores: PhoneScores;
+  spellings: readonly string[];
+  segmentation: Segmentation;
+}
+
+/** The count network's outputs, in order. */
+export const COUNT_CLASSES = ['correct', 'tooFew', 'tooMany'] as const;
+
+const MAX_ERROR_PROBABILITY = 0.55;
+/** Higher, because a lone third tone with a glottal break resembles two syllables. */
+const MAX_SECOND_SYLLABLE_PROBABILITY = 0.85;
+const PITCH_POSITIONS = [0.05, 0.35, 0.65, 0.95];
+/** Fluent phrases run syllables together and get no verdicts, so only a gross error counts. */
+const MIN_PHRASE_COUNT_RATIO = 0.55;
+const MAX_PHRASE_COUNT_RATIO = 1.4;
+
+const getLength = ({ start, end }: FrameSpan) => end - start;
+const scaleScore = (logProbability: number) => Math.asinh(clamp(logProbability, -150, 150) / 6);
+const scaleLength = (frameCount: number) => Math.log2(clamp(frameCount, 4, 48) / 16);
+
+/** The fall in level between the peaks on either side of the deepest dip in `levels`, in dB. */
+function measureDeepestDip(levels: Float32Array): number {
+  const dips = levels.map((level, frame) => {
+    const peakBefore = Math.max(...levels.subarray(0, frame + 1));
+    return Math.min(peakBefore, Math.max(...levels.subarray(frame))) - level;
+  });
+  return Math.max(...dips);
+}
+
+/** A final that is squeezed, quiet or broken in two suggests a missing or an extra syllable. */
+function describeFinal({ frames }: SegmentedTake, span: FrameSpan): number[] {
+  const levels = frames.levels.subarray(span.start, span.end);
+  const pitches = frames.pitch.semitones.subarray(span.start, span.end).filter(isVoiced);
+  // A third tone may break in two at its lowest point and still be one syllable.
+  const points = PITCH_POSITIONS.map((position) =>
+    pitches.length > 0 ? interpolateAt(pitches, position) : 0,
+  );
+  return [
+    scaleLength(levels.length),
+    Math.max(-40, ...levels) / 10,
+    Math.min(30, measureDeepestDip(levels)) / 10,
+    2 - (2 * pitches.length) / levels.length,
+    ...points.slice(1).map((pitch, index) => Math.tanh((pitch - points[index]!) / 3)),
+  ];
+}
+
+export function* extractCountFeatures(take: SegmentedTake): Task<number[]> {
+  const { phoneScores, spellings, segmentation } = take;
+  const count = spellings.length;
+  const countScores = yield* scoreSyllableCounts(phoneScores, count + 1);
+  const expectedScore = countScores[count]!;
+  const spellingScore = segmentation.score - expectedScore;
+  const finals = [...segmentation.finals].sort((a, b) => getLength(a) - getLength(b));
+  const medialInitials = spellings.slice(1).map((letters) => getSyllablePhones(letters).initial);
+  return [
+    scaleScore(countScores[count + 1]! - expectedScore),
+    scaleScore(Math.max(...countScores.slice(0, count)) - expectedScore),
+    scaleScore(spellingScore),
+    scaleScore((10 * spellingScore) / computeSum(finals.map(getLength))),
+    ...describeFinal(take, finals[0]!),
+    ...describeFinal(take, finals[count - 1]!),
+    scaleLength(Math.max(...segmentation.initials.map(getLength))),
+    Number(count === 1),
+    count / 2 - 1,
+    medialInitials.filter((initial) => initial === null).length,
+    medialInitials.filter((initial) => initial === 'nasal' || initial === 'liquid').length,
+    medialInitials.filter(
+      (initial, index) => initial && getLength(segmentation.initials[index + 1]!) < 2,
+    ).length,
+  ];
+}
+
+export function* hasWrongSyllableCount(take: SegmentedTake, countNetwork: Network): Task<boolean> {
+  const expectedCount = take.spellings.length;
+  if (take.segmentation.score === -Infinity) return true;
+  if (expectedCount <= MAX_JUDGED_SYLLABLES) {
+    const features = yield* extractCountFeatures(take);
+    const [, tooFew = 0, tooMany = 0] = predictProbabilities(countNetwork, features);
+    const maxTooMany =
+      expectedCount === 1 ? MAX_SECOND_SYLLABLE_PROBABILITY : MAX_ERROR_PROBABILITY;
+    return tooFew > MAX_ERROR_PROBABILITY || tooMany > maxTooMany;
+  }
+  const maxCount = Math.ceil(expectedCount * MAX_PHRASE_COUNT_RATIO);
+  const countScores = yield* scoreSyllableCounts(take.phoneScores, maxCount + 1);
+  const heardCount = countScores.indexOf(Math.max(...countScores));
+  return heardCount > maxCount || heardCount < expectedCount * MIN_PHRASE_COUNT_RATIO;
+}
