@@ -7,8 +7,8 @@ import type { RecordingIndex } from './recordingIndex';
 
 /** Costs are relative to the cost of one piece. */
 const PIECE_COST = 1;
-const SECOND_SPEAKER_COST = 1.5;
-const COST_PER_RANK = 0.25;
+const SECOND_SPEAKER_COST = 2;
+const COST_PER_RANK = 0.5;
 
 interface PieceSequence {
   pieces: CandidatePiece[];
