@@ -27,8 +27,11 @@ export function compileEntries(
   const phrases = compilePhrases(tables.categories, wordIndex);
   const phraseIds = new Set(phrases.map((phrase) => phrase.id));
   const entries = [...words.filter((word) => !phraseIds.has(word.id)), ...phrases];
-  const includedPairs = sentencePairs.filter(
-    ({ credit }) => !tables.excludedSentences.some((row) => credit.includes(`#${row.tatoeba_id} `)),
+  const approvedIds = new Set(
+    tables.approvedSentences.map((row) => `#${row.english_id}#${row.chinese_id}`),
+  );
+  const includedPairs = sentencePairs.filter(({ credit }) =>
+    approvedIds.has(credit.match(/#\d+/g)?.join('') ?? ''),
   );
   return attachExamples(
     linkEntries(entries, wordIndex, tables),

@@ -32,7 +32,7 @@ function compileTables(overrides, sentencePairs) {
     senseCorrections: [],
     wordTiles: [],
     measureWordGlosses: [],
-    excludedSentences: [],
+    approvedSentences: [],
     componentGlosses: [],
     examples: [],
     supplementaryExamples: [],
@@ -58,12 +58,13 @@ describe('corrections', () => {
   });
 
   test.each([
-    ['12', 0],
-    ['1', 1],
-  ])('excluding Tatoeba id %s leaves %i examples of sentence 12', (excludedId, expectedCount) => {
-    const [entry] = compileTables({ excludedSentences: [{ tatoeba_id: excludedId }] }, [
-      { chinese: '谢谢，谢谢！', english: 'Thanks!', credit: 'Tatoeba #11 (a) & #12 (b)' },
-    ]);
+    ['12', 1],
+    ['1', 0],
+  ])('approving Tatoeba id %s gives %i examples of sentence 12', (approvedId, expectedCount) => {
+    const [entry] = compileTables(
+      { approvedSentences: [{ english_id: '11', chinese_id: approvedId }] },
+      [{ chinese: '谢谢，谢谢！', english: 'Thanks!', credit: 'Tatoeba #11 (a) & #12 (b)' }],
+    );
     expect(entry.details.examples).toHaveLength(expectedCount);
   });
 });

@@ -11,7 +11,7 @@ import {
   creditRowSchema,
   definedWordRowSchema,
   exampleRowSchema,
-  excludedSentenceRowSchema,
+  approvedSentenceRowSchema,
   headwordRowSchema,
   hskReadingRowSchema,
   phraseRowSchema,
@@ -50,7 +50,7 @@ export function loadTables() {
     componentGlosses: readRows('component-glosses.tsv', componentGlossRowSchema),
     examples: readRows('examples.tsv', exampleRowSchema),
     supplementaryExamples: readRows('supplementary-examples.tsv', exampleRowSchema),
-    excludedSentences: readRows('excluded-sentences.tsv', excludedSentenceRowSchema),
+    approvedSentences: readRows('approved-sentences.tsv', approvedSentenceRowSchema),
     categories: readRows('phrase-categories.tsv', categoryRowSchema).map((category) => ({
       ...category,
       phrases: readRows(`phrases/${category.id}.tsv`, phraseRowSchema),

@@ -109,10 +109,9 @@ export const exampleRowSchema = z
   )
   .refine(hasReadingPerWord, 'Expected the same word count in hanzi and reading');
 
-export const excludedSentenceRowSchema = z.object({
-  tatoeba_id: z.string().regex(/^\d+$/),
-  reason: text,
-});
+const tatoebaId = z.string().regex(/^\d+$/);
+
+export const approvedSentenceRowSchema = z.object({ english_id: tatoebaId, chinese_id: tatoebaId });
 
 export const categoryRowSchema = z.object({ id: z.string().regex(/^[a-z-]+$/), name: text });
 
