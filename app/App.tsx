@@ -35,7 +35,7 @@ export function App(dependencies: AppDependencies) {
   );
 }
 
-/** The splash screen covers the wait. */
+/** Renders nothing, and keeps the splash screen, until `ready` settles. */
 function StartupGate({ ready }: { ready: Promise<void> }) {
   const [result, setResult] = useState<PromiseSettledResult<void>>();
 

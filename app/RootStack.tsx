@@ -28,7 +28,12 @@ export function RootStack() {
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+      screenOptions={{
+        headerShown: false,
+        presentation: STACK_PRESENTATION,
+        // iOS would otherwise go back when a thumb drifts on Record or on a row.
+        fullScreenGestureEnabled: false,
+      }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Entry" component={EntryScreen} />

@@ -3,16 +3,16 @@ import { loadAsync } from 'expo-font';
 
 import type { Backend } from '@/src/api/backend';
 import type { Billing } from '@/src/device/billing';
-import type { Device } from '@/src/device/device';
+import { AlreadyOpenError, type Device } from '@/src/device/device';
 import { getActiveDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { loadStudyDays } from '@/src/features/history/studyDays';
 import { createPlayerStore } from '@/src/features/player/playerStore';
+import { deleteTakesWithoutFiles } from '@/src/features/pronunciation/takes/takeStorage';
 import { createSearchSourceQuery } from '@/src/features/search/useSearchSource';
 import { loadSettings } from '@/src/features/settings/settings';
 import { createQueryClient } from '@/src/features/storage/createQueryClient';
 import { loadStudyPreferences } from '@/src/features/study/studyPreferences';
 import { createUpgradeStore } from '@/src/features/upgrade/upgradeStore';
-import { AlreadyOpenError } from '@/src/screens/recovery/RecoveryScreen';
 import { fontAssets } from '@/src/theme/fontAssets';
 
 export interface AppDependencies {
@@ -22,7 +22,7 @@ export interface AppDependencies {
 }
 
 /** Creates the app's stores. `ready` resolves once the first screen has all that it needs. */
-export function startApp(dependencies: AppDependencies) {
+function createAppRuntime(dependencies: AppDependencies) {
   const queryClient = createQueryClient();
   const upgradeStore = createUpgradeStore(dependencies);
   const playerStore = createPlayerStore(dependencies.device);
@@ -31,7 +31,7 @@ export function startApp(dependencies: AppDependencies) {
     if (!(await dependencies.device.acquireInstanceLock())) {
       throw new AlreadyOpenError('Another instance holds the storage lock');
     }
-    await upgradeStore.getState().initialize();
+    await upgradeStore.getState().initializeEdition();
     await queryClient.prefetchQuery(createSearchSourceQuery(getActiveDictionary()));
   }
 
@@ -43,7 +43,21 @@ export function startApp(dependencies: AppDependencies) {
       loadStudyPreferences(),
       loadStudyDays(),
     ]);
+    // A failure leaves takes that say "Audio unavailable" until the next launch.
+    deleteTakesWithoutFiles(dependencies.device).catch(() => undefined);
   }
 
   return { queryClient, upgradeStore, playerStore, ready: loadAll() };
+}
+
+const runtimesByDevice = new WeakMap<Device, ReturnType<typeof createAppRuntime>>();
+
+/**
+ * Android remounts the app in the same JavaScript runtime after a change of font size or language.
+ * The playlist and the download in progress have to carry over.
+ */
+export function startApp(dependencies: AppDependencies) {
+  const runtime = runtimesByDevice.get(dependencies.device) ?? createAppRuntime(dependencies);
+  runtimesByDevice.set(dependencies.device, runtime);
+  return runtime;
 }

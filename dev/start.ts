@@ -26,7 +26,7 @@ runCommand(async () => {
   if (fullPackBuild.pid) os.setPriority(fullPackBuild.pid, os.constants.priority.PRIORITY_LOW);
   const metro = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)],
+    [require.resolve('expo/bin/cli'), 'start', '--dev-client', ...process.argv.slice(2)],
     {
       cwd: __dirname,
       env: createExpoEnvironment(serverPort),

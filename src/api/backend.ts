@@ -1,6 +1,6 @@
 import type { PackInfo, VerifyRequest, VerifyResponse } from './schemas';
 
-/** The backend is offline, slow or failing, or something else answered in its place. */
+/** The request failed, timed out or got an unexpected response, such as a captive portal's. */
 export class BackendUnreachableError extends Error {}
 
 /** The archive at the pack's URL is no longer the one that `PackInfo` described. */

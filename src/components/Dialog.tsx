@@ -17,7 +17,7 @@ interface DialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
-  /** When false, a tap on the scrim does not cancel, so typed text survives a stray tap. */
+  /** When false, only the Cancel button cancels, so typed text survives a stray tap or Back. */
   isDismissible?: boolean;
   onConfirm(): void;
   onCancel(): void;
@@ -31,14 +31,18 @@ export function Dialog({
   cancelLabel = 'Cancel',
   isDestructive,
   isBusy,
-  isDismissible,
+  isDismissible = true,
   onConfirm,
   onCancel,
   children,
 }: DialogProps) {
+  function dismissDialog() {
+    if (isDismissible) onCancel();
+  }
+
   return (
-    <ModalHost title={title} onRequestClose={onCancel}>
-      <Overlay onClose={onCancel} isDismissible={isDismissible} style={styles.overlay}>
+    <ModalHost title={title} onRequestClose={dismissDialog}>
+      <Overlay onClose={dismissDialog} style={styles.overlay}>
         <Card title={title} style={layout.shrink}>
           <ScrollView keyboardShouldPersistTaps="handled">
             {message !== undefined && <AppText color="secondaryText">{message}</AppText>}

@@ -30,7 +30,7 @@ export function MiniPlayer() {
           {entry?.hanzi} · {entry?.senses[0]}
         </AppText>
         <AppText variant="hint" color="secondaryText" numberOfLines={1}>
-          {formatPosition(player.position, player.order.length)} · {player.playlist.title}
+          {formatPosition(player.entryIndex, player.order.length)} · {player.playlist.title}
         </AppText>
       </FlatPressable>
       <IconButton

@@ -1,8 +1,16 @@
-import { createContext, type ReactNode, use } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  use,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-const IsInsideModalContext = createContext(false);
+/** Inside a modal, the ref through which a nested host takes over the system's Back. */
+const NestedCloseHandlerContext = createContext<RefObject<(() => void) | null> | null>(null);
 
 interface ModalHostProps {
   title: string;
@@ -16,7 +24,11 @@ interface ModalHostProps {
  */
 export function ModalHost({ title, onRequestClose, children }: ModalHostProps) {
   const isMotionReduced = useReducedMotion();
-  if (use(IsInsideModalContext)) return children;
+  const parentHandlerRef = use(NestedCloseHandlerContext);
+  const nestedHandlerRef = useRef<() => void>(null);
+  useImperativeHandle(parentHandlerRef, () => onRequestClose);
+
+  if (parentHandlerRef) return children;
   return (
     <Modal
       transparent
@@ -24,9 +36,9 @@ export function ModalHost({ title, onRequestClose, children }: ModalHostProps) {
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
-      onRequestClose={onRequestClose}
+      onRequestClose={() => (nestedHandlerRef.current ?? onRequestClose)()}
     >
-      <IsInsideModalContext value>{children}</IsInsideModalContext>
+      <NestedCloseHandlerContext value={nestedHandlerRef}>{children}</NestedCloseHandlerContext>
     </Modal>
   );
 }

@@ -6,6 +6,7 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const APPEARANCES = {
   info: { icon: 'information-circle', color: 'secondaryText' },
@@ -22,8 +23,9 @@ export interface NoticeProps {
 export function Notice({ kind, message }: NoticeProps) {
   const styles = useStyles();
   const { icon, color } = APPEARANCES[kind];
+  useAnnouncement(message);
   return (
-    <View aria-live="polite" style={[styles.notice, styles[kind]]}>
+    <View role="status" style={[styles.notice, styles[kind]]}>
       <Icon name={icon} color={color} />
       <AppText variant="small" style={layout.fill}>
         {message}

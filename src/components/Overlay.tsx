@@ -16,24 +16,17 @@ import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
   onClose(): void;
-  isDismissible?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The scrim behind a sheet or a dialog. */
-export function Overlay({ onClose, isDismissible = true, style, children }: OverlayProps) {
+export function Overlay({ onClose, style, children }: OverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        disabled={!isDismissible}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View style={[styles.column, style, { paddingTop: insets.top + spacing.xl }]}>
         {children}
         <ToastHost />

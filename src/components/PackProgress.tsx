@@ -8,6 +8,7 @@ import { layout } from '@/src/theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ProgressBar } from './ProgressBar';
+import { useAnnouncement } from './useAnnouncement';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -29,15 +30,16 @@ function describePack(pack: PackStatus): { title: string; detail: string; fracti
   return { title: 'Downloading the full edition', detail, fraction };
 }
 
-/** The state of a full pack that is on its way, with Retry when it has stopped. */
+/** Download and installation progress, with Retry in the paused and failed states. */
 export function PackProgress() {
   const pack = useUpgrade((state) => state.pack);
   const downloadPack = useUpgrade((state) => state.downloadPack);
   const { title, detail, fraction } = describePack(pack);
+  useAnnouncement(title);
   return (
     <View style={layout.row}>
       <View style={[layout.fill, layout.tightStack]}>
-        <AppText variant="label" aria-live="polite" maxFontSizeMultiplier={1.25}>
+        <AppText variant="label" role="status" maxFontSizeMultiplier={1.25}>
           {title}
         </AppText>
         {fraction !== undefined && <ProgressBar label="Download progress" fraction={fraction} />}

@@ -15,6 +15,7 @@ export function ProgressBar({ label, fraction, color = 'accent' }: ProgressBarPr
   const styles = useStyles();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -11,7 +11,7 @@ import { NavigationTile } from './NavigationTile';
 export function ReadyMadeListTile({ list }: { list: ReadyMadeList }) {
   const navigation = useNavigation();
   const { name, entryIds, totalCount } = list;
-  const addedList = useLists()?.find((candidate) => candidate.name === name);
+  const addedList = useLists()?.find((candidate) => candidate.readyMadeId === list.readyMadeId);
   const createLists = useCreateLists();
   const addEntries = useAddListEntries();
   const isComplete = addedList !== undefined && addedList.entryCount >= entryIds.length;
@@ -21,9 +21,7 @@ export function ReadyMadeListTile({ list }: { list: ReadyMadeList }) {
       ? total
       : `${formatNumber(entryIds.length)} of ${total} unlocked`;
 
-  const pendingDetail = addedList
-    ? `Fill your “${name}” list with ${formatEntryCount(entryIds.length)}`
-    : size;
+  const pendingDetail = addedList ? `Add the missing entries to “${addedList.name}”` : size;
 
   function handlePress() {
     if (!addedList) createLists.mutate([list]);

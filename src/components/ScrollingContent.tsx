@@ -7,6 +7,7 @@ export function ScrollingContent({ contentContainerStyle, ...scrollViewProps }: 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={[layout.screenContent, layout.grow, contentContainerStyle]}
       {...scrollViewProps}

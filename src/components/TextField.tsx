@@ -8,6 +8,7 @@ import { createStylesHook, useColors } from '@/src/theme/useColors';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 /** `value` and `maxLength` are excluded because both break a Pinyin keyboard's composition. */
 export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
@@ -22,6 +23,7 @@ export function TextField({ label, icon, accessory, error, style, ...inputProps 
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={layout.tightStack}>
       <View

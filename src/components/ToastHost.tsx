@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -9,6 +9,7 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useAnnouncement } from './useAnnouncement';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -37,8 +38,8 @@ function ToastView({ toast }: { toast: Toast }) {
   const insets = useSafeAreaInsets();
   const { message, action } = toast;
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -48,7 +49,7 @@ function ToastView({ toast }: { toast: Toast }) {
       role="alert"
       style={[
         styles.toast,
-        !action && styles.untouchable,
+        !action && styles.nonInteractive,
         { bottom: insets.bottom + BOTTOM_OFFSET },
       ]}
     >
@@ -80,6 +81,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.text,
     boxShadow: shadows.accent,
   },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.control },
 }));

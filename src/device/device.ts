@@ -28,6 +28,9 @@ export interface Device {
   reloadApp(): Promise<void>;
 }
 
+/** Another browser tab holds the app's storage. */
+export class AlreadyOpenError extends Error {}
+
 export const DeviceContext = createContext<Device | null>(null);
 
 export function useDevice(): Device {

@@ -8,6 +8,8 @@ test.each([
   ['买水果', 'mai3 shui3guo3', 'mai3 shui2guo3'],
   ['哪儿有', 'na3r5 you3', 'na2r5 you3'],
   ['哪里', 'na3li5', 'na2li5'],
+  ['往左拐', 'wang3 zuo3 guai3', 'wang2 zuo2 guai3'],
+  ['大一号', 'da4 yi1 hao4', 'da4 yi2 hao4'],
   ['不用', 'bu4yong4', 'bu2yong4'],
   ['不客气', 'bu4 ke4qi5', 'bu2 ke4qi5'],
   ['一定', 'yi1ding4', 'yi2ding4'],

@@ -25,6 +25,8 @@ const DIGITS = '〇零一二三四五六七八九十';
 const YI_UNIT_PREFIXES = '统唯惟单专独万之初周期拜';
 /** 一 means "first" and keeps its tone in 一月, 一号, 一楼, 一等座, 一年级 and decimals. */
 const YI_ORDINAL_PATTERN = /^一(月|号|楼|等|级|线|年级|季度|点[〇零一二三四五六七八九](?![十点]))/;
+/** Numerals, determiners and 往 are said as one unit with the next word: 两碗, 往左. */
+const PROCLITICS = '两五九几每哪往';
 /** Third-tone syllables that still raise a preceding third tone when unstressed: 哪里 náli. */
 const UNSTRESSED_THIRD_TONE_PATTERN = /.[里法虎鼠手点起]|小姐|想想|等等|走走/;
 
@@ -74,6 +76,8 @@ function keepsFirstTone(clause: SpokenSyllable[], index: number): boolean {
     .map((syllable) => syllable.hanzi)
     .join('');
   if (precedingText.endsWith('地下')) return true;
+  // In 大一号 and 小一号, 一 counts sizes.
+  if (/[大小]$/.test(precedingText)) return false;
   const remainingText = clause
     .slice(index)
     .map((syllable) => syllable.hanzi)
@@ -104,9 +108,11 @@ function applyThirdToneSandhi(clause: SpokenSyllable[]): void {
     const next = clause[index + 1];
     return next && current.tone === 3 ? [{ current, next }] : [];
   });
-  const pairsInsideWords = pairs.filter(({ next }) => !next.startsWord);
-  const pairsBetweenWords = pairs.filter(({ next }) => next.startsWord).reverse();
-  for (const { current, next } of [...pairsInsideWords, ...pairsBetweenWords]) {
+  const boundPairs = pairs.filter(
+    ({ current, next }) => !next.startsWord || PROCLITICS.includes(current.hanzi),
+  );
+  const otherPairs = pairs.filter((pair) => !boundPairs.includes(pair)).reverse();
+  for (const { current, next } of [...boundPairs, ...otherPairs]) {
     const isUnstressedThirdTone =
       next.tone === NEUTRAL_TONE && UNSTRESSED_THIRD_TONE_PATTERN.test(current.hanzi + next.hanzi);
     if (next.tone === 3 || isUnstressedThirdTone) current.tone = 2;

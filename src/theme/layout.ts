@@ -7,7 +7,6 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  gutter: { paddingHorizontal: spacing.gutter },
   stack: { gap: spacing.control },
   tightStack: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.control },

@@ -1,4 +1,11 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { App } from '@/app/App';
@@ -29,11 +36,13 @@ export async function createDeviceWithList(entryIds = FOOD_IDS) {
 }
 
 export async function pressText(text) {
-  fireEvent.press((await screen.findAllByText(text)).at(-1));
+  const findLastMatch = () => screen.getAllByText(text).at(-1);
+  await waitFor(() => expect(findLastMatch()).toBeEnabled());
+  await fireEventAsync.press(findLastMatch());
 }
 
 export async function pressLabel(label) {
-  fireEvent.press((await screen.findAllByLabelText(label)).at(-1), { nativeEvent: {} });
+  await fireEventAsync.press((await screen.findAllByLabelText(label)).at(-1), { nativeEvent: {} });
 }
 
 export async function openEntry(query, visibleText) {

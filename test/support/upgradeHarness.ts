@@ -17,7 +17,7 @@ export async function createUpgradeHarness(archiveOptions?) {
     subscribe: (listener) => store.subscribe(listener),
     async launchApp() {
       store = createUpgradeStore({ ...harness, backend: harness.backend.client });
-      await store.getState().initialize();
+      await store.getState().initializeEdition();
     },
     async waitForPack() {
       while (isPackBusy(store.getState().pack)) await new Promise(setImmediate);
@@ -33,7 +33,7 @@ export async function createUpgradeHarness(archiveOptions?) {
     },
     async relaunchAndWait() {
       await harness.launchApp();
-      await store.getState().synchronize();
+      await store.getState().synchronizeEdition();
       return harness.waitForPack();
     },
   };

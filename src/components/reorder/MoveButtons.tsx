@@ -5,6 +5,7 @@ import { layout } from '@/src/theme/layout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { formatPosition } from '../formatCount';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface MoveButtonsProps {
   index: number;
@@ -13,10 +14,12 @@ interface MoveButtonsProps {
 }
 
 export function MoveButtons({ index, rowCount, onMove }: MoveButtonsProps) {
+  const positionText = `Position ${formatPosition(index, rowCount)}`;
+  useAnnouncement(positionText);
   return (
     <>
-      <AppText variant="small" color="secondaryText" aria-live="polite">
-        Position {formatPosition(index, rowCount)}
+      <AppText variant="small" color="secondaryText" role="status">
+        {positionText}
       </AppText>
       <View style={layout.wrappingRow}>
         <Button

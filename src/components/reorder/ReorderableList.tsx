@@ -46,7 +46,9 @@ export function ReorderableList<Item>({
     scrollToOffset: (offset) => listRef.current?.scrollToOffset({ offset, animated: false }),
     onMove,
   });
-  const liftedRowPosition = useAnimatedStyle(() => ({ transform: [{ translateY: rowTop.get() }] }));
+  const draggedRowPosition = useAnimatedStyle(() => ({
+    transform: [{ translateY: rowTop.get() }],
+  }));
   const draggedItem = drag ? items[drag.fromIndex] : undefined;
 
   return (
@@ -79,7 +81,7 @@ export function ReorderableList<Item>({
         {draggedItem !== undefined && (
           <Animated.View
             aria-hidden
-            style={[styles.liftedRow, { height: rowHeight }, liftedRowPosition]}
+            style={[styles.draggedRow, { height: rowHeight }, draggedRowPosition]}
           >
             {renderRow(draggedItem)}
           </Animated.View>
@@ -91,7 +93,7 @@ export function ReorderableList<Item>({
 
 const useStyles = createStylesHook((colors) => ({
   viewport: { flex: 1, overflow: 'hidden' },
-  liftedRow: {
+  draggedRow: {
     position: 'absolute',
     top: 0,
     left: 0,

@@ -5,7 +5,7 @@ const GEOMETRY = { rowCount: 20, rowHeight: 50, viewportHeight: 400 };
 function startDrag({ scrollOffset = 0, fromY, toY }, geometry = GEOMETRY) {
   const tracker = createDragTracker();
   tracker.setScrollOffset(scrollOffset);
-  tracker.grabRow(fromY, geometry);
+  tracker.startDrag(fromY, geometry);
   tracker.moveRow(toY);
   return tracker;
 }

@@ -21,7 +21,7 @@ function clamp(value: number, minimum: number, maximum: number): number {
 export function createDragTracker() {
   let scrollOffset = 0;
   let fromIndex = 0;
-  let grabOffset = 0;
+  let pointerOffset = 0;
   let rowTop = 0;
 
   return {
@@ -29,15 +29,15 @@ export function createDragTracker() {
       scrollOffset = offset;
     },
 
-    grabRow(y: number, { rowHeight }: ListGeometry): void {
+    startDrag(y: number, { rowHeight }: ListGeometry): void {
       fromIndex = Math.floor((y + scrollOffset) / rowHeight);
       rowTop = fromIndex * rowHeight - scrollOffset;
-      grabOffset = y - rowTop;
+      pointerOffset = y - rowTop;
     },
 
     /** Returns the new top of the dragged row. */
     moveRow(y: number): number {
-      rowTop = y - grabOffset;
+      rowTop = y - pointerOffset;
       return rowTop;
     },
 

@@ -60,7 +60,7 @@ export function useDragReorder({
     .runOnJS(true)
     .hitSlop({ right: 0, width: DRAG_HANDLE_WIDTH })
     .minDistance(MIN_DRAG_DISTANCE)
-    .onBegin(({ y }) => tracker.grabRow(y, geometry))
+    .onBegin(({ y }) => tracker.startDrag(y, geometry))
     .onUpdate(({ y }) => {
       rowTop.set(tracker.moveRow(y));
       updateDrag();

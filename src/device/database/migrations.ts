@@ -23,6 +23,7 @@ export const MIGRATIONS = [
       CREATE TABLE study_lists (
         id TEXT PRIMARY KEY,
         name TEXT NOT NULL,
+        ready_made_id TEXT,
         position INTEGER NOT NULL,
         created_at INTEGER NOT NULL,
         updated_at INTEGER NOT NULL

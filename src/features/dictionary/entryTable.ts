@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type Entry, isUnlocked, type UnlockedEntry } from './entry';
+import { findLowerBound } from './findLowerBound';
 import { DamagedPackError, PACK_FILES, packRangeSchema, parsePackJson } from './packFormat';
 
 /**
@@ -128,19 +129,8 @@ export class EntryTable {
 
   private findByLinePrefix(prefix: string): Entry[] {
     const entries: Entry[] = [];
-    let rowIndex = this.findFirstRowNotBefore(prefix);
+    let rowIndex = findLowerBound(this.lines, prefix);
     while (this.lines[rowIndex]?.startsWith(prefix)) entries.push(this.getByRow(rowIndex++));
     return entries;
-  }
-
-  private findFirstRowNotBefore(text: string): number {
-    let low = 0;
-    let high = this.lines.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if ((this.lines[middle] ?? '') < text) low = middle + 1;
-      else high = middle;
-    }
-    return low;
   }
 }

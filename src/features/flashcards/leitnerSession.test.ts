@@ -28,6 +28,11 @@ test('a card that is not due is left out', () => {
   );
 });
 
+test('a card that falls due during the session joins it', () => {
+  const session = createLeitnerSession([...'ab'], [createStoredCard('a', NOW)], NOW - 1);
+  expect(getQueueText(answerFirstCard(session, true))).toBe('a');
+});
+
 test.each([
   ['abcdefg', 'bcdeafg'],
   ['ab', 'ba'],

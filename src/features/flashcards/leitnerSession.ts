@@ -38,8 +38,14 @@ export function createLeitnerSession(
 export function advanceSession(session: LeitnerSession, reviewedCard: LeitnerCard): LeitnerSession {
   const queue = session.queue.slice(1);
   if (reviewedCard.box > 1) {
-    const scheduledCards = [...session.scheduledCards, reviewedCard];
-    return { ...session, queue, scheduledCards, knownCount: session.knownCount + 1 };
+    // Cards that fell due during the session join it. The review time is the current time.
+    const now = reviewedCard.lastReviewedAt ?? 0;
+    return {
+      ...session,
+      queue: [...queue, ...session.scheduledCards.filter((card) => isDue(card, now))],
+      scheduledCards: [...session.scheduledCards.filter((card) => !isDue(card, now)), reviewedCard],
+      knownCount: session.knownCount + 1,
+    };
   }
   queue.splice(RETRY_DISTANCE, 0, reviewedCard);
   return { ...session, queue, missedCount: session.missedCount + 1 };

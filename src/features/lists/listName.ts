@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_LIST_NAME_LENGTH = 40;
+const MAX_LIST_NAME_LENGTH = 40;
 
 /** Pasted names carry line breaks, tabs, zero-width spaces and decomposed accents. */
 function normalizeListName(name: string): string {

@@ -23,7 +23,7 @@ beforeEach(async () => {
   await runWrite(insertList, { id: 'food', name: 'Food', entryIds: ['c', 'a', 'b'] });
 });
 
-test('an entry appears once in a list, and new ones go last', async () => {
+test('adding appends only the entries that the list lacks', async () => {
   await runWrite(addListEntries, { listId: 'food', entryIds: ['a', 'e', 'd'] });
   expect(await readListEntryIds(database, 'food')).toEqual(['c', 'a', 'b', 'e', 'd']);
 });

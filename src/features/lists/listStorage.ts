@@ -8,11 +8,14 @@ export interface StudyList {
   name: string;
   entryCount: number;
   firstEntryId: string | null;
+  /** The ready-made list that this one was created from. */
+  readyMadeId: string | null;
 }
 
 export interface NewList {
   name: string;
   entryIds: readonly string[];
+  readyMadeId?: string;
 }
 
 interface ListSelection {
@@ -29,7 +32,8 @@ export interface ListItem {
 
 export function readLists(database: Queryable): Promise<StudyList[]> {
   return database.query(
-    `SELECT id, name, (SELECT count(*) FROM list_items WHERE list_id = id) AS entryCount,
+    `SELECT id, name, ready_made_id AS readyMadeId,
+       (SELECT count(*) FROM list_items WHERE list_id = id) AS entryCount,
        (SELECT entry_id FROM list_items WHERE list_id = id ORDER BY position LIMIT 1) AS firstEntryId
      FROM study_lists ORDER BY position`,
   );
@@ -89,9 +93,9 @@ export async function insertList(
   now: number,
 ): Promise<void> {
   await transaction.run(
-    `INSERT INTO study_lists (id, name, position, created_at, updated_at)
-     SELECT ?1, ?2, coalesce(max(position) + 1, 0), ?3, ?3 FROM study_lists`,
-    [list.id, listNameSchema.parse(list.name), now],
+    `INSERT INTO study_lists (id, name, ready_made_id, position, created_at, updated_at)
+     SELECT ?1, ?2, ?3, coalesce(max(position) + 1, 0), ?4, ?4 FROM study_lists`,
+    [list.id, listNameSchema.parse(list.name), list.readyMadeId ?? null, now],
   );
   await addListEntries(transaction, { listId: list.id, entryIds: list.entryIds }, now);
 }

@@ -13,8 +13,18 @@ export interface ReadyMadeGroup {
   lists: ReadyMadeList[];
 }
 
-function createReadyMadeList({ entries }: Dictionary, name: string, rows: number[]): ReadyMadeList {
-  return { name, entryIds: entries.getUnlockedIdsOfRows(rows), totalCount: rows.length };
+function createReadyMadeList(
+  { entries }: Dictionary,
+  readyMadeId: string,
+  name: string,
+  rows: number[],
+): ReadyMadeList {
+  return {
+    readyMadeId,
+    name,
+    entryIds: entries.getUnlockedIdsOfRows(rows),
+    totalCount: rows.length,
+  };
 }
 
 /** The new HSK has one word list for its levels 7 to 9. */
@@ -28,17 +38,30 @@ export function createReadyMadeGroups(dictionary: Dictionary): ReadyMadeGroup[] 
     hskLevels
       .filter((hskLevel) => hskLevel.standard === standard)
       .map(({ level, rows }) =>
-        createReadyMadeList(dictionary, formatHskLevel(standard, level), rows),
+        createReadyMadeList(
+          dictionary,
+          `hsk${standard}:${level}`,
+          formatHskLevel(standard, level),
+          rows,
+        ),
       );
 
   return [
-    { title: 'Start here', lists: [createReadyMadeList(dictionary, 'First words', firstWordRows)] },
+    {
+      title: 'Start here',
+      lists: [createReadyMadeList(dictionary, 'first-words', 'First words', firstWordRows)],
+    },
     { title: 'HSK 2.0', lists: createHskLists(2) },
     { title: 'HSK 3.0', lists: createHskLists(3) },
     {
       title: 'Phrases',
       lists: categories.map((category) =>
-        createReadyMadeList(dictionary, category.name, getCategoryRows(category)),
+        createReadyMadeList(
+          dictionary,
+          `category:${category.id}`,
+          category.name,
+          getCategoryRows(category),
+        ),
       ),
     },
   ];

@@ -28,7 +28,7 @@ function runEvents(
   return states;
 }
 
-const getEntryId = ({ order, position }) => order[position];
+const getEntryId = ({ order, entryIndex }) => order[entryIndex];
 const describeState = (state) =>
   state.status === 'playing' ? `${getEntryId(state)} ${state.step}` : state.status;
 
@@ -72,20 +72,28 @@ test('a repeating list in which every clip fails ends', () => {
   expect(runEvents(Array(3).fill('stepFailed'), { isRepeating: true }).at(-1).status).toBe('ended');
 });
 
-test('shuffle plays each entry once a round, and none twice in a row', () => {
+function playTwoShuffledRounds(seed) {
+  const options = { entryIds: 'abcde', isShuffled: true, isRepeating: true, seed };
+  const playedIds = runEvents(Array(9).fill('next'), options).map(getEntryId);
+  return [playedIds.slice(0, 5), playedIds.slice(5)];
+}
+
+test('shuffle plays each entry once a round', () => {
   fc.assert(
     fc.property(fc.nat(), (seed) => {
-      const played = runEvents(Array(9).fill('next'), {
-        entryIds: 'abcde',
-        isShuffled: true,
-        isRepeating: true,
-        seed,
-      }).map(getEntryId);
-      expect([played.slice(0, 5), played.slice(5)].map((round) => round.sort().join(''))).toEqual([
+      expect(playTwoShuffledRounds(seed).map((round) => round.sort().join(''))).toEqual([
         'abcde',
         'abcde',
       ]);
-      expect(played[5]).not.toBe(played[4]);
+    }),
+  );
+});
+
+test('a shuffled round does not open with the entry that closed the last one', () => {
+  fc.assert(
+    fc.property(fc.nat(), (seed) => {
+      const [firstRound, secondRound] = playTwoShuffledRounds(seed);
+      expect(secondRound[0]).not.toBe(firstRound.at(-1));
     }),
   );
 });

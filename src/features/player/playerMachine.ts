@@ -9,7 +9,7 @@ export interface PlayerState {
   playlist: Playlist;
   /** This round's entries, in playing order. */
   order: readonly string[];
-  position: number;
+  entryIndex: number;
   step: 'chinese' | 'english' | 'gap';
   /** Changes whenever a step has to be played from its start. */
   stepSerial: number;
@@ -56,7 +56,7 @@ export function createPlayerState(
   return {
     playlist,
     order: createOrder(playlist.entryIds, isShuffled, random),
-    position: 0,
+    entryIndex: 0,
     step: 'chinese',
     stepSerial: 0,
     status: 'playing',
@@ -70,8 +70,8 @@ function startStep(state: PlayerState, step: PlayerState['step']): PlayerState {
   return { ...state, step, stepSerial: state.stepSerial + 1, status: 'playing' };
 }
 
-function startEntry(state: PlayerState, position: number): PlayerState {
-  return startStep({ ...state, position }, 'chinese');
+function startEntry(state: PlayerState, entryIndex: number): PlayerState {
+  return startStep({ ...state, entryIndex }, 'chinese');
 }
 
 function startRound(state: PlayerState, random: Random): PlayerState {
@@ -80,11 +80,11 @@ function startRound(state: PlayerState, random: Random): PlayerState {
 }
 
 function isLastEntry(state: PlayerState): boolean {
-  return state.position === state.order.length - 1;
+  return state.entryIndex === state.order.length - 1;
 }
 
 function startNextEntry(state: PlayerState, random: Random): PlayerState {
-  if (!isLastEntry(state)) return startEntry(state, state.position + 1);
+  if (!isLastEntry(state)) return startEntry(state, state.entryIndex + 1);
   return state.isRepeating ? startRound(state, random) : { ...state, status: 'ended' };
 }
 
@@ -105,13 +105,13 @@ function failStep(state: PlayerState, random: Random): PlayerState {
 
 /** The current entry keeps playing, and shuffling covers only the entries still to come. */
 function toggleShuffle(state: PlayerState, random: Random): PlayerState {
-  const { order, position, playlist } = state;
+  const { order, entryIndex, playlist } = state;
   if (state.isShuffled) {
-    const listPosition = playlist.entryIds.findIndex((entryId) => entryId === order[position]);
-    return { ...state, isShuffled: false, order: playlist.entryIds, position: listPosition };
+    const listIndex = playlist.entryIds.findIndex((entryId) => entryId === order[entryIndex]);
+    return { ...state, isShuffled: false, order: playlist.entryIds, entryIndex: listIndex };
   }
-  const upcomingIds = shuffleItems(order.slice(position + 1), random);
-  return { ...state, isShuffled: true, order: [...order.slice(0, position + 1), ...upcomingIds] };
+  const upcomingIds = shuffleItems(order.slice(entryIndex + 1), random);
+  return { ...state, isShuffled: true, order: [...order.slice(0, entryIndex + 1), ...upcomingIds] };
 }
 
 export function reducePlayer(
@@ -127,12 +127,12 @@ export function reducePlayer(
     case 'next':
       return startNextEntry(state, context.random);
     case 'previous':
-      return startEntry(state, Math.max(state.position - 1, 0));
+      return startEntry(state, Math.max(state.entryIndex - 1, 0));
     case 'pause':
       return state.status === 'playing' ? { ...state, status: 'paused' } : state;
     case 'play':
       // Half a word is of no use, so the interrupted entry is played again from its start.
-      if (state.status === 'paused') return startEntry(state, state.position);
+      if (state.status === 'paused') return startEntry(state, state.entryIndex);
       return state.status === 'ended' ? startRound(state, context.random) : state;
     case 'toggleRepeat':
       return { ...state, isRepeating: !state.isRepeating };

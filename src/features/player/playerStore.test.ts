@@ -103,5 +103,5 @@ test('another sound pauses the list and stops its speech', async () => {
 test('a missing clip shows "Audio unavailable" and is skipped', async () => {
   await playList({}, ['龘:da2', '茶:cha2']);
   expect(useToastStore.getState().toast.message).toBe('Audio unavailable');
-  expect(getPlayer()).toMatchObject({ position: 1, status: 'playing' });
+  expect(getPlayer()).toMatchObject({ entryIndex: 1, status: 'playing' });
 });

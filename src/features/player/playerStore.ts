@@ -137,7 +137,7 @@ export function createPlayerStore({
     });
   }
 
-  async function playStep({ playlist, order, position, step }: PlayerState): Promise<void> {
+  async function playStep({ playlist, order, entryIndex, step }: PlayerState): Promise<void> {
     stepController.abort();
     stepController = new AbortController();
     const { signal } = stepController;
@@ -145,8 +145,8 @@ export function createPlayerStore({
     acquireAudioFocus(focusOwner);
     audioOutput.stop();
     try {
-      const entry = getActiveDictionary().entries.findUnlockedById(order[position] ?? '');
-      if (!entry) throw new Error(`Entry ${order[position]} is not in the active pack`);
+      const entry = getActiveDictionary().entries.findUnlockedById(order[entryIndex] ?? '');
+      if (!entry) throw new Error(`Entry ${order[entryIndex]} is not in the active pack`);
       audioOutput.setNowPlaying({
         title: `${entry.hanzi} · ${entry.senses[0]}`,
         artist: playlist.title,

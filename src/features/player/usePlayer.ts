@@ -15,6 +15,6 @@ export function usePlayer<Selected>(selector: (state: PlayerStore) => Selected):
 }
 
 export function usePlayerEntry(): UnlockedEntry | undefined {
-  const entryId = usePlayer(({ player }) => player?.order[player.position]);
+  const entryId = usePlayer(({ player }) => player?.order[player.entryIndex]);
   return useDictionary().entries.findUnlockedById(entryId ?? '');
 }

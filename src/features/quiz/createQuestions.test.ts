@@ -76,6 +76,7 @@ test.each([
   ['明天', '明日', 'en-zh'],
   ['高兴', '快乐', 'zh-en'],
   ['厕所', '洗手间', 'zh-en'],
+  ['害怕', '恐惧', 'zh-en'],
   ['他', '她', 'audio'],
 ])('%s and %s are confusable in a %s question', (first, second, questionType) => {
   expect(areConfusable(findEntry(first), findEntry(second), questionType)).toBe(true);

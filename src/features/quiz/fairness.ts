@@ -2,6 +2,7 @@ import type { UnlockedEntry } from '@/src/features/dictionary/entry';
 import { extractHanzi, NEUTRAL_TONE } from '@/src/pinyin/reading';
 import { getSpokenSyllables } from '@/src/pinyin/sandhi';
 
+import { toCanonicalSynonym } from './englishSynonyms';
 import type { QuestionType } from './quizOptions';
 
 const FUNCTION_WORDS = new Set(
@@ -36,7 +37,7 @@ function extractStems(senses: readonly string[]): string[] {
       .match(/[a-z0-9]+/g) ?? [];
   return words
     .filter((word) => !FUNCTION_WORDS.has(word))
-    .map((word) => word.replace(/s$/, '').slice(0, 4));
+    .map((word) => toCanonicalSynonym(word).replace(/s$/, '').slice(0, 4));
 }
 
 /** Returns the fraction of the shorter list that also occurs in the longer one. */
@@ -45,7 +46,7 @@ function measureOverlap(first: readonly string[], second: readonly string[]): nu
   return shorter.filter((item) => longer.includes(item)).length / (shorter.length || 1);
 }
 
-function shareMeaning(first: UnlockedEntry, second: UnlockedEntry): boolean {
+function hasSharedMeaning(first: UnlockedEntry, second: UnlockedEntry): boolean {
   // Synonyms often share one character or one English word (明天, 明日). Different phrases do
   // too, so they count as alike only when most of one recurs in the other.
   const maxOverlap = first.isPhrase ? 0.6 : 0;
@@ -58,7 +59,7 @@ function shareMeaning(first: UnlockedEntry, second: UnlockedEntry): boolean {
 }
 
 /** A learner cannot reliably tell a neutral tone from the full tone that it weakens. */
-function shareSound(first: UnlockedEntry, second: UnlockedEntry): boolean {
+function hasSameSound(first: UnlockedEntry, second: UnlockedEntry): boolean {
   const firstSyllables = getSpokenSyllables(first.hanzi, first.reading);
   const secondSyllables = getSpokenSyllables(second.hanzi, second.reading);
   return (
@@ -79,5 +80,5 @@ export function areConfusable(
   second: UnlockedEntry,
   type: QuestionType,
 ): boolean {
-  return shareMeaning(first, second) || (type === 'audio' && shareSound(first, second));
+  return hasSharedMeaning(first, second) || (type === 'audio' && hasSameSound(first, second));
 }

@@ -1,3 +1,5 @@
+import { findLowerBound } from '@/src/features/dictionary/findLowerBound';
+
 /** Finds postings by key. Both methods return them sorted, which is best first. */
 export interface KeyTable {
   findExact(key: string): Uint32Array;
@@ -12,17 +14,6 @@ export const ALPHABET = Array.from('abcdefghijklmnopqrstuvwxyz');
 /** Sorts after every character of a key. */
 const LAST_CODE_UNIT = '\uffff';
 export const NO_POSTINGS = new Uint32Array(0);
-
-function findLowerBound(sortedKeys: readonly string[], key: string): number {
-  let start = 0;
-  let end = sortedKeys.length;
-  while (start < end) {
-    const middle = (start + end) >>> 1;
-    if ((sortedKeys[middle] ?? '') < key) start = middle + 1;
-    else end = middle;
-  }
-  return start;
-}
 
 /** The sorted postings of `sortedKeys[i]` run from `offsets[i]` to `offsets[i + 1]`. */
 export function createKeyTable(

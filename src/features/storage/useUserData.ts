@@ -7,13 +7,18 @@ import { useDevice } from '@/src/device/device';
 /** A write refreshes every query of its scope. */
 type Scope = 'lookups' | 'lists' | 'cards' | 'quizResults' | 'takes';
 
-/** Returns undefined while loading. A covered screen refreshes when it is shown again. */
+/** Returns undefined while loading. A covered screen keeps its data and refreshes when shown again. */
 export function useUserDataQuery<Data>(
   queryKey: [Scope, ...string[]],
   readData: (database: Queryable) => Promise<Data>,
 ): Data | undefined {
   const { database } = useDevice();
-  return useQuery({ queryKey, queryFn: () => readData(database), subscribed: useIsFocused() }).data;
+  return useQuery({
+    queryKey,
+    queryFn: () => readData(database),
+    subscribed: useIsFocused(),
+    gcTime: Infinity,
+  }).data;
 }
 
 /** Runs `writeData` in one transaction. The query client shows a failure to the user. */

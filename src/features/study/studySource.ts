@@ -1,6 +1,8 @@
 import type { Queryable } from '@/src/device/database/database';
 import type { Dictionary } from '@/src/features/dictionary/dictionary';
+import type { EntryTable } from '@/src/features/dictionary/entryTable';
 import { readCards } from '@/src/features/flashcards/cardStorage';
+import type { LeitnerCard } from '@/src/features/flashcards/leitner';
 import { readListEntryIds, type StudyList } from '@/src/features/lists/listStorage';
 import { findCategory, getCategoryRows } from '@/src/features/phrasebook/phraseBook';
 import { readQuizResult } from '@/src/features/quiz/quizResultStorage';
@@ -17,6 +19,16 @@ export type StudySource =
   | `category:${string}`
   | `missed:${string}`;
 
+export function getReviewEntryIds(
+  entries: EntryTable,
+  cards: readonly LeitnerCard[],
+  listEntryIds: readonly string[],
+): string[] {
+  return entries.filterUnlockedIds([
+    ...new Set([...cards.map((card) => card.entryId), ...listEntryIds]),
+  ]);
+}
+
 /** Returns the source's unlocked entries, in its own order. */
 export async function readSourceEntryIds(
   database: Queryable,
@@ -26,12 +38,12 @@ export async function readSourceEntryIds(
   const { entries, catalog } = dictionary;
   const [kind, id = ''] = source.split(':');
   switch (kind) {
-    case 'review': {
-      const scheduledIds = (await readCards(database)).map((card) => card.entryId);
-      return entries.filterUnlockedIds([
-        ...new Set([...scheduledIds, ...(await readListEntryIds(database))]),
-      ]);
-    }
+    case 'review':
+      return getReviewEntryIds(
+        entries,
+        await readCards(database),
+        await readListEntryIds(database),
+      );
     case 'all-lists':
       return entries.filterUnlockedIds(await readListEntryIds(database));
     case 'list':

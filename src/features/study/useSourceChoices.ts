@@ -1,4 +1,5 @@
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
+import type { StudyList } from '@/src/features/lists/listStorage';
 import { useListEntryIds } from '@/src/features/lists/useListEntries';
 import { useLists } from '@/src/features/lists/useLists';
 import { getCategoryRows } from '@/src/features/phrasebook/phraseBook';
@@ -12,23 +13,30 @@ interface SourceChoice {
 }
 
 /** Returns the sources that have entries, the default first, or none while loading. */
-export function useSourceChoices(): SourceChoice[] {
+export function useSourceChoices(selectedSource: string): SourceChoice[] {
   const dictionary = useDictionary();
   const lists = useLists();
   const listEntryIds = useListEntryIds();
+  const selectedList = lists?.find((list) => selectedSource === `list:${list.id}`);
+  const selectedListEntryIds = useListEntryIds(selectedList?.id);
   if (!lists || !listEntryIds) return [];
 
   const { catalog, entries } = dictionary;
+  // Only the selected list is read in full, to leave out its locked entries.
+  const countEntries = (list: StudyList) =>
+    list === selectedList && selectedListEntryIds
+      ? entries.filterUnlockedIds(selectedListEntryIds).length
+      : list.entryCount;
   const entryCounts: [StudySource, number][] = [
     ['all-lists', entries.filterUnlockedIds(listEntryIds).length],
     [
       'phrase-book',
       entries.getUnlockedIdsOfRows(catalog.categories.flatMap(getCategoryRows)).length,
     ],
-    ...lists.map((list): [StudySource, number] => [`list:${list.id}`, list.entryCount]),
+    ...lists.map((list): [StudySource, number] => [`list:${list.id}`, countEntries(list)]),
   ];
   return entryCounts
-    .filter(([, entryCount]) => entryCount > 0)
+    .filter(([source, entryCount]) => entryCount > 0 || source === `list:${selectedList?.id}`)
     .map(([source, entryCount]) => ({
       source,
       name: getSourceName(dictionary, lists, source),

@@ -12,14 +12,14 @@ const PACKS_DIRECTORY = 'packs';
 export type PackDevice = Pick<Device, 'database' | 'files' | 'computeSha256' | 'createUuid'>;
 
 function createPackReader(files: FileStore, directory: string): PackReader {
-  const rethrowAsDamage = (fileName: string) => (error: unknown) => {
+  const rethrowAsDamagedPackError = (fileName: string) => (error: unknown) => {
     throw new DamagedPackError(fileName, error);
   };
   return {
     readText: (fileName) =>
-      files.readText(`${directory}/${fileName}`).catch(rethrowAsDamage(fileName)),
+      files.readText(`${directory}/${fileName}`).catch(rethrowAsDamagedPackError(fileName)),
     readBytes: (fileName, range) =>
-      files.readBytes(`${directory}/${fileName}`, range).catch(rethrowAsDamage(fileName)),
+      files.readBytes(`${directory}/${fileName}`, range).catch(rethrowAsDamagedPackError(fileName)),
   };
 }
 

@@ -61,6 +61,14 @@ test('a cut at any byte resumes from that byte', async () => {
   );
 });
 
+test('retrying while offline keeps the progress', async () => {
+  const phone = await createUpgradeHarness(TWO_RANGES);
+  phone.backend.cutAtByte = RANGE_BYTES;
+  await phone.retryDownload();
+  phone.device.network.isOnline.mockResolvedValue(false);
+  expect(await phone.retryDownload()).toMatchObject({ state: 'paused', bytesDone: RANGE_BYTES });
+});
+
 test('a stall pauses the download after 15 s', async () => {
   const phone = await createUpgradeHarness();
   phone.backend.stallAtByte = 100;
@@ -132,7 +140,7 @@ test.each([
     async () => ({ captivePortalPath: '.zip' }),
   ],
 ])(
-  '%s leaves the free pack and user data intact, and Retry mends it',
+  '%s leaves the free pack and user data intact, and Retry recovers',
   async (_name, expected, createFault) => {
     const phone = await createUpgradeHarness();
     await phone.device.database.transact((transaction) =>
@@ -224,7 +232,7 @@ test('a failed update leaves the installed pack in use', async () => {
   const phone = await createUpgradeHarness();
   await phone.buyAndWait();
   await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
-  await phone.relaunchAndWait();
+  expect(await phone.relaunchAndWait()).toEqual(INSTALLED);
   await phone.launchApp();
   expect(describeActivePack()).toBe('full 1');
 });

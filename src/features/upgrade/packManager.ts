@@ -17,6 +17,7 @@ import {
   type PackDevice,
 } from './installedPack';
 import {
+  getProgress,
   interruptPack,
   isPackBusy,
   PackError,
@@ -66,6 +67,8 @@ export function createPackManager(
 ) {
   const { files, network } = device;
   let status: PackStatus = { state: 'absent' };
+  /** A failed update is tried again at the next launch, not at every return to the app. */
+  let hasUpdateFailed = false;
 
   function setStatus(nextStatus: PackStatus): void {
     status = nextStatus;
@@ -75,7 +78,7 @@ export function createPackManager(
   function reportProgress(bytesDone: number, bytesTotal: number): void {
     const isSmallStep =
       status.state === 'downloading' &&
-      status.bytesTotal > 0 &&
+      status.bytesTotal === bytesTotal &&
       bytesDone - status.bytesDone < PROGRESS_STEP_BYTES;
     if (!isSmallStep) setStatus({ state: 'downloading', bytesDone, bytesTotal });
   }
@@ -103,8 +106,8 @@ export function createPackManager(
     showToast('The full edition is ready.');
   }
 
-  /** A partial archive is kept for Retry. Leftovers that cannot be deleted now go at the next launch. */
-  async function deleteLeftovers(failure: PackFailure | null): Promise<void> {
+  /** A partial archive is kept for Retry. A failed deletion is repeated at the next launch. */
+  async function deleteTemporaryFiles(failure: PackFailure | null): Promise<void> {
     const keepsArchive = failure === 'offline' || failure === 'storage';
     await Promise.allSettled([
       deleteUnusedPacks(device),
@@ -115,19 +118,23 @@ export function createPackManager(
   /** Starts or resumes the download. Never rejects, and does nothing while one is running. */
   async function downloadPack(): Promise<void> {
     if (isPackBusy(status)) return;
-    setStatus({ state: 'downloading', bytesDone: 0, bytesTotal: 0 });
+    setStatus({ state: 'downloading', ...getProgress(status) });
     const failure = await downloadAndInstall().then(() => null, classifyFailure);
-    await deleteLeftovers(failure);
-    setStatus(failure ? interruptPack(status, failure) : { state: 'installed' });
+    await deleteTemporaryFiles(failure);
+    hasUpdateFailed = failure !== null && getActiveDictionary().manifest.id === 'full';
+    if (hasUpdateFailed) showToast("The download didn't finish. Your dictionary works as before.");
+    setStatus(
+      failure && !hasUpdateFailed ? interruptPack(status, failure) : { state: 'installed' },
+    );
   }
 
   /** Resumes an unfinished download, or quietly looks for a newer pack. A failed one waits for Retry. */
   async function synchronizePack(): Promise<void> {
     if (status.state === 'absent' || status.state === 'paused') return downloadPack();
-    if (status.state !== 'installed' || !(await network.isOnline())) return;
+    if (status.state !== 'installed' || hasUpdateFailed || !(await network.isOnline())) return;
     const response = await backend.getPackInfo().catch(() => null);
     if (!response || 'retryAfterMs' in response || isPackBusy(status)) return;
-    await (isInstalled(response) ? deleteLeftovers(null) : downloadPack());
+    await (isInstalled(response) ? deleteTemporaryFiles(null) : downloadPack());
   }
 
   return { activateBestPack, downloadPack, synchronizePack };

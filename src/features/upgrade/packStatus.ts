@@ -21,8 +21,14 @@ export function isPackBusy({ state }: PackStatus): boolean {
   return state === 'downloading' || state === 'verifying';
 }
 
+export function getProgress(status: PackStatus): { bytesDone: number; bytesTotal: number } {
+  const { bytesDone, bytesTotal } =
+    'bytesDone' in status ? status : { bytesDone: 0, bytesTotal: 0 };
+  return { bytesDone, bytesTotal };
+}
+
 /** A lost connection pauses the download and keeps its progress. Anything else fails it. */
 export function interruptPack(status: PackStatus, failure: PackFailure): PackStatus {
   if (failure !== 'offline') return { state: 'failed', failure };
-  return { bytesDone: 0, bytesTotal: 0, ...status, state: 'paused' };
+  return { state: 'paused', ...getProgress(status) };
 }

@@ -19,9 +19,9 @@ export interface UpgradeStore {
   pack: PackStatus;
   activity: 'idle' | 'buying' | 'restoring';
   /** Reads the entitlement and activates a pack. Needs no network. */
-  initialize(): Promise<void>;
+  initializeEdition(): Promise<void>;
   /** Finishes an interrupted purchase or download, and looks for a newer pack. Never rejects. */
-  synchronize(): Promise<void>;
+  synchronizeEdition(): Promise<void>;
   getPrice(): Promise<string>;
   buy(): Promise<PurchaseOutcome>;
   restore(): Promise<PurchaseOutcome>;
@@ -45,15 +45,15 @@ export function createUpgradeStore(
     ownership: 'none',
     pack: { state: 'absent' },
     activity: 'idle',
-    initialize,
-    synchronize,
+    initializeEdition,
+    synchronizeEdition,
     getPrice: () => billing.getPrice(),
     buy: () => runActivity('buying', buy),
     restore: () => runActivity('restoring', () => restore({ isUserInitiated: true })),
     downloadPack: packManager.downloadPack,
   }));
 
-  async function initialize(): Promise<void> {
+  async function initializeEdition(): Promise<void> {
     store.setState({ ownership: await readOwnership(database) });
     await packManager.activateBestPack();
   }
@@ -102,7 +102,7 @@ export function createUpgradeStore(
     }
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeEdition(): Promise<void> {
     const { ownership, activity } = store.getState();
     if (ownership === 'owned') {
       await packManager.synchronizePack();

@@ -20,11 +20,11 @@ export function useIsOwner(): boolean {
 
 /** Synchronises at launch, on returning to the app and when the connection comes back. */
 export function useUpgradeSync(): void {
-  const synchronize = useUpgrade((state) => state.synchronize);
+  const synchronizeEdition = useUpgrade((state) => state.synchronizeEdition);
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (isAppActive) void synchronize();
-  }, [isAppActive, isOnline, synchronize]);
+    if (isAppActive) void synchronizeEdition();
+  }, [isAppActive, isOnline, synchronizeEdition]);
 }

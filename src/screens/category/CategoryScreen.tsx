@@ -11,7 +11,7 @@ import { ListSectionHeader } from '@/src/components/Section';
 import { StackScreen } from '@/src/components/StackScreen';
 import { StudyModeSheet } from '@/src/components/StudyModeSheet';
 import { UpgradeOffer } from '@/src/components/UpgradeOffer';
-import { usePlayList } from '@/src/components/usePlayList';
+import { useOpenPlaylist } from '@/src/components/useOpenPlaylist';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { findCategory, groupPhrases } from '@/src/features/phrasebook/phraseBook';
 import { spacing } from '@/src/theme/metrics';
@@ -20,7 +20,7 @@ import type { ScreenProps } from '../routes';
 
 export function CategoryScreen({ route }: ScreenProps<'Category'>) {
   const dictionary = useDictionary();
-  const playList = usePlayList();
+  const openPlaylist = useOpenPlaylist();
   const [sheet, setSheet] = useState<'study' | 'addToList' | null>(null);
   const category = findCategory(dictionary, route.params.categoryId);
   if (!category) return <NotFoundScreen message="This category isn't in the phrase book." />;
@@ -41,7 +41,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>) {
               {
                 label: 'Play all',
                 icon: 'play',
-                onPress: () => playList({ title: category.name, entryIds }),
+                onPress: () => openPlaylist({ title: category.name, entryIds }),
               },
               { label: 'Study', icon: 'albums-outline', onPress: () => setSheet('study') },
               {

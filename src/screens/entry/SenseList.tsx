@@ -6,14 +6,14 @@ import { FlatPressable } from '@/src/components/FlatPressable';
 import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
-/** Longer lists start folded, so that Play stays on the first screen. */
-const FOLDED_SENSE_COUNT = 4;
+/** Longer lists start collapsed, so that Play stays on the first screen. */
+const COLLAPSED_SENSE_COUNT = 4;
 
 export function SenseList({ senses }: { senses: readonly string[] }) {
-  const [isExpanded, setIsExpanded] = useState(senses.length <= FOLDED_SENSE_COUNT + 1);
+  const [isExpanded, setIsExpanded] = useState(senses.length <= COLLAPSED_SENSE_COUNT + 1);
   return (
     <View style={layout.tightStack}>
-      {(isExpanded ? senses : senses.slice(0, FOLDED_SENSE_COUNT)).map((sense, index) => (
+      {(isExpanded ? senses : senses.slice(0, COLLAPSED_SENSE_COUNT)).map((sense, index) => (
         <View key={index} style={styles.sense}>
           <AppText variant="label" color="caption" style={styles.number}>
             {index + 1}

@@ -17,8 +17,8 @@ import { FlipCard } from './FlipCard';
 interface FlashcardScreenProps {
   title: string;
   entryId: string;
-  /** Changes whenever a card is dealt, even when it is the same entry again. */
-  dealKey: number;
+  /** Changes whenever a card is shown, even when it is the same entry again. */
+  cardKey: number;
   progress: { fraction: number; label: string };
   actions?: ReactNode;
   renderFooter(card: { entry: UnlockedEntry; wasRevealed: boolean; flipCard(): void }): ReactNode;
@@ -28,18 +28,18 @@ interface FlashcardScreenProps {
 export function FlashcardScreen({
   title,
   entryId,
-  dealKey,
+  cardKey,
   progress,
   actions,
   renderFooter,
 }: FlashcardScreenProps) {
   const playEntry = usePlayEntry();
-  const [deal, setDeal] = useState({ key: dealKey, flipCount: 0 });
-  if (deal.key !== dealKey) setDeal({ key: dealKey, flipCount: 0 });
-  const isFlipped = deal.flipCount % 2 === 1;
+  const [flipState, setFlipState] = useState({ key: cardKey, flipCount: 0 });
+  if (flipState.key !== cardKey) setFlipState({ key: cardKey, flipCount: 0 });
+  const isFlipped = flipState.flipCount % 2 === 1;
 
   function flipCard() {
-    setDeal({ key: dealKey, flipCount: deal.flipCount + 1 });
+    setFlipState({ key: cardKey, flipCount: flipState.flipCount + 1 });
     if (!isFlipped) void playEntry(entryId);
     recordStudyDay();
   }
@@ -51,7 +51,7 @@ export function FlashcardScreen({
           title={title}
           leaveButton="close"
           actions={actions}
-          footer={renderFooter({ entry, wasRevealed: deal.flipCount > 0, flipCard })}
+          footer={renderFooter({ entry, wasRevealed: flipState.flipCount > 0, flipCard })}
         >
           <View style={styles.content}>
             <View style={layout.row}>
@@ -63,7 +63,7 @@ export function FlashcardScreen({
               </AppText>
             </View>
             <FlipCard
-              key={dealKey}
+              key={cardKey}
               isFlipped={isFlipped}
               onFlip={flipCard}
               front={<CardFront entry={entry} />}

@@ -15,7 +15,7 @@ interface FlipCardProps {
 
 export function FlipCard({ isFlipped, onFlip, front, back }: FlipCardProps) {
   return (
-    <View style={styles.stage}>
+    <View style={styles.container}>
       <CardFace testID="card-front" degrees={isFlipped ? 180 : 0} onPress={onFlip}>
         {front}
       </CardFace>
@@ -66,7 +66,7 @@ function CardFace({ testID, degrees, onPress, children }: CardFaceProps) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  container: { flex: 1 },
   face: { position: 'absolute', inset: 0 },
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.card },

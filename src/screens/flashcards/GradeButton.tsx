@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
@@ -7,6 +8,8 @@ import { type Box, getNextBox } from '@/src/features/flashcards/leitner';
 import { useColors } from '@/src/theme/useColors';
 
 export const GRADE_BUTTON_HEIGHT = 60;
+/** The button appears under the finger that tapped "Show answer", so it ignores a double tap. */
+const ENABLE_DELAY_MS = 300;
 
 interface GradeButtonProps {
   box: Box;
@@ -18,8 +21,16 @@ interface GradeButtonProps {
 export function GradeButton({ box, isKnown, onPress }: GradeButtonProps) {
   const colors = useColors();
   const color = isKnown ? 'success' : 'error';
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <RaisedPressable
+      disabled={!isEnabled}
       onPress={onPress}
       style={[
         styles.button,
@@ -37,5 +48,5 @@ export function GradeButton({ box, isKnown, onPress }: GradeButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, minHeight: GRADE_BUTTON_HEIGHT },
+  button: { flex: 1, minHeight: GRADE_BUTTON_HEIGHT, opacity: 1 },
 });

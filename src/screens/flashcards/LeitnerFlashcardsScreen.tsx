@@ -41,7 +41,7 @@ function LeitnerReview({
 }: ScreenProps<'LeitnerFlashcards'> & { initialSession: LeitnerSession }) {
   const title = useSourceName(route.params.source);
   const { session, canUndo, answerCard, undoAnswer } = useLeitnerSession(initialSession);
-  const [lastBreakAt, setLastBreakAt] = useState(0);
+  const [lastBreakReviewCount, setLastBreakReviewCount] = useState(0);
   const [card] = session.queue;
   const reviewCount = countReviews(session);
   const undoButton = canUndo && (
@@ -50,7 +50,7 @@ function LeitnerReview({
 
   if (!card && session.scheduledCards.length === 0) return <EmptySourceScreen title={title} />;
 
-  if (!card || (isBreakDue(session) && reviewCount > lastBreakAt)) {
+  if (!card || (isBreakDue(session) && reviewCount > lastBreakReviewCount)) {
     const footer = (
       <View style={layout.wrappingRow}>
         {!card && (
@@ -70,7 +70,7 @@ function LeitnerReview({
           <Button
             label="Keep going"
             kind="primary"
-            onPress={() => setLastBreakAt(reviewCount)}
+            onPress={() => setLastBreakReviewCount(reviewCount)}
             style={layout.grow}
           />
         )}
@@ -87,7 +87,7 @@ function LeitnerReview({
     <FlashcardScreen
       title={title}
       entryId={card.entryId}
-      dealKey={reviewCount}
+      cardKey={reviewCount}
       actions={undoButton}
       progress={{
         fraction: session.knownCount / (session.knownCount + session.queue.length),

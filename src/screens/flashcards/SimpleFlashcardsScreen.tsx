@@ -24,7 +24,7 @@ export function SimpleFlashcardsScreen({ route, navigation }: ScreenProps<'Simpl
     <FlashcardScreen
       title={title}
       entryId={entryId}
-      dealKey={index}
+      cardKey={index}
       progress={{
         fraction: (index + 1) / entryIds.length,
         label: formatPosition(index, entryIds.length),

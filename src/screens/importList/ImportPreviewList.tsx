@@ -5,6 +5,7 @@ import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { EntryRow } from '@/src/components/EntryRow';
 import { formatNumber } from '@/src/components/formatCount';
+import { Notice } from '@/src/components/Notice';
 import { ListSectionHeader } from '@/src/components/Section';
 import { StatTiles } from '@/src/components/StatTiles';
 import type { Entry } from '@/src/features/dictionary/entry';
@@ -17,7 +18,7 @@ import { spacing } from '@/src/theme/metrics';
 
 const SKIP_EXPLANATIONS: Record<SkipReason, string> = {
   heading: 'A title or column names',
-  noHeadword: 'No column starts with Chinese characters',
+  noHeadword: 'No Chinese characters',
   unknownWord: 'Not in the dictionary',
   unknownReading: 'In the dictionary, but not with this Pinyin',
   duplicate: 'Already in this list',
@@ -64,6 +65,12 @@ export function ImportPreviewList({ preview: { lists, skippedRows } }: { preview
               { label: 'Skipped', value: formatNumber(skippedRows.length), color: 'error' },
             ]}
           />
+          {entries.length === 0 && (
+            <Notice
+              kind="error"
+              message="No words were found. Each row needs Chinese characters."
+            />
+          )}
           {lockedCount > 0 && (
             <AppText variant="small" color="secondaryText">
               Locked entries are saved too. They open with the full edition.

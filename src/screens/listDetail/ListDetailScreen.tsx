@@ -9,7 +9,7 @@ import { ListOptionsSheet } from '@/src/components/ListOptionsSheet';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { StackScreen } from '@/src/components/StackScreen';
 import { StudyModeSheet } from '@/src/components/StudyModeSheet';
-import { usePlayList } from '@/src/components/usePlayList';
+import { useOpenPlaylist } from '@/src/components/useOpenPlaylist';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { useListEntryIds } from '@/src/features/lists/useListEntries';
 import { useLists } from '@/src/features/lists/useLists';
@@ -22,7 +22,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
   const { entries } = useDictionary();
   const lists = useLists();
   const entryIds = useListEntryIds(listId);
-  const playList = usePlayList();
+  const openPlaylist = useOpenPlaylist();
   const [sheet, setSheet] = useState<'options' | 'flashcards' | null>(null);
   const list = lists?.find(({ id }) => id === listId);
   const isDeleted = lists !== undefined && !list;
@@ -53,7 +53,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
             {
               label: 'Play list',
               icon: 'play',
-              onPress: () => playList({ title: list.name, entryIds: unlockedIds }),
+              onPress: () => openPlaylist({ title: list.name, entryIds: unlockedIds }),
             },
             { label: 'Flashcards', icon: 'albums-outline', onPress: () => setSheet('flashcards') },
             {

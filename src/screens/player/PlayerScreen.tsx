@@ -38,12 +38,12 @@ export function PlayerScreen() {
           <View style={layout.row}>
             <Overline style={layout.fill}>{STATUS_LABELS[player.status]}</Overline>
             <AppText variant="label" color="secondaryText">
-              {formatPosition(player.position, player.order.length)}
+              {formatPosition(player.entryIndex, player.order.length)}
             </AppText>
           </View>
           <ProgressBar
             label="Position in the list"
-            fraction={(player.position + 1) / player.order.length}
+            fraction={(player.entryIndex + 1) / player.order.length}
           />
           {entry && (
             <View style={[layout.grow, layout.centered, layout.stack]}>

@@ -7,6 +7,7 @@ import { Headword } from '@/src/components/Headword';
 import { IconButton } from '@/src/components/IconButton';
 import { PinyinText } from '@/src/components/PinyinText';
 import { Overline } from '@/src/components/Section';
+import { useAnnouncement } from '@/src/components/useAnnouncement';
 import type { UnlockedEntry } from '@/src/features/dictionary/entry';
 import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
 import type { QuestionType } from '@/src/features/quiz/quizOptions';
@@ -39,9 +40,10 @@ function getHeading({ answer, questionType, response }: PromptCardProps) {
 
 export function PromptCard(props: PromptCardProps) {
   const heading = getHeading(props);
+  useAnnouncement(heading.text);
   return (
     <Card style={styles.card}>
-      <Overline color={heading.color} aria-live="polite" isCentered>
+      <Overline color={heading.color} role="status" isCentered>
         {heading.text}
       </Overline>
       <View testID="quiz-prompt" style={layout.centered}>

@@ -40,8 +40,8 @@ export function RecordCompareScreen({ route, navigation }: ScreenProps<'RecordCo
 function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenToneGuide(): void }) {
   const details = useEntryDetails(entry);
   const takes = useTakes(entry.id) ?? [];
-  const [pickedTakeId, setPickedTakeId] = useState<string>();
-  const take = takes.find(({ id }) => id === pickedTakeId) ?? takes.at(-1);
+  const [selectedTakeId, setSelectedTakeId] = useState<string>();
+  const take = takes.find(({ id }) => id === selectedTakeId) ?? takes.at(-1);
   const report = useTakeReport(entry, take);
   const { permission, requestPermission } = useMicrophonePermission();
   const { state, startRecording, stopRecording } = useRecorder(useSaveTake(entry));
@@ -49,7 +49,7 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
 
   function handleStart() {
     if (permission !== 'granted') return requestPermission();
-    setPickedTakeId(undefined);
+    setSelectedTakeId(undefined);
     void startRecording();
   }
 
@@ -78,7 +78,7 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
             take={take}
             takeWaveform={shownReport?.waveform}
           />
-          {take && <TakePicker takes={takes} pickedTake={take} onPick={setPickedTakeId} />}
+          {take && <TakePicker takes={takes} selectedTake={take} onSelect={setSelectedTakeId} />}
           <AppText variant="hint" color="caption" isCentered>
             This judges tones, not consonants or vowels. It learns your pitch range as you record,
             and your takes never leave this phone.

@@ -14,11 +14,11 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 interface TakePickerProps {
   takes: readonly Take[];
-  pickedTake: Take;
-  onPick(takeId: string): void;
+  selectedTake: Take;
+  onSelect(takeId: string): void;
 }
 
-export function TakePicker({ takes, pickedTake, onPick }: TakePickerProps) {
+export function TakePicker({ takes, selectedTake, onSelect }: TakePickerProps) {
   const styles = useStyles();
   const playTake = usePlayTake();
   const { mutate: deleteTakes, isPending } = useDeleteTakes();
@@ -26,26 +26,26 @@ export function TakePicker({ takes, pickedTake, onPick }: TakePickerProps) {
   function renderSlot(index: number) {
     const take = takes[index];
     if (!take) return <View key={index} style={styles.emptySlot} />;
-    const isPicked = take === pickedTake;
+    const isSelected = take === selectedTake;
     return (
       <RaisedPressable
         key={index}
         role="radio"
-        aria-checked={isPicked}
+        aria-checked={isSelected}
         aria-label={`Take ${index + 1}`}
-        isAccent={isPicked}
+        isAccent={isSelected}
         onPress={() => {
-          onPick(take.id);
+          onSelect(take.id);
           void playTake(take, 1);
         }}
         style={styles.slot}
       >
-        <AppText variant="button" color={isPicked ? 'onAccent' : 'text'}>
+        <AppText variant="button" color={isSelected ? 'onAccent' : 'text'}>
           {index + 1}
         </AppText>
         <AppText
           variant="hint"
-          color={isPicked ? 'onAccent' : 'caption'}
+          color={isSelected ? 'onAccent' : 'caption'}
           maxFontSizeMultiplier={1.1}
         >
           {formatSeconds(take.durationMs)}
@@ -65,9 +65,9 @@ export function TakePicker({ takes, pickedTake, onPick }: TakePickerProps) {
         </View>
         <IconButton
           icon="trash-outline"
-          label={`Delete take ${takes.indexOf(pickedTake) + 1}`}
+          label={`Delete take ${takes.indexOf(selectedTake) + 1}`}
           disabled={isPending}
-          onPress={() => deleteTakes({ takeId: pickedTake.id })}
+          onPress={() => deleteTakes({ takeId: selectedTake.id })}
         />
       </View>
       <View role="radiogroup" aria-label="Your takes" style={styles.slots}>

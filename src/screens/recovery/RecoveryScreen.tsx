@@ -5,14 +5,11 @@ import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { EmptyState } from '@/src/components/EmptyState';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
-import { useDevice } from '@/src/device/device';
+import { AlreadyOpenError, useDevice } from '@/src/device/device';
 import { DamagedPackError } from '@/src/features/dictionary/packFormat';
 import { showSaveFailure } from '@/src/features/toast/toastStore';
 import { uninstallPack } from '@/src/features/upgrade/installedPack';
 import { useIsOwner } from '@/src/features/upgrade/useUpgrade';
-
-/** Another browser tab holds the app's storage. */
-export class AlreadyOpenError extends Error {}
 
 const PROBLEMS = {
   alreadyOpen: {
@@ -46,7 +43,7 @@ export function RecoveryScreen({ error }: { error: unknown }) {
   const problem = identifyProblem(error, useIsOwner());
   const { actionLabel, ...description } = PROBLEMS[problem];
 
-  async function recover() {
+  async function recoverApp() {
     // An owner without an installed pack starts the download at launch.
     if (problem === 'damagedPack') await uninstallPack(device);
     await device.reloadApp();
@@ -62,7 +59,7 @@ export function RecoveryScreen({ error }: { error: unknown }) {
           <Button
             label={actionLabel}
             kind="primary"
-            onPress={() => recover().catch(showSaveFailure)}
+            onPress={() => recoverApp().catch(showSaveFailure)}
           />
         </EmptyState>
       </Card>

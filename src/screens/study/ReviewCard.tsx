@@ -8,9 +8,11 @@ import { formatNextReview } from '@/src/components/formatTime';
 import { Overline } from '@/src/components/Section';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { findNextDueTime } from '@/src/features/flashcards/cardStatistics';
-import { isDue } from '@/src/features/flashcards/leitner';
+import { isNewCard } from '@/src/features/flashcards/leitner';
+import { createLeitnerSession } from '@/src/features/flashcards/leitnerSession';
 import { useCards } from '@/src/features/flashcards/useCards';
 import { useListEntryIds } from '@/src/features/lists/useListEntries';
+import { getReviewEntryIds } from '@/src/features/study/studySource';
 import { useCurrentTime } from '@/src/features/study/useCurrentTime';
 
 export function ReviewCard() {
@@ -21,20 +23,18 @@ export function ReviewCard() {
   const listEntryIds = useListEntryIds();
   if (!cards || !listEntryIds) return null;
 
-  const scheduledIds = new Set(cards.map((card) => card.entryId));
-  const newCount = entries
-    .filterUnlockedIds(listEntryIds)
-    .filter((id) => !scheduledIds.has(id)).length;
-  const learningCount = cards.filter((card) => isDue(card, now)).length;
+  const reviewIds = getReviewEntryIds(entries, cards, listEntryIds);
+  const { queue } = createLeitnerSession(reviewIds, cards, now);
+  const newCount = queue.filter(isNewCard).length;
   const nextDueTime = findNextDueTime(cards);
 
-  if (newCount + learningCount > 0) {
+  if (queue.length > 0) {
     return (
       <Card>
         <Overline>Due now</Overline>
-        <AppText variant="display">{formatCount(newCount + learningCount, 'card')}</AppText>
+        <AppText variant="display">{formatCount(queue.length, 'card')}</AppText>
         <AppText color="secondaryText">
-          {formatNumber(learningCount)} to review · {formatNumber(newCount)} new
+          {formatNumber(queue.length - newCount)} to review · {formatNumber(newCount)} new
         </AppText>
         <Button
           label="Review cards"

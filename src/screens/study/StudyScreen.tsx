@@ -20,21 +20,23 @@ import { ReviewCard } from './ReviewCard';
 export function StudyScreen() {
   const navigation = useNavigation();
   const preferences = useStudyPreferences();
-  const choices = useSourceChoices();
+  const choices = useSourceChoices(preferences.source);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const chosen = choices.find(({ source }) => source === preferences.source) ?? choices[0];
+  const selectedChoice = choices.find(({ source }) => source === preferences.source) ?? choices[0];
 
   return (
     <TabScreen title="Study">
-      {chosen && (
+      {selectedChoice && (
         <ScrollingContent>
           <ReviewCard />
           <Card title="Choose what to practise">
             <Overline>Source</Overline>
             <NavigationTile
-              icon={chosen.source === 'phrase-book' ? 'chatbubbles-outline' : 'bookmark-outline'}
-              title={chosen.name}
-              detail={formatEntryCount(chosen.entryCount)}
+              icon={
+                selectedChoice.source === 'phrase-book' ? 'chatbubbles-outline' : 'bookmark-outline'
+              }
+              title={selectedChoice.name}
+              detail={formatEntryCount(selectedChoice.entryCount)}
               trailingIcon="chevron-down"
               accessibilityHint="Changes the source"
               onPress={() => setIsChoosingSource(true)}
@@ -56,7 +58,9 @@ export function StudyScreen() {
               label="Start"
               icon="play"
               onPress={() =>
-                navigation.navigate(STUDY_MODES[preferences.mode].route, { source: chosen.source })
+                navigation.navigate(STUDY_MODES[preferences.mode].route, {
+                  source: selectedChoice.source,
+                })
               }
             />
           </Card>
@@ -70,7 +74,7 @@ export function StudyScreen() {
               role="radio"
               label={name}
               detail={formatEntryCount(entryCount)}
-              isChecked={source === chosen?.source}
+              isChecked={source === selectedChoice?.source}
               onPress={() => {
                 updateStudyPreferences({ source });
                 setIsChoosingSource(false);

@@ -10,11 +10,14 @@ import { checkRowCount } from './importLimits';
 import type { HeadwordCandidate } from './readHeadwords';
 
 export type HeadwordMatch =
-  { entry: Entry } | { text: string; reason: 'unknownWord' | 'unknownReading' };
+  | { entry: Entry; hasMatchingPinyin?: true }
+  | { text: string; reason: 'unknownWord' | 'unknownReading' };
 
 /** No headword or reading is longer, so longer texts are not worth matching. */
 const MAX_TEXT_LENGTH = 120;
 const MAX_WORD_SYLLABLE_COUNT = 6;
+/** Characters, or a level tag such as A1. */
+const NOT_PINYIN_PATTERN = /\p{Script=Han}|^[A-Z]\d$/u;
 const SYLLABLE_SHAPE = '(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?[aeiouv]{1,3}(?:ng|n|r)?';
 
 /** Returns the toneless letters of `text` if it is toned Pinyin of `syllableCount` syllables. */
@@ -38,40 +41,59 @@ function isExactSpelling({ reading }: Entry, pinyin: string): boolean {
     .includes(stripSeparators(pinyin));
 }
 
-function selectReading(
+function matchReading(
   source: SearchSource,
-  entries: Entry[],
+  entries: [Entry, ...Entry[]],
   { hanzi, otherTexts }: HeadwordCandidate,
-): Entry | undefined {
+): HeadwordMatch {
   const texts = otherTexts.filter(
-    (text) => text.length <= MAX_TEXT_LENGTH && extractHanzi(text).length === 0,
+    (text) => text.length <= MAX_TEXT_LENGTH && !NOT_PINYIN_PATTERN.test(text),
   );
   const findByReading = (pinyin: string) =>
     entries.find((entry) => isExactSpelling(entry, pinyin)) ??
     entries.find((entry) => isReadingOfEntry(source, entry, pinyin));
   for (const text of texts) {
     const entry = findByReading(text);
-    if (entry) return entry;
+    if (entry) return { entry, hasMatchingPinyin: true };
   }
 
   const syllableCount = extractHanzi(hanzi).length;
   const letters = texts.map((text) => readTonedPinyin(text, syllableCount)).find(Boolean);
-  if (letters === undefined) return entries[0];
+  if (letters === undefined) return { entry: entries[0] };
   // Dictionaries disagree on the tones of some words (知道 zhīdao, zhīdào). For one character,
   // another tone is another word.
-  return syllableCount > 1 ? findByReading(letters) : undefined;
+  const entry = syllableCount > 1 ? findByReading(letters) : undefined;
+  return entry ? { entry } : { text: hanzi, reason: 'unknownReading' };
 }
 
-/** Matches on characters and reading. Without Pinyin, the commonest reading is meant. */
-export function matchHeadword(source: SearchSource, candidate: HeadwordCandidate): HeadwordMatch[] {
-  const text = candidate.hanzi.trim();
-  const entries = text.length > MAX_TEXT_LENGTH ? [] : findEntriesByHeadword(source, text);
-  if (entries.length > 0) {
-    const entry = selectReading(source, entries, candidate);
-    return [entry ? { entry } : { text, reason: 'unknownReading' }];
-  }
-  const words = text.split(/[\s，,、]+/).filter(Boolean);
+/** The search index is needed only for traditional characters, punctuation and several readings. */
+function findEntries(source: SearchSource, hanzi: string): Entry[] {
+  if (hanzi.length > MAX_TEXT_LENGTH) return [];
+  const entries = source.entries.findByHanzi(hanzi);
+  return entries.length === 1 ? entries : findEntriesByHeadword(source, hanzi);
+}
+
+function matchCandidate(source: SearchSource, candidate: HeadwordCandidate): HeadwordMatch[] {
+  const [commonestEntry, ...otherEntries] = findEntries(source, candidate.hanzi);
+  if (commonestEntry) return [matchReading(source, [commonestEntry, ...otherEntries], candidate)];
+  const words = candidate.hanzi.split(/[\s，,、]+/).filter(Boolean);
   checkRowCount(words.length);
-  if (words.length < 2) return [{ text, reason: 'unknownWord' }];
-  return words.flatMap((hanzi) => matchHeadword(source, { hanzi, otherTexts: [] }));
+  if (words.length < 2) return [{ text: candidate.hanzi, reason: 'unknownWord' }];
+  return words.flatMap((hanzi) => matchCandidate(source, { hanzi, otherTexts: [] }));
+}
+
+/**
+ * Matches on characters and reading. Without Pinyin, the commonest reading is meant. A row may have
+ * Chinese in several columns; the headword is the one that its Pinyin spells, or else the first.
+ */
+export function matchHeadword(
+  source: SearchSource,
+  candidates: HeadwordCandidate[],
+): HeadwordMatch[] {
+  const results = candidates.map((candidate) => matchCandidate(source, candidate));
+  return (
+    results.find((matches) => matches.some((match) => 'hasMatchingPinyin' in match)) ??
+    results[0] ??
+    []
+  );
 }

@@ -45,6 +45,11 @@ test.each([
   ['a BOM, CRLF and blank rows', '\ufeff你好,ni3hao3\r\n\r\n,\r\n学习,xue2xi2\r\n长,zhang3\r\n'],
   ['traditional characters', '你好\n學習\n長\tzhǎng'],
   ['a numbered list', '1. 你好 nǐ hǎo hello\n2. 学习\n3. 长 (zhǎng) - to grow'],
+  ['Pleco text with quotes on two rows', '你好\tni3hao3\t"hi\n学习\txue2xi2\tstudy"\n长\tzhang3'],
+  ['a Chinese lesson column', '第一课,你好,nǐhǎo\n第一课,学习,xuéxí\n动词,长,zhǎng'],
+  ['a header in two languages', '汉字,Pinyin,Translation\n你好,,hi\n学习,,study\n长,zhǎng,grow'],
+  ['a Chinese title above single words', 'HSK 1 生词\n你好\n学习\n长 zhǎng'],
+  ['text before the characters', 'hello 你好\n{{c1::学习}}\nzhǎng 长'],
   ['words on one line', '你好、学习\n长 zhang3'],
 ])('%s is imported', async (_format, text) => {
   expect(await importIds(text)).toEqual(EXPECTED_IDS);
@@ -55,7 +60,11 @@ test('a word without Pinyin gets its commonest reading', async () => {
 });
 
 test('a tag that ends in a digit is not taken for Pinyin', async () => {
-  expect(await importIds('水,water,HSK1')).toEqual(['水:shui3']);
+  expect(await importIds('水,water,HSK1,A1')).toEqual(['水:shui3']);
+});
+
+test('a word that is also a column label is imported', async () => {
+  expect(await importIds('意思,yìsi,meaning')).toEqual(['意思:yi4si5']);
 });
 
 test('each Pleco category becomes a list', async () => {

@@ -4,9 +4,10 @@ import type { SearchSource } from '@/src/features/search/searchEntries';
 
 import { checkImportText } from './importLimits';
 import { matchHeadword } from './matchHeadword';
-import { isColumnLabelRow, readHeadwords } from './readHeadwords';
+import { readHeadwords } from './readHeadwords';
 import { readTable, type TableRow } from './readTable';
 import { truncateListName } from '../listName';
+import { countHeadingRows } from './countHeadingRows';
 
 export type SkipReason = 'heading' | 'noHeadword' | 'unknownWord' | 'unknownReading' | 'duplicate';
 
@@ -22,9 +23,7 @@ export interface ImportPreview {
   skippedRows: SkippedRow[];
 }
 
-export const DEFAULT_IMPORT_NAME = 'Imported words';
-/** Column labels are looked for in this many rows, and the rows above them are titles. */
-const MAX_HEADING_ROW_COUNT = 5;
+const DEFAULT_IMPORT_NAME = 'Imported words';
 
 function* matchRows(
   source: SearchSource,
@@ -33,15 +32,12 @@ function* matchRows(
 ): Task<ImportPreview> {
   const entriesByListName = new Map<string, Set<Entry>>();
   const skippedRows: SkippedRow[] = [];
-  const labelRowIndex = rows
-    .slice(0, MAX_HEADING_ROW_COUNT)
-    .findIndex(({ cells }) => isColumnLabelRow(cells));
+  const headingRowCount = countHeadingRows(rows);
 
   for (const [rowIndex, { rowNumber, cells, listName = defaultName }] of rows.entries()) {
-    const isHeading =
-      rowIndex === labelRowIndex || (rowIndex < labelRowIndex && cells.length === 1);
-    const candidates = isHeading ? [] : readHeadwords(cells);
-    if (candidates.length === 0) {
+    const isHeading = rowIndex < headingRowCount;
+    const words = isHeading ? [] : readHeadwords(cells);
+    if (words.length === 0) {
       skippedRows.push({
         rowNumber,
         text: cells.join(' '),
@@ -52,8 +48,8 @@ function* matchRows(
     const listEntries = entriesByListName.get(listName) ?? new Set();
     // A row may give one word in both scripts, which is not a duplicate.
     const rowEntries = new Set<Entry>();
-    for (const candidate of candidates) {
-      for (const match of matchHeadword(source, candidate)) {
+    for (const candidates of words) {
+      for (const match of matchHeadword(source, candidates)) {
         if ('reason' in match) skippedRows.push({ rowNumber, ...match });
         else rowEntries.add(match.entry);
       }

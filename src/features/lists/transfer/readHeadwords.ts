@@ -4,38 +4,42 @@ export interface HeadwordCandidate {
   otherTexts: string[];
 }
 
-/** Numbering or a bullet, the characters, Pleco's `[traditional]`, and whatever follows. */
+/** The text before the characters, the characters, Pleco's `[traditional]`, and the text after. */
 const HEADWORD_PATTERN =
-  /^[^\p{L}]*(\p{Script=Han}[\p{Script=Han}\s，,、。？?！!…]*)(?:[[(（][\p{Script=Han}-]*[\])）])?(.*)$/su;
-
-const COLUMN_LABEL_PATTERN =
-  /^(汉字|中文|汉语|简体字?|繁体字?|词|词语|词汇|单词|生词|拼音|英文|英语|意思|释义|翻译|词性|例句|序号|备注|pinyin|english|meaning|definition)$/i;
+  /^(\P{Script=Han}*)(\p{Script=Han}[\p{Script=Han}\s，,、。？?！!…]*)(?:[[(（][\p{Script=Han}-]*[\])）])?(.*)$/su;
 
 const MAX_INLINE_PINYIN_WORD_COUNT = 4;
-const MAX_PINYIN_COLUMN = 20;
+const MAX_COLUMN_COUNT = 20;
 
-/** True when the cell holds a headword and no other letters. */
+/** True when the cell holds a headword and no other letters. It may be numbered or bulleted. */
 export function isHeadwordCell(cell: string): boolean {
-  const remainder = HEADWORD_PATTERN.exec(cell)?.[2];
-  return remainder !== undefined && !/\p{L}/u.test(remainder);
+  const match = HEADWORD_PATTERN.exec(cell);
+  return match !== null && !/\p{L}/u.test(`${match[1]}${match[3]}`);
 }
 
-/** Column labels in Chinese are dictionary words too, so they are recognised by name. */
-export function isColumnLabelRow(cells: readonly string[]): boolean {
-  return cells.length > 1 && cells.every((cell) => COLUMN_LABEL_PATTERN.test(cell));
+/** In "长 zhǎng to grow" and "长 (zhǎng) - to grow", the Pinyin is the first few words. */
+function listLeadingTexts(text: string): string[] {
+  const words = text.split(/[\s()（）[\]=–—-]+/).filter(Boolean);
+  return words
+    .slice(0, MAX_INLINE_PINYIN_WORD_COUNT)
+    .map((_, index) => words.slice(0, index + 1).join(' '));
 }
 
-/** Returns the row's headword, or every cell when the row is nothing but headwords. */
-export function readHeadwords(cells: readonly string[]): HeadwordCandidate[] {
+/**
+ * Returns the row's words, each as the cells that could be its headword. A row of nothing but
+ * headwords has one word in each cell. Any other row has one word.
+ */
+export function readHeadwords(cells: readonly string[]): HeadwordCandidate[][] {
   const candidates = cells.flatMap((cell) => {
-    const [, hanzi, remainder = ''] = HEADWORD_PATTERN.exec(cell) ?? [];
+    const [, textBefore = '', hanzi, textAfter = ''] = HEADWORD_PATTERN.exec(cell) ?? [];
     if (hanzi === undefined) return [];
-    // In "长 zhǎng to grow" and "长 (zhǎng) - to grow", the Pinyin leads the remainder.
-    const remainderWords = remainder.split(/[\s()（）[\]=–—-]+/).filter(Boolean);
-    const leadingTexts = remainderWords
-      .slice(0, MAX_INLINE_PINYIN_WORD_COUNT)
-      .map((_, index) => remainderWords.slice(0, index + 1).join(' '));
-    return [{ hanzi, otherTexts: [...leadingTexts, ...cells.slice(0, MAX_PINYIN_COLUMN)] }];
+    const otherTexts = [
+      ...listLeadingTexts(textAfter),
+      textBefore,
+      ...cells.slice(0, MAX_COLUMN_COUNT),
+    ];
+    return [{ hanzi: hanzi.trim(), otherTexts: otherTexts.filter(Boolean) }];
   });
-  return cells.every(isHeadwordCell) ? candidates : candidates.slice(0, 1);
+  if (cells.every(isHeadwordCell)) return candidates.map((candidate) => [candidate]);
+  return candidates.length > 0 ? [candidates.slice(0, MAX_COLUMN_COUNT)] : [];
 }

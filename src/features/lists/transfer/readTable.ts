@@ -20,11 +20,14 @@ const ANKI_METADATA_HEADERS = ['guid column', 'notetype column', 'deck column', 
 const LINE_BREAK_PATTERN = /<br ?\/?>|<\/?div>|\n/;
 const ANKI_MARKUP_PATTERN = /<[^<>]*>|\[sound:[^[\]]*\]|&nbsp;/g;
 
+/** Pleco does not escape quotation marks, so one in a definition would swallow the rows after it. */
 function parseRows(text: string, delimiter: string, preview = 0): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview });
-  if (!errors.some((error) => error.type === 'Quotes')) return data;
-  // Pleco does not escape quotation marks, and an unclosed one would swallow the rows after it.
-  return Papa.parse<string[]>(text.replaceAll('"', ''), { delimiter, preview }).data;
+  if (delimiter !== '\t' || text.includes('#separator:')) {
+    const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview });
+    if (!errors.some((error) => error.type === 'Quotes')) return data;
+  }
+  const transform = (cell: string) => cell.replace(/^"(.*)"$/, '$1');
+  return Papa.parse<string[]>(text, { delimiter, preview, fastMode: true, transform }).data;
 }
 
 /** Definitions are full of commas and semicolons, so the delimiter is the one that isolates headwords. */

@@ -1,7 +1,13 @@
 import { createSilence } from '@/test/support/fakeAudio';
 import { createTestDevice } from '@/test/support/testDevice';
 
-import { deleteTakes, readEarlierPitchSummaries, readTakes, saveTake } from './takeStorage';
+import {
+  deleteTakes,
+  deleteTakesWithoutFiles,
+  readEarlierPitchSummaries,
+  readTakes,
+  saveTake,
+} from './takeStorage';
 
 let device;
 
@@ -45,6 +51,12 @@ test('deleting all takes forgets the pitch range', async () => {
   await deleteTakes(device, {});
   expect(await readStoredIds()).toEqual({ rows: '', files: '' });
   expect(await readEarlierPitchSummaries(device.database, 'new')).toEqual([]);
+});
+
+test('rows whose files a backup left out are deleted', async () => {
+  await device.files.deletePath('recordings/b.wav');
+  await deleteTakesWithoutFiles(device);
+  expect(await readStoredIds()).toEqual({ rows: 'acde', files: 'acde' });
 });
 
 test('a stored take is judged on the takes before it', async () => {

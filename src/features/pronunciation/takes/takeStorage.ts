@@ -108,3 +108,13 @@ export async function deleteTakes(
   );
   await deleteFilesWithoutRows(device);
 }
+
+/** A restored system backup has the rows but not the files. */
+export function deleteTakesWithoutFiles({ database, files }: TakeDevice): Promise<void> {
+  return database.transact(async (transaction) => {
+    await transaction.run(
+      "DELETE FROM recordings WHERE file_path NOT IN (SELECT ? || '/' || value FROM json_each(?))",
+      [RECORDINGS_DIRECTORY, JSON.stringify(await files.listDirectory(RECORDINGS_DIRECTORY))],
+    );
+  });
+}

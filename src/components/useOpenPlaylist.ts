@@ -4,7 +4,7 @@ import type { Playlist } from '@/src/features/player/playerMachine';
 import { usePlayer } from '@/src/features/player/usePlayer';
 
 /** Starts a playlist and opens the Player screen. */
-export function usePlayList(): (playlist: Playlist) => void {
+export function useOpenPlaylist(): (playlist: Playlist) => void {
   const navigation = useNavigation();
   const openPlaylist = usePlayer((state) => state.openPlaylist);
   return (playlist) => {
