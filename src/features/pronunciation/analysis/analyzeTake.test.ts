@@ -79,7 +79,7 @@ describe.each([105, 250])('a voice with a middle pitch of %i Hz', (middleHz) => 
 describe('verdicts', () => {
   test.each([16_000, 44_100, 48_000])('cover four syllables at %i Hz', async (sampleRate) => {
     const { verdicts } = await analyzeAudio(
-      recordTones([4, 1, 2, 3], { sampleRate }),
+      recordTones([4, 1, 2, 'halfThird'], { sampleRate }),
       [4, 1, 2, 3],
     );
     expect(verdicts).toEqual([MATCH, MATCH, MATCH, MATCH]);
@@ -91,6 +91,11 @@ describe('verdicts', () => {
       [2, 4, 1],
     );
     expect(verdicts).toEqual([MATCH, MATCH, MATCH]);
+  });
+
+  test('do not call a full third tone after a second tone wrong', async () => {
+    const { verdicts } = await analyzeAudio(recordTones([2, 3]), [2, 3]);
+    expect([MATCH, UNSURE]).toContainEqual(verdicts[1]);
   });
 
   test('single out the wrong syllable', async () => {

@@ -16,6 +16,7 @@ import { extractToneFeatures } from './toneFeatures';
 import { FITTED_TONE_MODEL, getEntryLength, type ToneModel } from './toneModel';
 import { decideVerdict, inferSpokenTone, MAX_JUDGED_SYLLABLES, type ToneVerdict } from './verdict';
 import type { PcmAudio } from '../signal/pcmAudio';
+import { clamp } from '../signal/statistics';
 
 export { MAX_JUDGED_SYLLABLES, type TakeProblem };
 
@@ -43,6 +44,19 @@ export interface TakeClassification extends Omit<TakeAnalysis, 'verdicts'> {
   toneProbabilities: (number[] | null)[];
 }
 
+const TARGET_PHONE_PREDICTIONS = 50;
+const MIN_PREDICTIONS_PER_SYLLABLE = 8;
+const MAX_PHONE_STRIDE = 5;
+
+/** The phone network is the costliest step, so it skips more frames in long and slow takes. */
+function choosePhoneStride(frameCount: number, syllableCount: number): number {
+  const predictionCount = Math.max(
+    TARGET_PHONE_PREDICTIONS,
+    MIN_PREDICTIONS_PER_SYLLABLE * syllableCount,
+  );
+  return clamp(Math.round(frameCount / predictionCount), 1, MAX_PHONE_STRIDE);
+}
+
 export function* classifyTake(
   frames: Frames,
   { syllables, earlierTakes }: Omit<TakeInput, 'audio'>,
@@ -56,7 +70,8 @@ export function* classifyTake(
   });
   const signalProblem = findSignalProblem(frames);
   if (signalProblem) return rejectTake(signalProblem);
-  const phoneScores = yield* classifyPhones(frames, phoneNetwork);
+  const stride = choosePhoneStride(frames.levels.length, syllables.length);
+  const phoneScores = yield* classifyPhones(frames, phoneNetwork, stride);
   const spellings = syllables.map(({ letters }) => letters);
   const segmentation = yield* segmentSyllables(phoneScores, spellings);
   const take = { frames, phoneScores, spellings, segmentation };

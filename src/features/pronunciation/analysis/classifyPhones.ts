@@ -43,9 +43,13 @@ export function extractPhoneFeatures(descriptions: number[][], frame: number): n
   return features;
 }
 
-export function* classifyPhones(frames: Frames, network: Network): Task<PhoneScores> {
+/** Runs `network` on one frame in every `stride`. */
+export function* classifyPhones(
+  frames: Frames,
+  network: Network,
+  stride = getFrameStride(frames.levels.length),
+): Task<PhoneScores> {
   const descriptions = describeFrames(frames);
-  const stride = getFrameStride(descriptions.length);
   const predictions: number[][] = [];
   for (let frame = 0; frame < descriptions.length; frame += stride) {
     yield;

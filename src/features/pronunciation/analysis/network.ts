@@ -27,12 +27,23 @@ export function applyLayer(layer: Layer, inputs: Float64Array, isHidden: boolean
     );
   }
   const outputs = new Float64Array(biases.length);
+  const unrolledCount = inputCount - (inputCount % 4);
   let weightIndex = 0;
   for (let row = 0; row < biases.length; row++) {
     let sum = biases[row]!;
-    for (let column = 0; column < inputCount; column++) {
-      sum += weights[weightIndex++]! * inputs[column]!;
+    let column = 0;
+    // Unrolled, because without a JIT the loop test costs about as much as a multiplication.
+    while (column < unrolledCount) {
+      sum =
+        sum +
+        weights[weightIndex]! * inputs[column]! +
+        weights[weightIndex + 1]! * inputs[column + 1]! +
+        weights[weightIndex + 2]! * inputs[column + 2]! +
+        weights[weightIndex + 3]! * inputs[column + 3]!;
+      weightIndex += 4;
+      column += 4;
     }
+    while (column < inputCount) sum += weights[weightIndex++]! * inputs[column++]!;
     outputs[row] = isHidden && sum < 0 ? 0 : sum;
   }
   return outputs;
