@@ -24,6 +24,7 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** With Metro's inline requires, `getComponent` loads a screen's code when it is first opened. */
 export function RootStack() {
   return (
     <Stack.Navigator
@@ -36,24 +37,24 @@ export function RootStack() {
       }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="Entry" component={EntryScreen} />
-      <Stack.Screen name="RecordCompare" component={RecordCompareScreen} />
-      <Stack.Screen name="Category" component={CategoryScreen} />
-      <Stack.Screen name="ListDetail" component={ListDetailScreen} />
-      <Stack.Screen name="ReadyMadeLists" component={ReadyMadeListsScreen} />
-      <Stack.Screen name="ImportList" component={ImportListScreen} />
-      <Stack.Screen name="QuizSetup" component={QuizSetupScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="ToneGuide" component={ToneGuideScreen} />
-      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
+      <Stack.Screen name="RecordCompare" getComponent={() => RecordCompareScreen} />
+      <Stack.Screen name="Category" getComponent={() => CategoryScreen} />
+      <Stack.Screen name="ListDetail" getComponent={() => ListDetailScreen} />
+      <Stack.Screen name="ReadyMadeLists" getComponent={() => ReadyMadeListsScreen} />
+      <Stack.Screen name="ImportList" getComponent={() => ImportListScreen} />
+      <Stack.Screen name="QuizSetup" getComponent={() => QuizSetupScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="ToneGuide" getComponent={() => ToneGuideScreen} />
+      <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
       <Stack.Group screenOptions={{ animation: 'fade_from_bottom' }}>
-        <Stack.Screen name="Show" component={ShowScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} />
-        <Stack.Screen name="SimpleFlashcards" component={SimpleFlashcardsScreen} />
-        <Stack.Screen name="LeitnerFlashcards" component={LeitnerFlashcardsScreen} />
-        <Stack.Screen name="Quiz" component={QuizScreen} />
-        <Stack.Screen name="QuizResult" component={QuizResultScreen} />
-        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="Show" getComponent={() => ShowScreen} />
+        <Stack.Screen name="Player" getComponent={() => PlayerScreen} />
+        <Stack.Screen name="SimpleFlashcards" getComponent={() => SimpleFlashcardsScreen} />
+        <Stack.Screen name="LeitnerFlashcards" getComponent={() => LeitnerFlashcardsScreen} />
+        <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
+        <Stack.Screen name="QuizResult" getComponent={() => QuizResultScreen} />
+        <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -61,11 +61,11 @@ export function Tabs() {
         ),
       })}
     >
-      <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Phrases" component={PhrasesScreen} />
-      <Tab.Screen name="Lists" component={ListsScreen} />
-      <Tab.Screen name="Study" component={StudyScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tab.Screen name="Phrases" getComponent={() => PhrasesScreen} />
+      <Tab.Screen name="Lists" getComponent={() => ListsScreen} />
+      <Tab.Screen name="Study" getComponent={() => StudyScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,9 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const createMetroConfig = require('../metro.shared');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('pack', 'wasm');
+const config = createMetroConfig(__dirname);
 // The app's source lies outside this project's directory.
 config.watchFolders = [path.dirname(__dirname)];
 

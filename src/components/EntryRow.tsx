@@ -5,7 +5,7 @@ import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { Entry } from '@/src/features/dictionary/entry';
 import { findPhraseRegion, REGION_NAMES } from '@/src/features/phrasebook/phraseBook';
 import type { MatchMarks } from '@/src/features/search/markMatch';
-import { spacing } from '@/src/theme/metrics';
+import { sizes, spacing } from '@/src/theme/metrics';
 import { hanziSizes } from '@/src/theme/typography';
 import { createStylesHook } from '@/src/theme/useColors';
 
@@ -55,11 +55,11 @@ export function EntryRow({
   );
 
   return (
-    <View testID="entry-row" style={[styles.row, style]}>
+    <View testID="entry-row" style={[styles.row, !trailing && styles.padded, style]}>
       <FlatPressable
         disabled={isDisabled}
         onPress={() => openEntry(entry.id)}
-        style={styles.summary}
+        style={[styles.summary, entry.isLocked && styles.lockedSummary]}
       >
         {isEnglishFirst && sense}
         <View style={!isEnglishFirst && [styles.headword, !isCompact && styles.wrapping]}>
@@ -82,19 +82,14 @@ export function EntryRow({
         </View>
         {!isEnglishFirst && sense}
         {region && !isCompact && <Tag label={REGION_NAMES[region]} />}
+        {entry.isLocked && (
+          <View role="img" aria-label="Locked" style={styles.lock}>
+            <Icon name="lock-closed" size={18} color="caption" />
+          </View>
+        )}
       </FlatPressable>
-      {entry.isLocked ? (
-        <FlatPressable
-          aria-label={`${entry.hanzi} is locked`}
-          onPress={() => openEntry(entry.id)}
-          style={styles.lock}
-        >
-          <Icon name="lock-closed" size={18} color="caption" />
-        </FlatPressable>
-      ) : (
-        <PlayButton entry={entry} />
-      )}
-      {trailing ?? <View style={styles.gutter} />}
+      {!entry.isLocked && <PlayButton entry={entry} />}
+      {trailing}
     </View>
   );
 }
@@ -118,6 +113,7 @@ const useStyles = createStylesHook((colors) => ({
   wrapping: { flexWrap: 'wrap' },
   hanzi: { maxWidth: '100%' },
   pinyin: { flexShrink: 1 },
-  lock: { alignItems: 'center' },
-  gutter: { width: spacing.gutter },
+  lockedSummary: { paddingRight: sizes.control },
+  lock: { position: 'absolute', right: 0, width: sizes.control, alignItems: 'center' },
+  padded: { paddingRight: spacing.gutter },
 }));

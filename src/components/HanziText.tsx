@@ -16,15 +16,28 @@ interface HanziTextProps extends TextProps {
   markedRange?: IndexRange;
 }
 
-function pairCharactersWithTones(hanzi: string, reading: string) {
+const EMPTY_RANGE = { start: 0, end: 0 };
+
+interface Run {
+  text: string;
+  tone: Tone | undefined;
+  isMarked: boolean;
+}
+
+/** Splits `hanzi` into runs of one style. The erhua suffix takes the tone of its syllable. */
+function splitRuns(hanzi: string, reading: string, { start, end }: IndexRange): Run[] {
   const syllables = parseReading(reading);
-  let previousTone: Tone | undefined;
-  return Array.from(hanzi.matchAll(/./gu), ({ 0: character, index }) => {
+  const runs: Run[] = [];
+  for (const { 0: character, index } of hanzi.matchAll(/./gu)) {
+    const lastRun = runs.at(-1);
     const syllable = isHanzi(character) ? syllables.shift() : undefined;
-    const tone = syllable && isErhuaSuffix(syllable) ? previousTone : syllable?.tone;
-    previousTone = tone;
-    return { character, index, tone };
-  });
+    const tone = syllable && isErhuaSuffix(syllable) ? lastRun?.tone : syllable?.tone;
+    const isMarked = index >= start && index < end;
+    if (lastRun && lastRun.tone === tone && lastRun.isMarked === isMarked)
+      lastRun.text += character;
+    else runs.push({ text: character, tone, isMarked });
+  }
+  return runs;
 }
 
 export function HanziText({
@@ -32,13 +45,11 @@ export function HanziText({
   reading = '',
   size,
   isCentered,
-  markedRange,
+  markedRange = EMPTY_RANGE,
   style,
   ...textProps
 }: HanziTextProps) {
   const styles = useStyles();
-  const isMarked = (index: number) =>
-    markedRange && index >= markedRange.start && index < markedRange.end;
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(size)}
@@ -51,9 +62,9 @@ export function HanziText({
       {...CHINESE_LANGUAGE_PROPS}
       {...textProps}
     >
-      {pairCharactersWithTones(hanzi, reading).map(({ character, index, tone }) => (
-        <Text key={index} style={[tone && styles[`tone${tone}`], isMarked(index) && styles.marked]}>
-          {character}
+      {splitRuns(hanzi, reading, markedRange).map(({ text, tone, isMarked }, index) => (
+        <Text key={index} style={[tone && styles[`tone${tone}`], isMarked && styles.marked]}>
+          {text}
         </Text>
       ))}
     </Text>

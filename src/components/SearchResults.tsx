@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 
 import { markMatch } from '@/src/features/search/markMatch';
@@ -14,6 +14,7 @@ import { EmptyState } from './EmptyState';
 import { EntryRow } from './EntryRow';
 import { ScrollingContent } from './ScrollingContent';
 import { ListSectionHeader } from './Section';
+import { VirtualList } from './VirtualList';
 
 const RESULT_HEADINGS = { split: 'Word by word', close: 'Close matches' };
 
@@ -59,12 +60,9 @@ export function SearchResults({ query, direction, phrasesOnly, children }: Searc
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={outcome.rows}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         outcome.kind === 'matches' ? null : (
           <ListSectionHeader title={RESULT_HEADINGS[outcome.kind]} />

@@ -29,7 +29,7 @@ test('"ni hao" lists the greeting, and Play sounds it @check-01', async ({ page 
 test('a locked entry shows only its headword and Upgrade @check-02', async ({ page }) => {
   await page.goto('/');
   await typeQuery(page, 'library');
-  await pressButton(page, '图书馆 túshūguǎn');
+  await pressButton(page, '图书馆 túshūguǎn Locked');
   await expect(findByTestId(page, 'headword')).toHaveText('图书馆');
   await expect(findButton(page, 'Upgrade')).toBeVisible();
   await expect(page.getByRole('button')).toHaveCount(2);

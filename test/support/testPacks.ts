@@ -1,7 +1,6 @@
 import path from 'node:path';
 
-import JSZip from 'jszip';
-
+import { createPackArchive } from '@/content/src/pack/createPackArchive';
 import { createDirectoryPackReader } from '@/content/src/pack/directoryPackReader';
 import { openDictionary } from '@/src/features/dictionary/dictionary';
 import { encodeEntryTable } from '@/src/features/dictionary/entryTable';
@@ -61,13 +60,8 @@ export function createSmallArchive({
     fileSizes,
   });
 
-  const archive = new JSZip();
-  for (const [name, content] of Object.entries({
-    ...files,
-    'manifest.pack': manifest,
-    ...replacedFiles,
-  })) {
-    if (content !== null) archive.file(name, content);
-  }
-  return archive.generateAsync({ type: 'nodebuffer' });
+  const archivedFiles = Object.entries({ ...files, 'manifest.pack': manifest, ...replacedFiles })
+    .filter(([, content]) => content !== null)
+    .map(([name, content]) => [name, Buffer.from(content)]);
+  return createPackArchive(new Map(archivedFiles));
 }

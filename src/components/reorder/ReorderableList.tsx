@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -9,6 +9,7 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 import type { Drag } from './dragTracker';
 import { useDragReorder } from './useDragReorder';
+import { VirtualList } from '../VirtualList';
 
 interface ReorderableListProps<Item> {
   items: readonly Item[];
@@ -58,11 +59,10 @@ export function ReorderableList<Item>({
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         style={styles.viewport}
       >
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={items}
           keyExtractor={getKey}
-          maintainVisibleContentPosition={{ disabled: true }}
           onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
           renderItem={({ item, index }) => (
             <Animated.View

@@ -47,11 +47,6 @@ export function parseEntryId(id: string): { hanzi: string; reading: string } {
   return { hanzi, reading };
 }
 
-/** Stands for an entry that user data refers to and the active pack lacks. */
-export function createAbsentEntry(id: string): LockedEntry {
-  return { id, ...parseEntryId(id), isPhrase: false, tier: 'full', isLocked: true };
-}
-
 export function isUnlocked(entry: Entry | undefined): entry is UnlockedEntry {
   return entry?.isLocked === false;
 }

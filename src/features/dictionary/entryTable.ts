@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Entry, isUnlocked, type UnlockedEntry } from './entry';
+import { type Entry, isUnlocked, parseEntryId, type UnlockedEntry } from './entry';
 import { findLowerBound } from './findLowerBound';
 import { DamagedPackError, PACK_FILES, packRangeSchema, parsePackJson } from './packFormat';
 
@@ -115,6 +115,19 @@ export class EntryTable {
 
   findById(id: string): Entry | undefined {
     return this.findByLinePrefix(`${id}\t`)[0];
+  }
+
+  /** An entry that user data refers to and this pack lacks is returned as a locked one. */
+  findByIdOrPlaceholder(id: string): Entry {
+    return (
+      this.findById(id) ?? {
+        id,
+        ...parseEntryId(id),
+        isPhrase: false,
+        tier: 'full',
+        isLocked: true,
+      }
+    );
   }
 
   findUnlockedById(id: string): UnlockedEntry | undefined {

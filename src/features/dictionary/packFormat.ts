@@ -12,6 +12,9 @@ export const PACK_FILES = {
   searchPostings: 'search-postings.pack',
 } as const;
 
+/** In the downloaded archive, the nested zip that holds every file but the audio shards. */
+export const TEXT_ARCHIVE_NAME = 'text.zip';
+
 const countSchema = z.int().nonnegative();
 
 /** File names become paths on the device, so they may not contain separators. */

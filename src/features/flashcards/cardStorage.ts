@@ -1,16 +1,23 @@
 import type { Queryable, Transaction } from '@/src/device/database/database';
 import { queryJsonArray } from '@/src/device/database/queryJsonArray';
 
-import { isNewCard, type LeitnerCard } from './leitner';
+import { type Box, isNewCard, type LeitnerCard } from './leitner';
 
-export function readCards(database: Queryable): Promise<LeitnerCard[]> {
-  return queryJsonArray(
+type CardRow = [string, Box, number, number | null, number];
+
+export async function readCards(database: Queryable): Promise<LeitnerCard[]> {
+  const rows = await queryJsonArray<CardRow>(
     database,
-    `SELECT json_group_array(json_object(
-       'entryId', entry_id, 'box', box, 'dueAt', due_at,
-       'lastReviewedAt', last_reviewed_at, 'lapses', lapses
-     )) AS json FROM leitner_cards`,
+    `SELECT json_group_array(json_array(entry_id, box, due_at, last_reviewed_at, lapses)) AS json
+     FROM leitner_cards`,
   );
+  return rows.map(([entryId, box, dueAt, lastReviewedAt, lapses]) => ({
+    entryId,
+    box,
+    dueAt,
+    lastReviewedAt,
+    lapses,
+  }));
 }
 
 /** Saving a new card deletes its row, which undoes the card's first review. */

@@ -20,15 +20,17 @@ export async function loadLeitnerSession(
   return createLeitnerSession(entryIds, await readCards(database), Date.now());
 }
 
-/** The session moves on only after an answer is stored, so a failed write loses nothing. */
+/** The next card shows while the answer is being stored. A failed write brings the card back. */
 export function useLeitnerSession(initialSession: LeitnerSession) {
-  const [{ session, previousSession }, setHistory] = useState<SessionHistory>({
+  const [history, setHistory] = useState<SessionHistory>({
     session: initialSession,
   });
-  const { mutate, isPending } = useUserDataMutation('cards', saveCard);
+  const { session, previousSession } = history;
+  const { mutateAsync, isPending } = useUserDataMutation('cards', saveCard);
 
-  function commitCard(card: LeitnerCard, history: SessionHistory): void {
-    if (!isPending) mutate(card, { onSuccess: () => setHistory(history) });
+  function commitCard(card: LeitnerCard, nextHistory: SessionHistory): void {
+    setHistory(nextHistory);
+    mutateAsync(card).catch(() => setHistory(history));
   }
 
   function answerCard(card: LeitnerCard, isKnown: boolean): void {
@@ -44,5 +46,11 @@ export function useLeitnerSession(initialSession: LeitnerSession) {
     if (previousCard) commitCard(previousCard, { session: previousSession });
   }
 
-  return { session, canUndo: previousSession !== undefined, answerCard, undoAnswer };
+  return {
+    session,
+    canUndo: previousSession !== undefined,
+    isSaving: isPending,
+    answerCard,
+    undoAnswer,
+  };
 }

@@ -37,10 +37,8 @@ export function playSound(output: AudioOutput, request: PlaybackRequest): Promis
       });
     }
 
+    const sound = request.loadSound();
     acquireAudioFocus(owner);
-    request
-      .loadSound()
-      .then(startPlayback)
-      .catch(() => endPlayback('failed'));
+    sound.then(startPlayback).catch(() => endPlayback('failed'));
   });
 }

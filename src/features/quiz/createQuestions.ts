@@ -7,7 +7,7 @@ import type { QuestionType } from './quizOptions';
 
 const CHOICE_COUNT = 4;
 /** Wrong choices are the closest matches within a random batch of this size. */
-const CANDIDATE_BATCH_SIZE = 40;
+const CANDIDATE_BATCH_SIZE = 24;
 
 export interface Question {
   answer: UnlockedEntry;

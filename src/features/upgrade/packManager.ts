@@ -1,6 +1,7 @@
 import { type Backend, BackendUnreachableError, PackChangedError } from '@/src/api/backend';
 import type { PackInfo } from '@/src/api/schemas';
 import type { Device } from '@/src/device/device';
+import { waitForDelay } from '@/src/device/task';
 import { openDictionary } from '@/src/features/dictionary/dictionary';
 import {
   getActiveDictionary,
@@ -54,7 +55,7 @@ async function waitForPackInfo(backend: Backend): Promise<PackInfo> {
     waitedMs += retryAfterMs;
     if (waitedMs > MAX_PREPARATION_WAIT_MS)
       throw new PackError('offline', `No pack after ${waitedMs} ms`);
-    await new Promise((resolve) => setTimeout(resolve, retryAfterMs));
+    await waitForDelay(retryAfterMs);
     response = await backend.getPackInfo();
   }
   return response;

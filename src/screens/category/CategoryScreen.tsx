@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { StackScreen } from '@/src/components/StackScreen';
 import { StudyModeSheet } from '@/src/components/StudyModeSheet';
 import { UpgradeOffer } from '@/src/components/UpgradeOffer';
 import { useOpenPlaylist } from '@/src/components/useOpenPlaylist';
+import { VirtualList } from '@/src/components/VirtualList';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { findCategory, groupPhrases } from '@/src/features/phrasebook/phraseBook';
 import { spacing } from '@/src/theme/metrics';
@@ -32,7 +32,7 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>) {
 
   return (
     <StackScreen title={category.name} showsMiniPlayer>
-      <FlashList
+      <VirtualList
         data={[...sections, ...lockedSections].flatMap(({ name, entries }) => [name, ...entries])}
         getItemType={(item) => typeof item}
         ListHeaderComponent={

@@ -17,7 +17,7 @@ import { useIsPlaying } from '@/src/features/playback/audioFocus';
 import { SLOW_RATE } from '@/src/features/playback/playSound';
 import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
 import { useFormatReading } from '@/src/features/settings/useFormatReading';
-import { toSpokenReading } from '@/src/pinyin/sandhi';
+import { getSpokenSyllables, toSpokenReading } from '@/src/pinyin/sandhi';
 import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
@@ -32,10 +32,12 @@ function listTags({ hsk2Level, hsk3Level, region, isBoundForm }: EntryDetails): 
   ].filter((tag) => typeof tag === 'string');
 }
 
-function describeAudio({ audioKind, speakers }: EntryDetails): string {
+function describeAudio(entry: UnlockedEntry, { audioKind, speakers }: EntryDetails): string {
   const names = speakers.join(', ');
-  return audioKind === 'whole'
-    ? `Recorded by ${names}`
+  if (audioKind === 'whole') return `Recorded by ${names}`;
+  // A lone neutral or erhua syllable is reshaped from the recording of a full syllable.
+  return getSpokenSyllables(entry.hanzi, entry.reading).length === 1
+    ? `Adapted from a recording by ${names}`
     : `Joined word by word from recordings by ${names}`;
 }
 
@@ -96,7 +98,7 @@ export function EntryCard({
         />
       </View>
       <AppText variant="hint" color="caption" style={styles.credit}>
-        {details && describeAudio(details)}
+        {details && describeAudio(entry, details)}
       </AppText>
       {details?.usageNote !== undefined && <Notice kind="info" message={details.usageNote} />}
     </Card>

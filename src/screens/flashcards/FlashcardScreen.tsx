@@ -67,7 +67,7 @@ export function FlashcardScreen({
               isFlipped={isFlipped}
               onFlip={flipCard}
               front={<CardFront entry={entry} />}
-              back={<CardBack entry={entry} />}
+              back={flipState.flipCount > 0 && <CardBack entry={entry} />}
             />
           </View>
         </StackScreen>

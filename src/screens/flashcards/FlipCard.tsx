@@ -1,6 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { Card } from '@/src/components/Card';
 import { layout } from '@/src/theme/layout';
@@ -10,47 +15,56 @@ interface FlipCardProps {
   isFlipped: boolean;
   onFlip(): void;
   front: ReactNode;
+  /** Leave it out until the first flip, so that a screen reader cannot reach the answer. */
   back: ReactNode;
 }
 
 export function FlipCard({ isFlipped, onFlip, front, back }: FlipCardProps) {
+  const degrees = useSharedValue(0);
+  useEffect(
+    () => degrees.set(withTiming(isFlipped ? 180 : 0, { duration: 320 })),
+    [degrees, isFlipped],
+  );
+
   return (
-    <View style={styles.container}>
-      <CardFace testID="card-front" degrees={isFlipped ? 180 : 0} onPress={onFlip}>
+    <View style={layout.fill}>
+      <CardFace degrees={degrees} offsetDegrees={0} isHidden={isFlipped} onPress={onFlip}>
         {front}
       </CardFace>
-      <CardFace testID="card-back" degrees={isFlipped ? 0 : -180} onPress={onFlip}>
-        {isFlipped && back}
-      </CardFace>
+      {back && (
+        <CardFace degrees={degrees} offsetDegrees={-180} isHidden={!isFlipped} onPress={onFlip}>
+          {back}
+        </CardFace>
+      )}
     </View>
   );
 }
 
 interface CardFaceProps {
-  testID: string;
-  /** 0 when the face is turned to the learner. */
-  degrees: number;
+  degrees: SharedValue<number>;
+  offsetDegrees: number;
+  isHidden: boolean;
   onPress(): void;
   children: ReactNode;
 }
 
-function CardFace({ testID, degrees, onPress, children }: CardFaceProps) {
-  const isHidden = degrees !== 0;
-  const rotation = useDerivedValue(() => withTiming(degrees, { duration: 320 }));
-  const turnStyle = useAnimatedStyle(() => ({
-    opacity: Math.abs(rotation.get()) < 90 ? 1 : 0,
-    transform: [{ perspective: 1200 }, { rotateY: `${rotation.get()}deg` }],
-  }));
+function CardFace({ degrees, offsetDegrees, isHidden, onPress, children }: CardFaceProps) {
+  const rotationStyle = useAnimatedStyle(() => {
+    const faceDegrees = degrees.get() + offsetDegrees;
+    return {
+      opacity: Math.abs(faceDegrees) < 90 ? 1 : 0,
+      transform: [{ perspective: 1200 }, { rotateY: `${faceDegrees}deg` }],
+    };
+  });
 
   return (
     <Animated.View
       aria-hidden={isHidden}
-      style={[styles.face, { zIndex: isHidden ? 0 : 1 }, turnStyle]}
+      style={[styles.face, { zIndex: isHidden ? 0 : 1 }, rotationStyle]}
     >
       <Card style={styles.card}>
         <ScrollView contentContainerStyle={layout.grow}>
           <Pressable
-            testID={testID}
             role="button"
             accessibilityHint="Flips the card"
             disabled={isHidden}
@@ -66,7 +80,6 @@ function CardFace({ testID, degrees, onPress, children }: CardFaceProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   face: { position: 'absolute', inset: 0 },
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.card },

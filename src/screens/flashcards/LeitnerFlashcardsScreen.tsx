@@ -40,12 +40,17 @@ function LeitnerReview({
   navigation,
 }: ScreenProps<'LeitnerFlashcards'> & { initialSession: LeitnerSession }) {
   const title = useSourceName(route.params.source);
-  const { session, canUndo, answerCard, undoAnswer } = useLeitnerSession(initialSession);
+  const { session, canUndo, isSaving, answerCard, undoAnswer } = useLeitnerSession(initialSession);
   const [lastBreakReviewCount, setLastBreakReviewCount] = useState(0);
   const [card] = session.queue;
   const reviewCount = countReviews(session);
   const undoButton = canUndo && (
-    <IconButton icon="arrow-undo-outline" label="Undo last answer" onPress={undoAnswer} />
+    <IconButton
+      icon="arrow-undo-outline"
+      label="Undo last answer"
+      aria-busy={isSaving}
+      onPress={undoAnswer}
+    />
   );
 
   if (!card && session.scheduledCards.length === 0) return <EmptySourceScreen title={title} />;

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { EntryRow } from '@/src/components/EntryRow';
 import { formatDay } from '@/src/components/formatTime';
 import { ListSectionHeader } from '@/src/components/Section';
 import { TabScreen } from '@/src/components/TabScreen';
+import { VirtualList } from '@/src/components/VirtualList';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { groupLookupsByDay } from '@/src/features/history/groupLookups';
 import { useLookups } from '@/src/features/history/useLookups';
@@ -22,15 +22,14 @@ export function HistoryScreen() {
   const lookups = useLookups();
   const items = groupLookupsByDay(lookups ?? []).flatMap(({ time, entryIds }) => [
     time,
-    ...entryIds.flatMap((entryId) => entries.findById(entryId) ?? []),
+    ...entryIds,
   ]);
 
   return (
     <TabScreen title="History">
-      <FlashList
+      <VirtualList
         data={items}
         getItemType={(item) => typeof item}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={[layout.screenContent, items.length > 0 && styles.aboveLookups]}>
             <StreakCard now={now} />
@@ -43,7 +42,7 @@ export function HistoryScreen() {
           typeof item === 'number' ? (
             <ListSectionHeader title={formatDay(item, now)} />
           ) : (
-            <EntryRow entry={item} />
+            <EntryRow entry={entries.findByIdOrPlaceholder(item)} />
           )
         }
       />

@@ -49,7 +49,8 @@ export function QuizScoresCard() {
             horizontal
             data={scores}
             initialScrollIndex={scores.length - visibleCount}
-            windowSize={5}
+            initialNumToRender={visibleCount}
+            windowSize={3}
             getItemLayout={(_, index) => ({
               index,
               length: columnWidth,

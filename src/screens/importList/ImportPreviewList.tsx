@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
@@ -8,6 +7,7 @@ import { formatNumber } from '@/src/components/formatCount';
 import { Notice } from '@/src/components/Notice';
 import { ListSectionHeader } from '@/src/components/Section';
 import { StatTiles } from '@/src/components/StatTiles';
+import { VirtualList } from '@/src/components/VirtualList';
 import type { Entry } from '@/src/features/dictionary/entry';
 import type {
   ImportPreview,
@@ -46,7 +46,7 @@ export function ImportPreviewList({ preview: { lists, skippedRows } }: { preview
   ];
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       getItemType={(item) =>
         typeof item === 'object' && 'reason' in item ? 'skipped' : typeof item

@@ -10,7 +10,7 @@ import { MoveButtons } from '@/src/components/reorder/MoveButtons';
 import { ReorderableList } from '@/src/components/reorder/ReorderableList';
 import { Sheet } from '@/src/components/Sheet';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
-import { createAbsentEntry, type Entry } from '@/src/features/dictionary/entry';
+import type { Entry } from '@/src/features/dictionary/entry';
 import { moveItem } from '@/src/features/lists/moveItem';
 import { useRemoveListEntries, useReorderListEntries } from '@/src/features/lists/useListEntries';
 import { layout } from '@/src/theme/layout';
@@ -41,7 +41,7 @@ export function ListEntries({ listId, entryIds, children }: ListEntriesProps) {
   }
 
   function renderRow(entryId: string) {
-    const entry = entries.findById(entryId) ?? createAbsentEntry(entryId);
+    const entry = entries.findByIdOrPlaceholder(entryId);
     return (
       <SwipeToRemove itemKey={entryId} onRemove={() => removeEntry(entry)}>
         {(isSwiping) => (

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { EntryRow } from '@/src/components/EntryRow';
 import { ListSectionHeader } from '@/src/components/Section';
+import { VirtualList } from '@/src/components/VirtualList';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { useLookups } from '@/src/features/history/useLookups';
 
@@ -27,13 +26,10 @@ export function RecentLookups() {
   const hasLookups = recentIds.length > 0;
 
   return (
-    <FlashList
+    <VirtualList
       data={(hasLookups ? recentIds : SUGGESTED_ENTRY_IDS).flatMap(
         (id) => entries.findById(id) ?? [],
       )}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <ListSectionHeader title={hasLookups ? 'Recent lookups' : 'Try these'} />
       }

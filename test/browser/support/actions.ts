@@ -110,6 +110,7 @@ export async function answerCard(page, grade) {
   await pressButton(page, 'Show answer');
   await pressButton(page, new RegExp(`^${grade}`));
   await expect(findButton(page, /^Knew it/)).toBeHidden();
+  await expect(findButton(page, 'Undo last answer')).toHaveAttribute('aria-busy', 'false');
 }
 
 /** Waits until the playback time of the latest sound has really advanced. */

@@ -36,9 +36,11 @@ function stripSeparators(pinyin: string): string {
 
 /** Search takes an unmarked syllable for any tone and u for ü, which would merge two readings. */
 function isExactSpelling({ reading }: Entry, pinyin: string): boolean {
-  return [reading, formatReading(reading, 'marks')]
-    .map(stripSeparators)
-    .includes(stripSeparators(pinyin));
+  const spelling = stripSeparators(pinyin);
+  return (
+    spelling === stripSeparators(reading) ||
+    spelling === stripSeparators(formatReading(reading, 'marks'))
+  );
 }
 
 function matchReading(

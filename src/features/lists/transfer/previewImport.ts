@@ -1,5 +1,5 @@
+import { runTaskInSlices, type Task } from '@/src/device/task';
 import type { Entry } from '@/src/features/dictionary/entry';
-import { runTaskInSlices, type Task } from '@/src/features/pronunciation/analysis/task';
 import type { SearchSource } from '@/src/features/search/searchEntries';
 
 import { checkImportText } from './importLimits';

@@ -1,6 +1,5 @@
 import { useDevice } from '@/src/device/device';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
-import { createAbsentEntry } from '@/src/features/dictionary/entry';
 import { showToast } from '@/src/features/toast/toastStore';
 
 import { type ExportFormat, exportList } from './exportList';
@@ -12,7 +11,7 @@ export function useExportList(list: StudyList): (format: ExportFormat) => void {
 
   async function shareList(format: ExportFormat): Promise<void> {
     const entryIds = await readListEntryIds(database, list.id);
-    const entries = entryIds.map((id) => dictionary.entries.findById(id) ?? createAbsentEntry(id));
+    const entries = entryIds.map((id) => dictionary.entries.findByIdOrPlaceholder(id));
     const { fileName, text } = exportList(list.name, entries, format);
     await sharing.exportTextFile(fileName, text);
   }

@@ -1,4 +1,4 @@
-import type { Task } from './task';
+import type { Task } from '@/src/device/task';
 
 /** A state of a left-to-right hidden Markov model. It lasts one frame or more. */
 export interface ChainState {

@@ -1,3 +1,4 @@
+import { runTaskInSlices, type Task } from '@/src/device/task';
 import type { Tone } from '@/src/pinyin/reading';
 import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
@@ -11,7 +12,6 @@ import { segmentSyllables } from './segmentSyllables';
 import { hasWrongSyllableCount } from './syllableCount';
 import { extractSyllablePitches } from './syllablePitch';
 import { findSignalProblem, type TakeProblem } from './takeProblem';
-import { runTaskInSlices, type Task } from './task';
 import { extractToneFeatures } from './toneFeatures';
 import { FITTED_TONE_MODEL, getEntryLength, type ToneModel } from './toneModel';
 import { decideVerdict, inferSpokenTone, MAX_JUDGED_SYLLABLES, type ToneVerdict } from './verdict';

@@ -1,7 +1,8 @@
+import type { Task } from '@/src/device/task';
+
 import type { Frames } from './measureFrames';
 import { predictProbabilities, type Network } from './network';
 import { PHONE_CLASSES, PHONE_GROUPS, type PhoneClass, type PhoneGroup } from './phoneClasses';
-import type { Task } from './task';
 import { getFrameStride } from './units';
 
 /** For each phone class and group, its log probability in each frame. */

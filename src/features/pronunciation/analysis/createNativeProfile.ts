@@ -1,3 +1,4 @@
+import { runTaskSync } from '@/src/device/task';
 import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
 import { classifyPhones } from './classifyPhones';
@@ -7,7 +8,6 @@ import type { NativeProfile } from './nativeProfile';
 import { summarizePitch } from './pitchSummary';
 import { segmentSyllables } from './segmentSyllables';
 import { extractSyllablePitches } from './syllablePitch';
-import { runTaskSync } from './task';
 import { FITTED_TONE_MODEL } from './toneModel';
 import { isVoiced, trackPitch } from './trackPitch';
 import { hertzToSemitones, semitonesToHertz } from './units';

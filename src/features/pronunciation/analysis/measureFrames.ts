@@ -1,4 +1,5 @@
-import type { Task } from './task';
+import type { Task } from '@/src/device/task';
+
 import { createPitchTrackingTask, VOICE_SAMPLE_RATE, type PitchTrack } from './trackPitch';
 import { FRAME_SECONDS } from './units';
 import { filterAudio, resampleByAveraging } from '../signal/filterAudio';

@@ -1,8 +1,9 @@
+import type { Task } from '@/src/device/task';
+
 import { alignStates, type ChainState } from './alignStates';
 import type { PhoneScores } from './classifyPhones';
 import { getSyllablePhones } from './phoneClasses';
 import type { FrameSpan } from './syllablePitch';
-import type { Task } from './task';
 
 export interface Segmentation {
   initials: FrameSpan[];

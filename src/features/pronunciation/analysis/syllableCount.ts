@@ -1,10 +1,11 @@
+import type { Task } from '@/src/device/task';
+
 import type { PhoneScores } from './classifyPhones';
 import type { Frames } from './measureFrames';
 import { predictProbabilities, type Network } from './network';
 import { getSyllablePhones } from './phoneClasses';
 import { scoreSyllableCounts, type Segmentation } from './segmentSyllables';
 import type { FrameSpan } from './syllablePitch';
-import type { Task } from './task';
 import { isVoiced } from './trackPitch';
 import { MAX_JUDGED_SYLLABLES } from './verdict';
 import { clamp, computeSum, interpolateAt } from '../signal/statistics';

@@ -1,10 +1,11 @@
+import { runTaskSync, type Task } from '@/src/device/task';
+
 import {
   findPitchCandidates,
   PITCH_SAMPLE_RATE,
   WINDOW_LENGTH,
   type PitchCandidate,
 } from './pitchCandidates';
-import { runTaskSync, type Task } from './task';
 import { FRAME_SECONDS, getFrameStride } from './units';
 import { filterAudio, resampleByAveraging } from '../signal/filterAudio';
 import { measureLevels } from '../signal/measureLevels';

@@ -3,14 +3,13 @@ import { queryJsonArray } from '@/src/device/database/queryJsonArray';
 import type { Device } from '@/src/device/device';
 import { deleteOtherFiles } from '@/src/device/files/deleteOtherFiles';
 
+import { MAX_RANGE_TAKES } from '../analysis/pitchRange';
 import type { PitchSummary } from '../analysis/pitchSummary';
 import { getDurationMs, type PcmAudio } from '../signal/pcmAudio';
 import { encodeWav } from '../signal/wav';
 
 export const MAX_TAKES_PER_ENTRY = 5;
 const RECORDINGS_DIRECTORY = 'recordings';
-/** The learner's pitch range comes from this many of their latest takes. */
-const PITCH_HISTORY_LENGTH = 60;
 
 type TakeDevice = Pick<Device, 'database' | 'files'>;
 
@@ -50,7 +49,7 @@ export function readEarlierPitchSummaries(
          AND coalesce(rowid < (SELECT rowid FROM recordings WHERE id = ?), true)
        ORDER BY rowid DESC LIMIT ?
      )`,
-    [takeId, PITCH_HISTORY_LENGTH],
+    [takeId, MAX_RANGE_TAKES],
   );
 }
 

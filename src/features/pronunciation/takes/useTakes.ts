@@ -13,6 +13,7 @@ import {
   saveTake,
   type Take,
 } from './takeStorage';
+import { acceptSandhiVariants } from '../acceptSandhiVariants';
 import { analyzeTake, type TakeAnalysis } from '../analysis/analyzeTake';
 import { computeWaveform } from '../signal/computeWaveform';
 import type { PcmAudio } from '../signal/pcmAudio';
@@ -30,8 +31,10 @@ async function createTakeReport(
 ): Promise<TakeReport> {
   const earlierTakes = await readEarlierPitchSummaries(database, takeId);
   const syllables = getSpokenSyllables(entry.hanzi, entry.reading);
+  const { verdicts, ...analysis } = await analyzeTake({ audio, syllables, earlierTakes });
   return {
-    ...(await analyzeTake({ audio, syllables, earlierTakes })),
+    ...analysis,
+    verdicts: verdicts && acceptSandhiVariants(syllables, verdicts),
     waveform: computeWaveform(audio),
   };
 }

@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type Ref, useState } from 'react';
+
+const RESTING_DRAW_DISTANCE = 1;
+const SCROLLING_DRAW_DISTANCE = 250;
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+/** A FlashList that draws no rows beyond the screen until it is scrolled, so it opens sooner. */
+export function VirtualList<Item>({
+  onScroll,
+  ...listProps
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  const [isScrolled, setIsScrolled] = useState(false);
+  return (
+    <FlashList
+      drawDistance={isScrolled ? SCROLLING_DRAW_DISTANCE : RESTING_DRAW_DISTANCE}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      onScroll={(event) => {
+        setIsScrolled(event.nativeEvent.contentOffset.y > 0);
+        onScroll?.(event);
+      }}
+      {...listProps}
+    />
+  );
+}
