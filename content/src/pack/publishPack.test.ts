@@ -47,7 +47,7 @@ test('stores shards and deflates text in the archive', async () => {
 test('gives archived files a constant date', async () => {
   await publishFiles('full', { 'entries.pack': 'rows' });
   const archive = await JSZip.loadAsync(readOutput('full-7.zip'));
-  expect(archive.file('entries.pack').date.toISOString()).toBe('2000-01-01T00:00:00.000Z');
+  expect(archive.file('text.zip').date.toISOString()).toBe('2000-01-01T00:00:00.000Z');
 });
 
 test('lists the files of the free pack for the bundler', async () => {
