@@ -1,11 +1,4 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { App } from '@/app/App';
@@ -35,14 +28,18 @@ export async function createDeviceWithList(entryIds = FOOD_IDS) {
   return device;
 }
 
+function pressElement(element) {
+  return act(async () => void fireEvent.press(element, { nativeEvent: {} }));
+}
+
 export async function pressText(text) {
   const findLastMatch = () => screen.getAllByText(text).at(-1);
   await waitFor(() => expect(findLastMatch()).toBeEnabled());
-  await fireEventAsync.press(findLastMatch());
+  await pressElement(findLastMatch());
 }
 
 export async function pressLabel(label) {
-  await fireEventAsync.press((await screen.findAllByLabelText(label)).at(-1), { nativeEvent: {} });
+  await pressElement((await screen.findAllByLabelText(label)).at(-1));
 }
 
 export async function openEntry(query, visibleText) {

@@ -48,10 +48,11 @@ test('the archive is fetched in ranges and deleted afterwards', async () => {
 });
 
 test('a cut at any byte resumes from that byte', async () => {
-  const phone = await createUpgradeHarness();
+  const archive = await createSmallArchive();
   await fc.assert(
-    fc.asyncProperty(fc.nat(phone.backend.archive.length - 1), async (cutAtByte) => {
-      Object.assign(phone.backend, { cutAtByte, requestedOffsets: [] });
+    fc.asyncProperty(fc.nat(archive.length - 1), async (cutAtByte) => {
+      const phone = await createUpgradeHarness();
+      phone.backend.cutAtByte = cutAtByte;
       expect(await phone.retryDownload()).toMatchObject({ state: 'paused' });
       phone.backend.cutAtByte = Infinity;
       expect(await phone.retryDownload()).toEqual(INSTALLED);
