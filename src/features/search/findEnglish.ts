@@ -54,7 +54,8 @@ function findGlossPostings(
   );
 }
 
-function findWordPostings(index: SearchIndex, word: string): Uint32Array {
+/** Finds the entries whose senses hold `word` or one of its base forms. */
+export function findWordPostings(index: SearchIndex, word: string): Uint32Array {
   const baseFormPenalty = /(?:ed|ing)$/.test(word) ? VERB_FORM_PENALTY : BASE_FORM_PENALTY;
   return mergePostings(
     [word, ...index.findBaseForms(word)].map((form) => ({
@@ -106,4 +107,14 @@ function* findTiers(index: SearchIndex, words: readonly string[]): Generator<Can
 /** Finds entries whose senses hold all of `words`, then those where the last is half-typed. */
 export function findEnglish(index: SearchIndex, words: readonly string[]): Match[] {
   return words.length === 0 ? [] : collectMatches(findTiers(index, words));
+}
+
+/** Finds the entries that hold all of `words` as whole words and satisfy `isAccepted`. */
+export function findWholeEnglishWords(
+  index: SearchIndex,
+  words: readonly string[],
+  isAccepted: (posting: Posting) => boolean,
+): Match[] {
+  const [wholeWordTier] = findTiers(index, words);
+  return wholeWordTier ? collectMatches([{ ...wholeWordTier, isAccepted }]) : [];
 }

@@ -1,6 +1,7 @@
 import { isHanzi } from '@/src/pinyin/reading';
 import { hasTone, type TypedSymbol } from '@/src/pinyin/typedPinyin';
 
+import { findByKeywords } from './findByKeywords';
 import { findChinese, parseChinese } from './findChinese';
 import {
   findByEnglishTypo,
@@ -16,7 +17,7 @@ import { getCommonnessRank } from './posting';
 import type { SearchIndex } from './searchIndex';
 import type { ResultKind, SearchDirection } from './searchOutcome';
 import type { Match } from './sortMatches';
-import { splitSentence } from './splitSentence';
+import { getSplitCost, splitSentence } from './splitSentence';
 
 export interface MatchList {
   kind: ResultKind;
@@ -32,6 +33,8 @@ interface ParsedQuery {
 
 /** About the vocabulary of HSK 1 to 5. */
 const EVERYDAY_WORD_COUNT = 3000;
+/** Chinese sentences cost about 2 a letter. "Karaoke", split into 卡, 绕 and 可, costs 4. */
+const MAX_PINYIN_COST_PER_LETTER = 3.5;
 
 function parseQuery(index: SearchIndex, query: string, direction: SearchDirection): ParsedQuery {
   const text = normalizeText(query);
@@ -48,6 +51,12 @@ function findAsTyped(index: SearchIndex, { symbols, words }: ParsedQuery): Match
   // A tone mark makes lóng Pinyin. Café has one too, but matches no reading.
   if (chinese.length > 0 && symbols.some(hasTone)) return chinese;
   return mergeLanguages(chinese, findEnglish(index, words));
+}
+
+/** True when `split` cuts what may be English words into an improbable run of syllables. */
+function isSplitOfEnglish(split: readonly Match[], { symbols, words }: ParsedQuery): boolean {
+  if (words.length === 0 || split.length <= words.length || symbols.some(hasTone)) return false;
+  return getSplitCost(split) / symbols.length > MAX_PINYIN_COST_PER_LETTER;
 }
 
 function findAlternatives(index: SearchIndex, query: ParsedQuery): MatchList {
@@ -67,8 +76,12 @@ function findAlternatives(index: SearchIndex, query: ParsedQuery): MatchList {
   const isSlipLikelier =
     similarSounds.length > 0 ||
     corrections.some(({ posting }) => getCommonnessRank(posting) < EVERYDAY_WORD_COUNT);
-  if (split.matches.length > 0 && !isSlipLikelier) return split;
-  return { kind: 'close', matches: corrections };
+  const isPinyin = split.matches.length > 0 && !isSplitOfEnglish(split.matches, query);
+  if (isPinyin && !isSlipLikelier) return split;
+  return {
+    kind: 'close',
+    matches: corrections.length > 0 ? corrections : findByKeywords(index, words),
+  };
 }
 
 /** Finds and ranks the matches of `query` from the index alone, without reading any entry. */

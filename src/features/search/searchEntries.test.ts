@@ -34,6 +34,17 @@ test.each([
   expect(headwords).not.toContain(excluded);
 });
 
+test.each([
+  ['pineapple', '菠萝'],
+  ['lobster', '龙虾'],
+  ['yoga', '瑜伽'],
+  ['penguin', '企鹅'],
+  ['giraffe', '长颈鹿'],
+  ['hang2zhang3', '行长'],
+])('%s finds the everyday word %s', (query, expected) => {
+  expect(getHeadwords(searchEntries(full, query, 'auto'))[0]).toBe(expected);
+});
+
 test('the phrase filter applies before the row limit', () => {
   const rows = getRows(searchEntries(full, 'wo', 'auto', { phrasesOnly: true }));
   expect(rows.filter(({ entry }) => entry.isPhrase)).toHaveLength(MAX_ROW_COUNT);

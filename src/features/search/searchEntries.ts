@@ -3,7 +3,8 @@ import type { EntryTable } from '@/src/features/dictionary/entryTable';
 
 import { findMatches } from './findMatches';
 import { isBlank } from './normalizeText';
-import { getCommonnessRank, getMatchRank } from './posting';
+import { getCommonnessRank, type Posting } from './posting';
+import { promoteUnlocked } from './promoteUnlocked';
 import { restrictToPhrases, type SearchIndex } from './searchIndex';
 import { MAX_QUERY_LENGTH, type SearchDirection, type SearchOutcome } from './searchOutcome';
 import type { Match } from './sortMatches';
@@ -17,24 +18,11 @@ export interface SearchOptions {
   phrasesOnly?: boolean;
 }
 
-export function getMatchedEntry({ index, entries }: SearchSource, { posting }: Match): Entry {
+export function getMatchedEntry(
+  { index, entries }: SearchSource,
+  { posting }: Pick<Match, 'posting'>,
+): Entry {
   return entries.getByRow(index.rowIndexes[getCommonnessRank(posting)] ?? -1);
-}
-
-/** Matches of equal rank in one language trade positions, so that the unlocked ones lead. */
-function sortUnlockedFirst(source: SearchSource, matches: Match[]): Match[] {
-  const isLocked = (match: Match) => getMatchedEntry(source, match).isLocked;
-  const getGroupKey = ({ term, isWholeWord, posting }: Match) =>
-    `${term.language} ${isWholeWord} ${getMatchRank(posting)}`;
-  const groups = new Map<string, Match[]>();
-  for (const match of [
-    ...matches.filter((match) => !isLocked(match)),
-    ...matches.filter(isLocked),
-  ]) {
-    const key = getGroupKey(match);
-    groups.set(key, [...(groups.get(key) ?? []), match]);
-  }
-  return matches.map((match) => groups.get(getGroupKey(match))?.shift() ?? match);
 }
 
 export function searchEntries(
@@ -52,7 +40,9 @@ export function searchEntries(
   const { kind, matches } = findMatches(index, query, direction);
   if (matches.length === 0) return { kind: 'noMatches' };
 
-  const sortedMatches = kind === 'split' ? matches : sortUnlockedFirst(source, matches);
+  const isUnlocked = (posting: Posting) => !getMatchedEntry(source, { posting }).isLocked;
+  const sortedMatches =
+    kind === 'split' ? matches : promoteUnlocked(index, matches, { isUnlocked, phrasesOnly });
   const rows = sortedMatches.map((match) => ({
     entry: getMatchedEntry(source, match),
     term: match.term,

@@ -23,7 +23,7 @@ export interface SearchRow {
 /**
  * - `matches`: entries that match the query as typed, best first.
  * - `split`: the words of a sentence or of a run of Pinyin, in their order.
- * - `close`: entries that match the query as initials or after correcting one slip.
+ * - `close`: entries that match the query as initials, after correcting one slip, or in keywords.
  */
 export type ResultKind = 'matches' | 'split' | 'close';
 
