@@ -34,5 +34,11 @@ export function ActionTiles({ actions }: { actions: Action[] }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '25%', gap: 2, padding: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '25%',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
 });

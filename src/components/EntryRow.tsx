@@ -111,7 +111,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   headword: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.control },
   wrapping: { flexWrap: 'wrap' },
-  hanzi: { maxWidth: '100%' },
+  hanzi: { flexShrink: 0, maxWidth: '100%' },
   pinyin: { flexShrink: 1 },
   lockedSummary: { paddingRight: sizes.control },
   lock: { position: 'absolute', right: 0, width: sizes.control, alignItems: 'center' },

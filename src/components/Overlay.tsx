@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/src/theme/metrics';
 import { createStylesHook } from '@/src/theme/useColors';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
@@ -31,6 +32,7 @@ export function Overlay({ onClose, style, children }: OverlayProps) {
         {children}
         <ToastHost />
       </View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

@@ -24,6 +24,11 @@ const EMPTY_STATES = {
     title: 'No matches',
     message: 'Try Pinyin or English, or check the spelling.',
   },
+  noPhrases: {
+    icon: 'search',
+    title: 'No matches',
+    message: 'No phrase has that. Single words are in the Search tab.',
+  },
   tooLong: {
     icon: 'cut-outline',
     title: 'That search is too long',
@@ -54,7 +59,11 @@ export function SearchResults({ query, direction, phrasesOnly, children }: Searc
   if (outcome.kind === 'noMatches' || outcome.kind === 'tooLong') {
     return (
       <ScrollingContent>
-        <EmptyState {...EMPTY_STATES[outcome.kind]} />
+        <EmptyState
+          {...EMPTY_STATES[
+            phrasesOnly && outcome.kind === 'noMatches' ? 'noPhrases' : outcome.kind
+          ]}
+        />
       </ScrollingContent>
     );
   }

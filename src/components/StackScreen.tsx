@@ -7,6 +7,7 @@ import { layout } from '@/src/theme/layout';
 import { sizes, spacing } from '@/src/theme/metrics';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { MiniPlayer } from './MiniPlayer';
 
@@ -22,6 +23,8 @@ interface StackScreenProps {
   actions?: ReactNode;
   /** Stays at the bottom, within reach of the thumb. */
   footer?: ReactNode;
+  /** Change it when other buttons replace the footer's. */
+  footerKey?: string;
   /** For screens that the learner browses while a list plays. */
   showsMiniPlayer?: boolean;
   children?: ReactNode;
@@ -33,6 +36,7 @@ export function StackScreen({
   leaveButton = 'back',
   actions,
   footer,
+  footerKey,
   showsMiniPlayer,
   children,
 }: StackScreenProps) {
@@ -56,7 +60,12 @@ export function StackScreen({
         <View style={[layout.row, styles.actions]}>{actions}</View>
       </View>
       <View style={layout.fill}>{children}</View>
-      {footer && <View style={[layout.stack, styles.bar]}>{footer}</View>}
+      {footer && (
+        <View style={[layout.stack, styles.bar]}>
+          {footer}
+          <DoubleTapGuard key={footerKey} />
+        </View>
+      )}
       {showsMiniPlayer && <MiniPlayer />}
     </View>
   );

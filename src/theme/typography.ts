@@ -39,6 +39,7 @@ export const HANZI_LINE_HEIGHT_RATIO = 1.3;
 
 export const hanziSizes = {
   caption: 15,
+  compact: 18,
   small: 20,
   row: 24,
   tile: 28,
@@ -56,5 +57,6 @@ export function getHeadwordSize(hanzi: string): number {
 /** Large type follows the system text size less than body type does, so that it still fits. */
 export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= 40) return 1;
-  return fontSize >= 24 ? 1.25 : 2;
+  if (fontSize >= 30) return 1.25;
+  return fontSize >= 24 ? 1.5 : 2;
 }

@@ -100,3 +100,11 @@ test('"Retry missed" asks only the missed questions', async ({ page }) => {
   await pressButton(page, 'Retry missed');
   await expect(findText(page, `Question 1 of ${missedCount}`)).toBeVisible();
 });
+
+test('a double tap on "Show answer" does not grade the card', async ({ page }) => {
+  await importLists(page, ['水']);
+  await startReviewOn(page, 1);
+  await findButton(page, 'Show answer').dblclick({ position: { x: 300, y: 30 } });
+  await expect(findButton(page, /^Knew it/)).toBeVisible();
+  await expect(findText(page, 'New · 1 left')).toBeVisible();
+});

@@ -45,6 +45,15 @@ describe('Flashcards', () => {
     expect(await readCards(database)).toEqual([]);
   });
 
+  test('Simple mode resumes at the card where it was closed', async () => {
+    await startFlashcards('Simple');
+    await pressText('Next');
+    await pressLabel('Close');
+    await pressText('Flashcards');
+    await pressText('Flashcards Simple');
+    expect(await screen.findByText('2 of 3')).toBeVisible();
+  });
+
   test('locked entries are left out', async () => {
     await startFlashcards('Simple', { entryIds: ['图书馆:tu2shu1guan3', '水:shui3'] });
     expect(await screen.findByText('1 of 1')).toBeVisible();

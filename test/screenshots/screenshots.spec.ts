@@ -22,7 +22,7 @@ function applyFontScale(fontScale) {
 
   for (const animation of document.getAnimations())
     if (animation.id === 'fontScale') animation.cancel();
-  for (const element of document.querySelectorAll('[dir="auto"]')) {
+  for (const element of document.querySelectorAll('[dir="auto"], div[lang][dir]')) {
     const scale = Math.min(fontScale, findScaleLimit(element));
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scaled = {

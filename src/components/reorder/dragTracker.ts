@@ -1,3 +1,5 @@
+import { clamp } from '@/src/features/pronunciation/signal/statistics';
+
 /** The list scrolls while the dragged row is within this distance of an edge. */
 const EDGE_ZONE_HEIGHT = 40;
 const MAX_SCROLL_STEP = 24;
@@ -11,10 +13,6 @@ interface ListGeometry {
   rowCount: number;
   rowHeight: number;
   viewportHeight: number;
-}
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(value, maximum));
 }
 
 /** Follows one drag in a list of equal rows. Every `y` is relative to the viewport. */
@@ -55,7 +53,11 @@ export function createDragTracker() {
       const topOverlap = Math.min(rowTop - EDGE_ZONE_HEIGHT, 0);
       const bottomOverlap = Math.max(rowTop + rowHeight + EDGE_ZONE_HEIGHT - viewportHeight, 0);
       const step = clamp((topOverlap + bottomOverlap) / 4, -MAX_SCROLL_STEP, MAX_SCROLL_STEP);
-      const offset = clamp(scrollOffset + step, 0, rowCount * rowHeight - viewportHeight);
+      const offset = clamp(
+        scrollOffset + step,
+        0,
+        Math.max(rowCount * rowHeight - viewportHeight, 0),
+      );
       return offset === scrollOffset ? null : offset;
     },
   };

@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useUserDataMutation, useUserDataQuery } from '@/src/features/storage/useUserData';
-import { showToast } from '@/src/features/toast/toastStore';
+import { hideToast, showToast, useToastStore } from '@/src/features/toast/toastStore';
 
 import {
   addListEntries,
@@ -39,6 +40,12 @@ export function useReorderListEntries(listId: string): (entryIds: string[]) => v
   };
 }
 
+function hideActionToastOnBlur(): () => void {
+  return () => {
+    if (useToastStore.getState().toast?.action) hideToast();
+  };
+}
+
 /** Removes entries and shows `message` with an Undo button. */
 export function useRemoveListEntries(): (
   listId: string,
@@ -47,6 +54,8 @@ export function useRemoveListEntries(): (
 ) => void {
   const { mutate: removeEntries } = useUserDataMutation('lists', removeListEntries);
   const { mutate: restoreItems } = useUserDataMutation('lists', restoreListItems);
+  // On another screen, Undo would read as undoing something else.
+  useFocusEffect(hideActionToastOnBlur);
   return (listId, entryIds, message) =>
     removeEntries(
       { listId, entryIds },

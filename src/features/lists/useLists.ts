@@ -17,6 +17,14 @@ export function useLists() {
   return useUserDataQuery(['lists', 'summaries'], readLists);
 }
 
+/** Returns undefined while loading, and null when the list does not exist. */
+export function useList(listId: string) {
+  return useUserDataQuery(
+    ['lists', 'summary', listId],
+    async (database) => (await readLists(database)).find(({ id }) => id === listId) ?? null,
+  );
+}
+
 /** Creates all the lists or none, and returns their ids. */
 export function useCreateLists() {
   const { createUuid } = useDevice();

@@ -47,7 +47,8 @@ export function describeTake(
     return [
       {
         kind: 'info',
-        message: "We can't tell for sure. Try again a little slower, with fuller tones.",
+        message:
+          "We can't tell for sure. Try again: each take teaches us more of your pitch range.",
       },
     ];
   }

@@ -9,7 +9,7 @@ import { createPreferenceStore } from '@/src/features/storage/createPreferenceSt
 
 import { STUDY_MODE_IDS } from './studyModes';
 
-/** The last choices on the Study tab and in the quiz setup. */
+/** The last choices on the Study tab and in the quiz setup, and where Simple mode stopped. */
 export const {
   useStore: useStudyPreferences,
   load: loadStudyPreferences,
@@ -19,6 +19,7 @@ export const {
   z.object({
     source: z.string().catch(''),
     mode: z.enum(STUDY_MODE_IDS).catch('leitner'),
+    lastSimpleCard: z.object({ source: z.string(), entryId: z.string() }).nullable().catch(null),
     questionCount: z.literal(QUESTION_COUNTS).catch(10),
     secondsPerQuestion: z.literal(SECONDS_PER_QUESTION).catch(20),
     questionType: z.enum(QUESTION_TYPES).catch('zh-en'),

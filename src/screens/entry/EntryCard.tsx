@@ -73,15 +73,6 @@ export function EntryCard({
           </AppText>
         )}
       </View>
-      <Divider />
-      <SenseList senses={entry.senses} />
-      {tags.length > 0 && (
-        <View style={styles.tags}>
-          {tags.map((tag) => (
-            <Tag key={tag} label={tag} />
-          ))}
-        </View>
-      )}
       <View style={layout.wrappingRow}>
         <Button
           label="Play"
@@ -100,6 +91,15 @@ export function EntryCard({
       <AppText variant="hint" color="caption" style={styles.credit}>
         {details && describeAudio(entry, details)}
       </AppText>
+      <Divider />
+      <SenseList senses={entry.senses} />
+      {tags.length > 0 && (
+        <View style={styles.tags}>
+          {tags.map((tag) => (
+            <Tag key={tag} label={tag} />
+          ))}
+        </View>
+      )}
       {details?.usageNote !== undefined && <Notice kind="info" message={details.usageNote} />}
     </Card>
   );

@@ -36,6 +36,7 @@ export function FlashcardScreen({
   const playEntry = usePlayEntry();
   const [flipState, setFlipState] = useState({ key: cardKey, flipCount: 0 });
   if (flipState.key !== cardKey) setFlipState({ key: cardKey, flipCount: 0 });
+  const wasRevealed = flipState.flipCount > 0;
   const isFlipped = flipState.flipCount % 2 === 1;
 
   function flipCard() {
@@ -51,7 +52,8 @@ export function FlashcardScreen({
           title={title}
           leaveButton="close"
           actions={actions}
-          footer={renderFooter({ entry, wasRevealed: flipState.flipCount > 0, flipCard })}
+          footerKey={wasRevealed ? 'back' : 'front'}
+          footer={renderFooter({ entry, wasRevealed, flipCard })}
         >
           <View style={styles.content}>
             <View style={layout.row}>
@@ -67,7 +69,7 @@ export function FlashcardScreen({
               isFlipped={isFlipped}
               onFlip={flipCard}
               front={<CardFront entry={entry} />}
-              back={flipState.flipCount > 0 && <CardBack entry={entry} />}
+              back={wasRevealed && <CardBack entry={entry} />}
             />
           </View>
         </StackScreen>

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
@@ -8,8 +7,6 @@ import { type Box, getNextBox } from '@/src/features/flashcards/leitner';
 import { useColors } from '@/src/theme/useColors';
 
 export const GRADE_BUTTON_HEIGHT = 60;
-/** The button appears under the finger that tapped "Show answer", so it ignores a double tap. */
-const ENABLE_DELAY_MS = 300;
 
 interface GradeButtonProps {
   box: Box;
@@ -21,16 +18,8 @@ interface GradeButtonProps {
 export function GradeButton({ box, isKnown, onPress }: GradeButtonProps) {
   const colors = useColors();
   const color = isKnown ? 'success' : 'error';
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <RaisedPressable
-      disabled={!isEnabled}
       onPress={onPress}
       style={[
         styles.button,
@@ -48,5 +37,5 @@ export function GradeButton({ box, isKnown, onPress }: GradeButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, minHeight: GRADE_BUTTON_HEIGHT, opacity: 1 },
+  button: { flex: 1, minHeight: GRADE_BUTTON_HEIGHT },
 });

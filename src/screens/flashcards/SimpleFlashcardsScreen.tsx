@@ -1,10 +1,11 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
 import { EmptySourceScreen } from '@/src/components/EmptySourceScreen';
 import { formatPosition } from '@/src/components/formatCount';
+import { IconButton } from '@/src/components/IconButton';
 import { PlayButton } from '@/src/components/PlayButton';
+import { updateStudyPreferences, useStudyPreferences } from '@/src/features/study/studyPreferences';
 import { useSourceName, useStudySession } from '@/src/features/study/useStudySource';
 import { layout } from '@/src/theme/layout';
 
@@ -12,19 +13,33 @@ import { FlashcardScreen } from './FlashcardScreen';
 import type { ScreenProps } from '../routes';
 
 export function SimpleFlashcardsScreen({ route, navigation }: ScreenProps<'SimpleFlashcards'>) {
-  const title = useSourceName(route.params.source);
-  const entryIds = useStudySession(route.params.source, (sourceIds) => sourceIds);
-  const [index, setIndex] = useState(0);
+  const { source } = route.params;
+  const title = useSourceName(source);
+  const entryIds = useStudySession(source, (sourceIds) => sourceIds);
+  const lastCard = useStudyPreferences((preferences) => preferences.lastSimpleCard);
   if (!entryIds) return null;
+  const index = lastCard?.source === source ? Math.max(entryIds.indexOf(lastCard.entryId), 0) : 0;
   const entryId = entryIds[index];
   if (entryId === undefined) return <EmptySourceScreen title={title} />;
   const isLastCard = index === entryIds.length - 1;
+
+  function showCard(nextEntryId: string | undefined) {
+    if (nextEntryId === undefined) navigation.goBack();
+    updateStudyPreferences({
+      lastSimpleCard: nextEntryId === undefined ? null : { source, entryId: nextEntryId },
+    });
+  }
 
   return (
     <FlashcardScreen
       title={title}
       entryId={entryId}
       cardKey={index}
+      actions={
+        index > 0 && (
+          <IconButton icon="refresh" label="Start over" onPress={() => showCard(entryIds[0])} />
+        )
+      }
       progress={{
         fraction: (index + 1) / entryIds.length,
         label: formatPosition(index, entryIds.length),
@@ -34,14 +49,14 @@ export function SimpleFlashcardsScreen({ route, navigation }: ScreenProps<'Simpl
           <Button
             label="Previous"
             disabled={index === 0}
-            onPress={() => setIndex(index - 1)}
+            onPress={() => showCard(entryIds[index - 1])}
             style={layout.grow}
           />
           {wasRevealed && <PlayButton entry={entry} />}
           <Button
             label={isLastCard ? 'Finish' : 'Next'}
             kind="primary"
-            onPress={() => (isLastCard ? navigation.goBack() : setIndex(index + 1))}
+            onPress={() => showCard(entryIds[index + 1])}
             style={layout.grow}
           />
         </View>

@@ -21,7 +21,8 @@ import type { ScreenProps } from '../routes';
 export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
   const [text, setText] = useState('');
   const { state, previewText, previewFile, discardPreview } = useImportPreview();
-  const { mutate: createLists, isPending: isSaving, isSuccess: isSaved } = useCreateLists();
+  const { mutate: createLists, isPending: isSaving, data: savedListIds } = useCreateLists();
+  const isSaved = savedListIds !== undefined;
   const preview = state.phase === 'previewing' ? state.preview : undefined;
   const newLists =
     preview?.lists.map(({ name, entries }) => ({
@@ -31,8 +32,10 @@ export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
   const entryCount = newLists.flatMap((list) => list.entryIds).length;
 
   useEffect(() => {
-    if (isSaved) navigation.popTo('Tabs', { screen: 'Lists' });
-  }, [isSaved, navigation]);
+    const [listId, ...otherListIds] = savedListIds ?? [];
+    if (otherListIds.length > 0) navigation.popTo('Tabs', { screen: 'Lists' });
+    else if (listId) navigation.replace('ListDetail', { listId });
+  }, [savedListIds, navigation]);
 
   return (
     <StackScreen

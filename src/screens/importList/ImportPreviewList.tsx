@@ -61,7 +61,7 @@ export function ImportPreviewList({ preview: { lists, skippedRows } }: { preview
                 value: formatNumber(entries.length - lockedCount),
                 color: 'success',
               },
-              { label: 'Locked', value: formatNumber(lockedCount) },
+              ...(lockedCount > 0 ? [{ label: 'Locked', value: formatNumber(lockedCount) }] : []),
               { label: 'Skipped', value: formatNumber(skippedRows.length), color: 'error' },
             ]}
           />

@@ -12,7 +12,7 @@ import { StudyModeSheet } from '@/src/components/StudyModeSheet';
 import { useOpenPlaylist } from '@/src/components/useOpenPlaylist';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { useListEntryIds } from '@/src/features/lists/useListEntries';
-import { useLists } from '@/src/features/lists/useLists';
+import { useList } from '@/src/features/lists/useLists';
 
 import { ListEntries } from './ListEntries';
 import type { ScreenProps } from '../routes';
@@ -20,16 +20,14 @@ import type { ScreenProps } from '../routes';
 export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'>) {
   const { listId } = route.params;
   const { entries } = useDictionary();
-  const lists = useLists();
+  const list = useList(listId);
   const entryIds = useListEntryIds(listId);
   const openPlaylist = useOpenPlaylist();
   const [sheet, setSheet] = useState<'options' | 'flashcards' | null>(null);
-  const list = lists?.find(({ id }) => id === listId);
-  const isDeleted = lists !== undefined && !list;
 
   useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+    if (list === null) navigation.goBack();
+  }, [list, navigation]);
 
   if (!list || !entryIds) return <StackScreen title={list?.name ?? 'List'} />;
   const unlockedIds = entries.filterUnlockedIds(entryIds);

@@ -23,7 +23,9 @@ export function EssentialTile({ label, entry }: { label: string; entry: Entry })
 
   return (
     <RaisedPressable shape="tile" onPress={presentPhrase} style={[layout.halfWidth, styles.tile]}>
-      <AppText variant="button">{label}</AppText>
+      <AppText variant="button" maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
       <View style={styles.phrase}>
         <Icon name="volume-medium-outline" size={16} color="secondaryText" />
         <HanziText

@@ -12,6 +12,8 @@ import { spacing } from '@/src/theme/metrics';
 import { hanziSizes } from '@/src/theme/typography';
 import { createStylesHook } from '@/src/theme/useColors';
 
+import { useIsShortScreen } from './useIsShortScreen';
+
 /** `open` before the question is answered, and `other` for a choice that was neither picked nor right. */
 export type ChoiceMark = 'open' | 'right' | 'wrong' | 'other';
 
@@ -29,6 +31,8 @@ interface ChoiceButtonProps {
 
 export function ChoiceButton({ entry, showsChinese, mark, onPress }: ChoiceButtonProps) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
+  const phraseSize = isShortScreen ? hanziSizes.compact : hanziSizes.small;
   const icon = mark === 'right' || mark === 'wrong' ? MARK_ICONS[mark] : undefined;
   return (
     <RaisedPressable
@@ -44,11 +48,12 @@ export function ChoiceButton({ entry, showsChinese, mark, onPress }: ChoiceButto
             <HanziText
               hanzi={entry.hanzi}
               reading={entry.reading}
-              size={entry.isPhrase ? hanziSizes.small : hanziSizes.row}
+              size={entry.isPhrase ? phraseSize : hanziSizes.row}
               style={layout.shrink}
             />
             <PinyinText
               reading={entry.reading}
+              numberOfLines={isShortScreen && mark === 'open' ? 1 : undefined}
               variant="small"
               color="secondaryText"
               style={layout.shrink}

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
@@ -17,8 +17,7 @@ import { layout } from '@/src/theme/layout';
 import { radii, spacing } from '@/src/theme/metrics';
 import { hanziSizes } from '@/src/theme/typography';
 
-/** On a shorter screen the prompt shrinks, so that all four choices stay in view. */
-const MIN_HEIGHT_FOR_FULL_SIZE = 700;
+import { useIsShortScreen } from './useIsShortScreen';
 
 const INSTRUCTIONS: Record<QuestionType, string> = {
   'zh-en': 'What does this mean?',
@@ -55,10 +54,10 @@ export function PromptCard(props: PromptCardProps) {
 
 function Prompt({ answer, questionType, response }: PromptCardProps) {
   const playEntry = usePlayEntry();
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   if (questionType === 'en-zh') {
     return (
-      <AppText variant="statistic" isCentered>
+      <AppText variant={isShortScreen && answer.isPhrase ? 'heading' : 'statistic'} isCentered>
         {maskHanzi(answer.senses[0])}
       </AppText>
     );
@@ -75,13 +74,13 @@ function Prompt({ answer, questionType, response }: PromptCardProps) {
       />
     );
   }
-  if (height >= MIN_HEIGHT_FOR_FULL_SIZE) return <Headword entry={answer} isCentered />;
+  if (!isShortScreen) return <Headword entry={answer} isCentered />;
   return (
     <>
       <HanziText
         hanzi={answer.hanzi}
         reading={answer.reading}
-        size={answer.hanzi.length > 5 ? hanziSizes.tile : hanziSizes.large}
+        size={answer.hanzi.length > 5 ? hanziSizes.small : hanziSizes.large}
         isCentered
       />
       <PinyinText reading={answer.reading} color="secondaryText" isCentered />

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DoubleTapGuard } from '@/src/components/DoubleTapGuard';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { useIsAppActive } from '@/src/device/useIsAppActive';
 import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
@@ -13,6 +14,7 @@ import { spacing } from '@/src/theme/metrics';
 import { ChoiceButton, type ChoiceMark } from './ChoiceButton';
 import { CountdownBar } from './CountdownBar';
 import { PromptCard } from './PromptCard';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface QuestionViewProps {
   question: Question;
@@ -31,6 +33,7 @@ export function QuestionView({
 }: QuestionViewProps) {
   const { questionType, secondsPerQuestion } = options;
   const playEntry = usePlayEntry();
+  const isShortScreen = useIsShortScreen();
   const isAppActive = useIsAppActive();
   const [isPromptPlaying, setIsPromptPlaying] = useState(questionType === 'audio');
   const limitMs = secondsPerQuestion === null ? null : secondsPerQuestion * 1000;
@@ -52,6 +55,11 @@ export function QuestionView({
     return choiceId === response.chosenId ? 'wrong' : 'other';
   }
 
+  // Once answered, a short screen drops the unrelated phrases to make room for the Next button.
+  const shownChoices = choices.filter(
+    (choice) => !(isShortScreen && answer.isPhrase && getMark(choice.id) === 'other'),
+  );
+
   return (
     <>
       {limitMs !== null && (
@@ -59,7 +67,7 @@ export function QuestionView({
       )}
       <ScrollingContent contentContainerStyle={styles.content}>
         <PromptCard answer={answer} questionType={questionType} response={response} />
-        {choices.map((choice) => (
+        {shownChoices.map((choice) => (
           <ChoiceButton
             key={choice.id}
             entry={choice}
@@ -69,6 +77,7 @@ export function QuestionView({
           />
         ))}
       </ScrollingContent>
+      <DoubleTapGuard />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { useStudySession } from '@/src/features/study/useStudySource';
 
 import { QuestionView } from './QuestionView';
 import type { ScreenProps } from '../routes';
+import { useIsShortScreen } from './useIsShortScreen';
 
 export function QuizScreen(screenProps: ScreenProps<'Quiz'>) {
   const { source, questionCount, questionType } = screenProps.route.params;
@@ -33,6 +34,7 @@ function Quiz({ questions, route, navigation }: ScreenProps<'Quiz'> & { question
     options,
   );
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const isShortScreen = useIsShortScreen();
   const question = questions[session.questionIndex];
   const response = session.responses[session.questionIndex];
   const isComplete = isQuizComplete(session);
@@ -50,7 +52,9 @@ function Quiz({ questions, route, navigation }: ScreenProps<'Quiz'> & { question
             onPress={() => finishQuiz((resultId) => navigation.replace('QuizResult', { resultId }))}
           />
         ) : (
-          <Button label="Next" kind="primary" disabled={!response} onPress={showNextQuestion} />
+          (response || !isShortScreen) && (
+            <Button label="Next" kind="primary" disabled={!response} onPress={showNextQuestion} />
+          )
         )
       }
     >

@@ -68,6 +68,8 @@ export async function importLists(page, lines) {
     await fileChooser
   ).setFiles({ name: 'words.txt', mimeType: 'text/plain', buffer: Buffer.from(lines.join('\n')) });
   await pressButton(page, /^Save /);
+  await page.waitForURL(/lists/);
+  await page.goto('/lists');
   await expect(findByTestId(page, 'list-row').first()).toBeVisible();
 }
 

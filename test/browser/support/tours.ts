@@ -147,6 +147,8 @@ export const TOURS = {
     await pressButton(page, 'Preview');
     await visit('import-preview');
     await pressButton(page, /^Save /);
+    await expect(findButton(page, 'Play list')).toBeVisible();
+    await pressButton(page, 'Back');
     await pressButton(page, 'New list');
     await nameList(page, 'A very long name for the trip to Taiwan');
     await visit('tab');
@@ -228,6 +230,14 @@ export const TOURS = {
     await pressButton(page, 'Start quiz');
     await pressButton(page, 'Close');
     await visit('leave');
+    await page.goto('/phrases/transport');
+    await pressButton(page, 'Study');
+    await pressButton(page, /^Quiz/);
+    await chooseOption(page, /^English/);
+    await takeQuiz(
+      page,
+      async (questionIndex, phase) => questionIndex === 0 && visit(`phrase-${phase}`),
+    );
   },
 
   async history(page, visit) {
