@@ -1,27 +1,15 @@
-import { readFile } from 'node:fs/promises';
-
 import { filterAudio } from '@/src/features/pronunciation/signal/filterAudio';
 import { normalizeLoudness } from '@/src/features/pronunciation/signal/normalizeLoudness';
 import type { PcmAudio } from '@/src/features/pronunciation/signal/pcmAudio';
 import { resampleAudio } from '@/src/features/pronunciation/signal/resampleAudio';
 import { trimSilence } from '@/src/features/pronunciation/signal/trimSilence';
-import { decodeWav } from '@/src/features/pronunciation/signal/wav';
 
-import { decodeMp3 } from './decodeMp3';
+import { decodeAudioFile } from './decodeAudioFile';
 
 export const CLIP_SAMPLE_RATE = 22_050;
 
 /** Rumble below this frequency would count as speech when silence is trimmed. */
 const RUMBLE_CUTOFF_HZ = 70;
-
-async function decodeAudioFile(file: string): Promise<PcmAudio> {
-  const bytes = await readFile(file);
-  try {
-    return file.endsWith('.wav') ? decodeWav(bytes) : await decodeMp3(bytes);
-  } catch (error) {
-    throw new Error(`Cannot decode recording ${file}: ${String(error)}`, { cause: error });
-  }
-}
 
 /** Returns an MP3 or WAV file trimmed, levelled and at CLIP_SAMPLE_RATE. Throws if it is silent. */
 export async function loadRecording(file: string): Promise<PcmAudio> {
