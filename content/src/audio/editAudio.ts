@@ -17,11 +17,15 @@ export function applyEnvelope(
   envelope: { fadeInSeconds: number; fadeOutSeconds: number; gainDb?: number },
 ): PcmAudio {
   const gain = decibelsToGain(envelope.gainDb ?? 0);
-  const getGain = (index: number) =>
-    gain *
-    getFadeGain(index / (envelope.fadeInSeconds * sampleRate)) *
-    getFadeGain((samples.length - 1 - index) / (envelope.fadeOutSeconds * sampleRate));
-  return { samples: samples.map((sample, index) => sample * getGain(index)), sampleRate };
+  const fadeInLength = envelope.fadeInSeconds * sampleRate;
+  const fadeOutLength = envelope.fadeOutSeconds * sampleRate;
+  const output = samples.slice();
+  for (let index = 0; index < output.length; index++) {
+    const fadeInGain = getFadeGain(index / fadeInLength);
+    const fadeOutGain = getFadeGain((output.length - 1 - index) / fadeOutLength);
+    output[index]! *= gain * fadeInGain * fadeOutGain;
+  }
+  return { samples: output, sampleRate };
 }
 
 /** Returns the part of `audio` between two fractions (0 to 1) of its length. */
@@ -41,7 +45,9 @@ export function concatenateAudio(segments: readonly AudioSegment[], sampleRate: 
   });
   const samples = new Float32Array(endIndex);
   for (const { audio, startIndex } of placements) {
-    audio.samples.forEach((sample, index) => (samples[startIndex + index]! += sample));
+    for (let index = 0; index < audio.samples.length; index++) {
+      samples[startIndex + index]! += audio.samples[index]!;
+    }
   }
   return { samples, sampleRate };
 }

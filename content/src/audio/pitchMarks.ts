@@ -14,10 +14,16 @@ export interface PitchMark {
 }
 
 function findPeakPosition(samples: Float32Array): number {
-  return samples.reduce(
-    (peak, sample, index) => (Math.abs(sample) > Math.abs(samples[peak] ?? 0) ? index : peak),
-    0,
-  );
+  let peak = 0;
+  for (let index = 1; index < samples.length; index++) {
+    if (Math.abs(samples[index]!) > Math.abs(samples[peak]!)) peak = index;
+  }
+  return peak;
+}
+
+/** Returns 0 outside `samples`. An out-of-bounds read would deoptimize the caller's loop. */
+function getSample(samples: Float32Array, index: number): number {
+  return index >= 0 && index < samples.length ? samples[index]! : 0;
 }
 
 /** Returns the offset near `period`, which may be negative, at which the waveform repeats best. */
@@ -29,9 +35,9 @@ function findCycleOffset(samples: Float32Array, position: number, period: number
     let product = 0;
     let energy = 0;
     for (let index = position - radius; index <= position + radius; index++) {
-      const shiftedSample = samples[index + offset] ?? 0;
-      product += (samples[index] ?? 0) * shiftedSample;
-      energy += shiftedSample ** 2;
+      const shiftedSample = getSample(samples, index + offset);
+      product += getSample(samples, index) * shiftedSample;
+      energy += shiftedSample * shiftedSample;
     }
     const correlation = product / Math.sqrt(energy);
     if (correlation > best.correlation) best = { offset, correlation };

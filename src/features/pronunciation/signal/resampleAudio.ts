@@ -18,26 +18,42 @@ function createKernel(cutoff: number, radius: number, offset: number): Float32Ar
   return kernel.map((weight) => weight / sum);
 }
 
+const kernelsByCutoff = new Map<number, Float32Array[]>();
+
+/** Returns the kernel of each phase. Memoized, because a corpus has only a few sample rates. */
+function getKernels(cutoff: number): Float32Array[] {
+  const radius = Math.ceil(ZERO_CROSSING_COUNT / cutoff);
+  const kernels =
+    kernelsByCutoff.get(cutoff) ??
+    Array.from({ length: PHASE_COUNT }, (_, phase) =>
+      createKernel(cutoff, radius, phase / PHASE_COUNT),
+    );
+  kernelsByCutoff.set(cutoff, kernels);
+  return kernels;
+}
+
+/** `kernel` has an even length, so the loop is unrolled by two. */
+function applyKernel(kernel: Float32Array, input: Float32Array, start: number): number {
+  let sum = 0;
+  for (let tap = 0, count = kernel.length; tap < count; tap += 2) {
+    sum += kernel[tap]! * input[start + tap]! + kernel[tap + 1]! * input[start + tap + 1]!;
+  }
+  return sum;
+}
+
 /** Resamples at listening quality. Too slow for a take on a phone, and takes do not need it. */
 export function resampleAudio(audio: PcmAudio, sampleRate: number): PcmAudio {
   if (audio.sampleRate === sampleRate) return audio;
-  const input = audio.samples;
   const step = audio.sampleRate / sampleRate;
-  const cutoff = CUTOFF_FRACTION * Math.min(1, 1 / step);
-  const radius = Math.ceil(ZERO_CROSSING_COUNT / cutoff);
-  const kernels = new Array<Float32Array | undefined>(PHASE_COUNT);
-  const samples = new Float32Array(Math.round(input.length / step));
+  const kernels = getKernels(CUTOFF_FRACTION * Math.min(1, 1 / step));
+  const radius = kernels[0]!.length / 2;
+  const paddedInput = new Float32Array(audio.samples.length + 2 * radius);
+  paddedInput.set(audio.samples, radius - 1);
+  const samples = new Float32Array(Math.round(audio.samples.length / step));
   for (let index = 0; index < samples.length; index++) {
-    const center = Math.floor(index * step);
-    const phase = Math.floor((index * step - center) * PHASE_COUNT);
-    const kernel = (kernels[phase] ??= createKernel(cutoff, radius, phase / PHASE_COUNT));
-    const start = center - radius + 1;
-    const tapEnd = Math.min(kernel.length, input.length - start);
-    let sum = 0;
-    for (let tap = Math.max(0, -start); tap < tapEnd; tap++) {
-      sum += kernel[tap]! * input[start + tap]!;
-    }
-    samples[index] = sum;
+    const start = Math.floor(index * step);
+    const phase = Math.floor((index * step - start) * PHASE_COUNT);
+    samples[index] = applyKernel(kernels[phase]!, paddedInput, start);
   }
   return { samples, sampleRate };
 }
