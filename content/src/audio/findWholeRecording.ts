@@ -7,9 +7,13 @@ function hasSameReading(
   recording: IndexedRecording,
   syllables: readonly SpokenSyllable[],
 ): boolean {
-  const format = (items: readonly SpokenSyllable[]) =>
-    items.map(({ letters, dictionaryTone }) => letters + dictionaryTone).join('');
-  return format(recording.syllables) === format(syllables);
+  return (
+    recording.syllables.length === syllables.length &&
+    recording.syllables.every(({ letters, dictionaryTone }, index) => {
+      const expected = syllables[index]!;
+      return letters === expected.letters && dictionaryTone === expected.dictionaryTone;
+    })
+  );
 }
 
 /** Speakers vary in two ways that leave the meaning of a phrase unchanged. */

@@ -33,7 +33,7 @@ export function createRecordingIndex(
     .flatMap((recording) => {
       const reading = resolveReading(recording, getReadings);
       return reading
-        ? [{ ...recording, syllables: getSpokenSyllables(recording.text, reading) }]
+        ? [{ syllables: getSpokenSyllables(recording.text, reading), ...recording }]
         : [];
     })
     .sort((first, second) => first.voice.rank - second.voice.rank);

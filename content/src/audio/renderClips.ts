@@ -3,7 +3,7 @@ import path from 'node:path';
 import { type ClipPlan, listPlanRecordings } from './clipPlan';
 import type * as clipWorker from './clipWorker';
 import { selectPitchSamples } from './selectPitchSamples';
-import { awaitClips, runWithWorkers } from './workerPool';
+import { awaitClips, getClipWorkerCount, runWithWorkers } from './workerPool';
 import { fingerprintCode } from '../pack/fingerprintCode';
 import type { ContentSources, ProgressReporter } from '../sources/contentSources';
 
@@ -58,13 +58,20 @@ export async function renderClips(
   await sources.fetchRecordings([...recordings, ...pitchSamples.flatMap(({ samples }) => samples)]);
 
   const cache = await createCacheContext(options.cacheDirectory);
-  return runWithWorkers(WORKER_FILE, plans.length, async (workers: typeof clipWorker) => {
-    const speakerPitches = pitchSamples.map(async ({ speaker, samples }) => {
-      const files = samples.map(({ file }) => file);
-      return [speaker, await workers.measureSpeakerPitch(files, cache)] as const;
-    });
-    const pitchBySpeaker = new Map(await Promise.all(speakerPitches));
-    const clips = plans.map((plan) => workers.renderClip(createJob(plan, pitchBySpeaker), cache));
-    return awaitClips(clips, reportProgress);
-  });
+  return runWithWorkers(
+    {
+      file: WORKER_FILE,
+      methodNames: ['measureSpeakerPitch', 'renderClip'],
+      workerCount: getClipWorkerCount(plans.length),
+    },
+    async (workers: typeof clipWorker) => {
+      const speakerPitches = pitchSamples.map(async ({ speaker, samples }) => {
+        const files = samples.map(({ file }) => file);
+        return [speaker, await workers.measureSpeakerPitch(files, cache)] as const;
+      });
+      const pitchBySpeaker = new Map(await Promise.all(speakerPitches));
+      const clips = plans.map((plan) => workers.renderClip(createJob(plan, pitchBySpeaker), cache));
+      return awaitClips(clips, reportProgress);
+    },
+  );
 }

@@ -3,8 +3,9 @@ import path from 'node:path';
 
 import { check as isLocked, lock } from 'proper-lockfile';
 
-import type { PackId } from './encodePack';
+import { encodePack, type PackId } from './encodePack';
 import { fingerprintCode } from './fingerprintCode';
+import { loadSearchIndexFiles } from './loadSearchIndexFiles';
 import { isPackCurrent, publishPack } from './publishPack';
 import { renderPack } from './renderPack';
 import { FONTS_DIRECTORY } from '../fonts/fontFiles';
@@ -24,6 +25,7 @@ async function fingerprintInputs(sources: ContentSources): Promise<string> {
     await fingerprintCode('content/src/pack/buildPack.ts'),
     // Worker scripts are started by path, so they are not among the imports of this module.
     await fingerprintCode('content/src/audio/clipWorker.ts'),
+    await fingerprintCode('content/src/search/buildSearchIndex.ts'),
     hashDirectoryContents(path.join(REPOSITORY_ROOT, 'content/src'), /\.mjs$/),
     hashFile(path.join(REPOSITORY_ROOT, 'content/package.json')),
     hashDirectoryContents(FONTS_DIRECTORY),
@@ -58,12 +60,15 @@ export async function buildPack(options: {
   try {
     if (isPackCurrent(outputDirectory, packId, fingerprint)) return;
     if (packId === 'full') await sources.fetchAllRecordings();
-    reportProgress('rendering clips');
-    const pack = await renderPack(packId, content, {
-      sources,
-      cacheDirectory: CACHE_DIRECTORY,
-      reportProgress,
-    });
+    reportProgress('rendering clips and building the search index');
+    const [searchIndex, renderedPack] = await Promise.all([
+      loadSearchIndexFiles(
+        content.entries.map(({ plan, ...entry }) => entry),
+        fingerprint,
+      ),
+      renderPack(packId, content, { sources, cacheDirectory: CACHE_DIRECTORY, reportProgress }),
+    ]);
+    const pack = encodePack({ ...renderedPack, searchIndex });
     await publishPack(outputDirectory, pack, fingerprint);
     const elapsedSeconds = Math.round((performance.now() - startTime) / 1000);
     reportProgress(`built ${pack.manifest.entryCount} entries in ${elapsedSeconds} s`);

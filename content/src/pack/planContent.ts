@@ -5,15 +5,13 @@ import { planClip } from '../audio/planClip';
 import { createRecordingIndex } from '../audio/recordingIndex';
 import type { Cedict } from '../dictionary/cedict/loadCedict';
 import type { CompiledDictionary, CompiledEntry } from '../dictionary/compiledDictionary';
-import { buildSearchIndex } from '../search/buildSearchIndex';
 import type { Recording } from '../sources/contentSources';
 
-/** Everything that both packs are made from, before any audio is read. */
+/** The text and clip plans of both packs, before any audio is read. */
 export interface PlannedContent {
   entries: (CompiledEntry & { plan: ClipPlan })[];
   catalog: CompiledDictionary['catalog'];
   toneExamples: PlannedToneExample[];
-  searchIndex: ReturnType<typeof buildSearchIndex>;
 }
 
 export function planContent(
@@ -23,9 +21,8 @@ export function planContent(
 ): PlannedContent {
   const index = createRecordingIndex(recordings, createReadingLookup(entries, cedict));
   return {
-    entries: entries.map((entry) => ({ ...entry, plan: planClip(index, entry) })),
+    entries: entries.map((entry) => ({ plan: planClip(index, entry), ...entry })),
     catalog,
     toneExamples: planToneExamples(index),
-    searchIndex: buildSearchIndex(entries),
   };
 }

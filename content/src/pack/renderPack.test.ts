@@ -15,6 +15,7 @@ import {
 
 import { createRecordingScript } from './createRecordingScript';
 import { createDirectoryPackReader } from './directoryPackReader';
+import { encodePack } from './encodePack';
 import { createListRecord, readDetailedEntries } from './listEntries';
 import { publishPack } from './publishPack';
 import { renderPack } from './renderPack';
@@ -83,13 +84,16 @@ async function buildTestPack(
     entries: entries.map((entry) => ({ ...entry, plan: planClip(index, entry) })),
     catalog,
     toneExamples: planToneExamples(index),
-    searchIndex: { keys: '', postings: new Uint8Array() },
   };
   const sources = { recordings, fetchRecordings: async () => {} };
-  const pack = await renderPack(packId, content, {
+  const renderedPack = await renderPack(packId, content, {
     sources,
     cacheDirectory,
     reportProgress: () => {},
+  });
+  const pack = encodePack({
+    ...renderedPack,
+    searchIndex: { keys: '', postings: new Uint8Array() },
   });
   const outputDirectory = path.join(directory, 'packs');
   await publishPack(outputDirectory, pack, 'fingerprint');

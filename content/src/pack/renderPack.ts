@@ -1,6 +1,6 @@
 import type { Catalog } from '@/src/features/dictionary/catalog';
 
-import { type EncodedPack, encodePack, type PackId } from './encodePack';
+import type { PackContent, PackId } from './encodePack';
 import type { PlannedContent } from './planContent';
 import { createVoiceCredits } from './voiceCredits';
 import { listPlanRecordings, listPlanSpeakers } from '../audio/clipPlan';
@@ -17,18 +17,18 @@ function countFullEdition({ entries }: PlannedContent): Catalog['fullEdition'] {
   };
 }
 
-/** Renders the clips of the entries that the pack unlocks, and encodes the pack's files. */
+/** Renders the clips of the entries that the pack unlocks, and completes its catalog. */
 export async function renderPack(
   packId: PackId,
   content: PlannedContent,
   options: RenderOptions,
-): Promise<EncodedPack> {
-  const { entries, catalog, toneExamples, searchIndex } = content;
+): Promise<Omit<PackContent, 'searchIndex'>> {
+  const { entries, catalog, toneExamples } = content;
   const unlockedEntries = entries.filter(({ tier }) => packId === 'full' || tier === 'free');
   const plans = [...unlockedEntries, ...toneExamples].map(({ plan }) => plan);
   const clips = await renderClips(plans, options);
   const clipsByPlan = new Map(plans.map((plan, index) => [plan, clips[index]!]));
-  return encodePack({
+  return {
     id: packId,
     entries,
     audioByEntryId: new Map(
@@ -46,6 +46,5 @@ export async function renderPack(
       ...text,
       mp3: clipsByPlan.get(plan)!.mp3,
     })),
-    searchIndex,
-  });
+  };
 }

@@ -39,10 +39,8 @@ export function encodeSearchIndex(content: IndexContent): SearchIndexFiles {
     content.irregularFormLines,
     ...tables.map((table) => table.sortedKeys),
   ];
-  const integers = [
-    ...content.entries.map((entry) => entry.rowIndex),
-    ...tables.flatMap((table) => table.integers),
-  ];
+  const rowIndexes = content.entries.map((entry) => entry.rowIndex);
+  const integers = rowIndexes.concat(...tables.map((table) => table.integers));
   return {
     keys: sections.map((lines) => lines.join('\n')).join(SECTION_SEPARATOR),
     postings: new Uint8Array(Uint32Array.from(integers).buffer),

@@ -60,7 +60,9 @@ export function listSpellings(
 ): MatchSyllable[][] {
   const { hanzi, reading, traditionalForms, details } = entry;
   const main = createSpelling(hanzi, reading, citationTones);
-  const taiwan = createSpelling(hanzi, details.taiwanReading ?? reading, citationTones);
+  const taiwan = details.taiwanReading
+    ? createSpelling(hanzi, details.taiwanReading, citationTones)
+    : main;
   // Keyboards need "er" for the suffix 儿: yihuier.
   const fullErhua = main.map((syllable): MatchSyllable => {
     if (syllable.letters !== 'r') return syllable;

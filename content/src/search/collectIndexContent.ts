@@ -11,6 +11,7 @@ import { listEnglishKeys } from './englishKeys';
 import type { IndexKey } from './indexKey';
 import { measureTranslationShares } from './translationShares';
 import type { CompiledEntry } from '../dictionary/compiledDictionary';
+import { memoize } from '../dictionary/memoize';
 
 export interface IndexedEntry {
   rowIndex: number;
@@ -51,7 +52,11 @@ export function collectIndexContent(entries: readonly CompiledEntry[]): IndexCon
     .sort((first, second) => second.commonness - first.commonness);
   const rankedEntries = rankedRows.map(({ entry }) => entry);
   const { standardFormLines, irregularFormLines, britishSpellings } = buildWordForms(rankedEntries);
-  const lexicon = createLexicon(standardFormLines, irregularFormLines);
+  const { getStandardForm, findBaseForms } = createLexicon(standardFormLines, irregularFormLines);
+  const lexicon = {
+    getStandardForm: memoize(getStandardForm),
+    findBaseForms: memoize(findBaseForms),
+  };
   const getTranslationShare = measureTranslationShares(entries, lexicon);
   const citationTones = collectCitationTones(rankedEntries);
   const indexedEntries = rankedRows.map(({ entry, rowIndex }, commonnessRank) => {

@@ -138,7 +138,8 @@ export function listEnglishTerms(entry: CompiledEntry, lexicon: Lexicon): Englis
         penalty: term.penalty + sensePenalty + getIndexPenalty(PENALTIES.gloss, glossIndex),
       })),
     );
-    const noteWords = parseWords(lexicon, sense.match(/\([^)]*\)/g)?.join(' ') ?? '');
+    const notes = sense.match(/\([^)]*\)/g);
+    const noteWords = notes ? parseWords(lexicon, notes.join(' ')) : [];
     const noteTerms = getContentWords(noteWords)
       .filter((word) => !/\d/.test(word))
       .map((word) => ({

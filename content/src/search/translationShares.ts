@@ -50,6 +50,7 @@ export function measureTranslationShares(
     const [rarest = []] = requiredTokens
       .map((token) => occurrencesByToken.get(token) ?? [])
       .sort((first, second) => first.length - second.length);
+    if (requiredTokens.length === 1) return rarest.length;
     return rarest.filter(({ tokens }) => requiredTokens.every((token) => tokens.has(token))).length;
   }
 

@@ -57,6 +57,7 @@ export function readRecordingTables(sourcesDirectory: string): Recording[] {
     const voice = voices.find(({ name }) => `${labels.speaker} `.startsWith(`${name} `));
     if (!voice) throw new Error(`Speaker "${labels.speaker}" has no row in voices.tsv`);
     const file = path.join(sourcesDirectory, relativePath);
-    return [{ ...labels, file, kind, voice, decidedReading: readingsByPath.get(relativePath) }];
+    // With a leading spread, V8 gives each object its own hidden class, which slows every reader.
+    return [{ file, kind, voice, decidedReading: readingsByPath.get(relativePath), ...labels }];
   });
 }

@@ -8,7 +8,7 @@ import type * as judgeWorker from './judgeWorker';
 import type { ProgressReporter, Recording } from '../../sources/contentSources';
 import type { RecordingIndex } from '../recordingIndex';
 import { selectPitchSamples } from '../selectPitchSamples';
-import { awaitClips, runWithWorkers } from '../workerPool';
+import { awaitClips, getClipWorkerCount, runWithWorkers } from '../workerPool';
 
 const WORKER_FILE = path.join(__dirname, 'judgeWorker.ts');
 
@@ -32,28 +32,35 @@ export function judgeRecordings<Request extends JudgeRequest>(
     .flat()
     .filter((item) => !item.decidedReading);
 
-  return runWithWorkers(WORKER_FILE, requests.length, async (workers: typeof judgeWorker) => {
-    const summariesBySpeaker = new Map<string, PitchSummary[]>();
-    for (const speaker of new Set(requests.map(({ recording }) => recording.speaker))) {
-      const samples = selectPitchSamples(
-        labelledRecordings.filter((item) => item.speaker === speaker),
-      );
-      const analyses = await Promise.all(
-        samples.map(({ file, syllables }) =>
-          workers.judgeFile(file, { syllables, earlierTakes: [] }),
-        ),
-      );
-      summariesBySpeaker.set(
-        speaker,
-        analyses.flatMap(({ pitchSummary }) => pitchSummary ?? []),
-      );
-    }
-    const results = requests.map(async (request) => {
-      const { recording, syllables } = request;
-      const earlierTakes = summariesBySpeaker.get(recording.speaker) ?? [];
-      const { verdicts } = await workers.judgeFile(recording.file, { syllables, earlierTakes });
-      return { ...request, verdicts: verdicts ?? [] };
-    });
-    return awaitClips(results, reportProgress);
-  });
+  return runWithWorkers(
+    {
+      file: WORKER_FILE,
+      methodNames: ['judgeFile'],
+      workerCount: getClipWorkerCount(requests.length),
+    },
+    async (workers: typeof judgeWorker) => {
+      const summariesBySpeaker = new Map<string, PitchSummary[]>();
+      for (const speaker of new Set(requests.map(({ recording }) => recording.speaker))) {
+        const samples = selectPitchSamples(
+          labelledRecordings.filter((item) => item.speaker === speaker),
+        );
+        const analyses = await Promise.all(
+          samples.map(({ file, syllables }) =>
+            workers.judgeFile(file, { syllables, earlierTakes: [] }),
+          ),
+        );
+        summariesBySpeaker.set(
+          speaker,
+          analyses.flatMap(({ pitchSummary }) => pitchSummary ?? []),
+        );
+      }
+      const results = requests.map(async (request) => {
+        const { recording, syllables } = request;
+        const earlierTakes = summariesBySpeaker.get(recording.speaker) ?? [];
+        const { verdicts } = await workers.judgeFile(recording.file, { syllables, earlierTakes });
+        return { ...request, verdicts: verdicts ?? [] };
+      });
+      return awaitClips(results, reportProgress);
+    },
+  );
 }

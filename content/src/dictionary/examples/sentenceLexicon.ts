@@ -1,5 +1,6 @@
 import { type Cedict, convertCedictPinyin } from '../cedict/loadCedict';
 import { addWordSpacing } from '../headwords/wordSpacing';
+import { memoize } from '../memoize';
 import { extractSenseStems } from '../senses/glosses';
 import { resolveSenses } from '../senses/resolveSenses';
 import type { WordIndex } from '../wordIndex';
@@ -82,14 +83,9 @@ function describeCedictWord(
 
 /** Returns a memoized lookup over the dictionary's entries and then the rest of CC-CEDICT. */
 export function createSentenceLexicon(wordIndex: WordIndex, cedict: Cedict): SentenceLexicon {
-  // Null marks a headword that has not been described yet.
-  const cache = new Map<string, LexiconWord | null | undefined>();
-  for (const hanzi of [...cedict.keys(), ...wordIndex.keys()]) cache.set(hanzi, null);
-  return (hanzi) => {
-    const cachedWord = cache.get(hanzi);
-    if (cachedWord !== null) return cachedWord;
-    const word = describeEntry(hanzi, wordIndex) ?? describeCedictWord(hanzi, cedict, wordIndex);
-    cache.set(hanzi, word);
-    return word;
-  };
+  const describeWord = memoize(
+    (hanzi: string) =>
+      describeEntry(hanzi, wordIndex) ?? describeCedictWord(hanzi, cedict, wordIndex),
+  );
+  return (hanzi) => (wordIndex.has(hanzi) || cedict.has(hanzi) ? describeWord(hanzi) : undefined);
 }
