@@ -5,6 +5,7 @@ import {
   findByTestId,
   findRows,
   findText,
+  FOOD_WORDS,
   importLists,
   nameList,
   openNewList,
@@ -13,7 +14,6 @@ import {
   readRowTexts,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { FOOD_WORDS } from './support/tours';
 
 test.use({ timezoneId: 'Asia/Shanghai' });
 

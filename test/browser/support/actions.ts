@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { readSounds } from './audioProbe';
 
+export const FOOD_WORDS = ['水', '茶', '咖啡', '米饭', '苹果', '吃', '喝', '买单', '朋友', '老师'];
+
 export function findButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).last();
 }

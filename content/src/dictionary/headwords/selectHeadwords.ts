@@ -14,7 +14,7 @@ import { type ContentTables, getRowId, indexRowsById } from '../tables/loadTable
 import type { HeadwordRow, WordKey } from '../tables/rowSchemas';
 
 /** The number of distinct headwords that keeps the full pack under 75 MB. */
-const HEADWORD_BUDGET = 17_415;
+const HEADWORD_BUDGET = 17_855;
 const COMMONEST_WORD_COUNT = 2500;
 const HSK_ADVANCED_LEVEL = 7;
 

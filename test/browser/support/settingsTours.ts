@@ -1,0 +1,49 @@
+import { expect } from '@playwright/test';
+
+import { findText, openEntry, pressButton } from './actions';
+
+export const SETTINGS_TOURS = {
+  async upgrade(page, visit) {
+    await openEntry(page, '图书馆:tu2shu1guan3');
+    await pressButton(page, 'Upgrade');
+    await visit('offer');
+    await pressButton(page, 'Restore purchases');
+    await visit('no-purchase');
+    await page.context().setOffline(true);
+    await visit('offline');
+    await page.context().setOffline(false);
+
+    let requestCount = 0;
+    const stalledRoute = new Promise((resolve) =>
+      page.route('**/*.zip', (route) => (++requestCount === 4 ? resolve(route) : route.continue())),
+    );
+    await pressButton(page, /^Buy for/);
+    const route = await stalledRoute;
+    await visit('downloading');
+    await route.abort();
+    await visit('paused');
+    await pressButton(page, 'Keep browsing');
+    await visit('banner');
+    await page.goto('/upgrade');
+    await expect(findText(page, 'Everything is unlocked')).toBeVisible({ timeout: 120_000 });
+    await visit('installed');
+  },
+
+  async settings(page, visit) {
+    await page.goto('/settings');
+    await expect(findText(page, 'Learning')).toBeVisible();
+    await visit('settings');
+    await pressButton(page, 'Delete my recordings');
+    await visit('delete-recordings');
+    await pressButton(page, 'Cancel');
+    await pressButton(page, /^Tone guide/);
+    await visit('tone-guide');
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Credits/);
+    await visit('credits');
+    await page.route('**/catalog*.pack', (route) => route.fulfill({ body: 'damaged' }));
+    await page.reload();
+    await expect(findText(page, 'Something went wrong')).toBeVisible();
+    await visit('recovery');
+  },
+};
