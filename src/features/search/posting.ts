@@ -22,7 +22,7 @@ const MAX_HEADWORD_LENGTH = 0xf;
 
 export const MAX_COMMONNESS_RANK = 0x7ffff;
 /** The highest grade in the index. It leaves room for the penalties that a query adds. */
-export const MAX_INDEXED_GRADE = 63;
+const MAX_INDEXED_GRADE = 63;
 
 export function encodePosting(fields: PostingFields): Posting {
   return (

@@ -2,7 +2,7 @@ import { containsHanzi } from '../characterSets';
 import { removeParentheticals, splitGlosses, splitLabel } from './glosses';
 
 /** The length that fits a flashcard and a result row. */
-export const MAX_FIRST_SENSE_LENGTH = 40;
+const MAX_FIRST_SENSE_LENGTH = 40;
 
 /** Chinese in a first sense would reveal a quiz answer. `(in 葡萄)` is exempt, as it is the sense. */
 function isShortEnough(text: string, maxLength = MAX_FIRST_SENSE_LENGTH): boolean {

@@ -4,9 +4,9 @@ import { clamp, computeMean, interpolateAt, roundToTenth } from '../signal/stati
 
 export type Contour = NativeProfile['contours'][number];
 
-export const CONTOUR_POINT_COUNT = 9;
+const CONTOUR_POINT_COUNT = 9;
 /** Contour points lie within this many semitones of the middle pitch. */
-export const CONTOUR_LIMIT_SEMITONES = 12;
+const CONTOUR_LIMIT_SEMITONES = 12;
 
 const SMOOTHING_RADIUS_FRAMES = 2;
 

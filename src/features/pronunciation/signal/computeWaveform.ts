@@ -1,7 +1,7 @@
 import { decibelsToGain, measureLevels } from './measureLevels';
 import type { PcmAudio } from './pcmAudio';
 
-export const WAVEFORM_BAR_COUNT = 40;
+const WAVEFORM_BAR_COUNT = 40;
 
 /** The tallest bar stands for at least this level, in dBFS, so that silence draws flat. */
 const MIN_FULL_HEIGHT_DB = -50;
