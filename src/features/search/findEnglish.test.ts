@@ -20,7 +20,7 @@ test.each([
   ['a superlative', 'biggest', '大'],
   ['a British spelling', 'colour', '颜色'],
   ['an inflected British spelling', 'neighbours', '邻居'],
-  ['a half-typed British spelling', 'neighbou', '邻居'],
+  ['a half-typed British spelling', 'humou', '幽默'],
   ['a British word', 'aubergines', '茄子'],
   ['a clipped word', 'fridge', '冰箱'],
   ['a contraction', 'you’re welcome', '不客气'],

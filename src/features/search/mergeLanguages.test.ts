@@ -20,7 +20,7 @@ test.each([
 });
 
 test.each([
-  ['can', '能'],
+  ['long', '长'],
   ['hen', '很'],
 ])('the likelier word leads for "%s"', (query, expected) => {
   expect(findHeadwords(query)[0]).toBe(expected);

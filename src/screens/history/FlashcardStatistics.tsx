@@ -7,7 +7,7 @@ import { BoxCounts } from '@/src/components/BoxCounts';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { EmptyState } from '@/src/components/EmptyState';
-import { formatCount } from '@/src/components/formatCount';
+import { formatCount, formatNumber } from '@/src/components/formatCount';
 import { forecastDueCards } from '@/src/features/flashcards/cardStatistics';
 import { useCards } from '@/src/features/flashcards/useCards';
 import { radii, spacing } from '@/src/theme/metrics';
@@ -59,7 +59,7 @@ export function FlashcardStatistics({ now }: { now: number }) {
                 style={styles.day}
               >
                 <AppText variant="tab" maxFontSizeMultiplier={1.1}>
-                  {cardCount}
+                  {formatNumber(cardCount)}
                 </AppText>
                 <View
                   style={[
