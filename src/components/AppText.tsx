@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/src/theme/colors';
 import {
@@ -8,7 +8,7 @@ import {
   type TextVariant,
   textVariants,
 } from '@/src/theme/typography';
-import { createStylesHook, useColors } from '@/src/theme/useColors';
+import { createStylesHook } from '@/src/theme/useColors';
 
 /** `accessibilityLanguage` selects VoiceOver's voice, and `lang` a browser screen reader's. */
 export const CHINESE_LANGUAGE_PROPS = { accessibilityLanguage: 'zh-CN', lang: 'zh-CN' };
@@ -21,6 +21,20 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+function tagHanziRuns(child: ReactNode): ReactNode {
+  if (typeof child !== 'string' || !HANZI_RUN_PATTERN.test(child)) return child;
+  // Splitting on a capturing pattern puts the matches at odd indexes.
+  return child.split(HANZI_RUN_PATTERN).map((run, index) =>
+    index % 2 === 0 ? (
+      run
+    ) : (
+      <Text key={index} style={styles.hanzi} {...CHINESE_LANGUAGE_PROPS}>
+        {run}
+      </Text>
+    ),
+  );
+}
+
 /** Text in the app's type. Chinese inside it gets the bundled font and a language tag. */
 export function AppText({
   variant = 'body',
@@ -30,36 +44,24 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps) {
-  const colors = useColors();
-  const styles = useStyles();
-
-  function tagHanziRuns(child: ReactNode): ReactNode {
-    if (typeof child !== 'string') return child;
-    // Splitting on a capturing pattern puts the matches at odd indexes.
-    return child.split(HANZI_RUN_PATTERN).map((run, index) =>
-      index % 2 === 0 ? (
-        run
-      ) : (
-        <Text key={index} style={styles.hanzi} {...CHINESE_LANGUAGE_PROPS}>
-          {run}
-        </Text>
-      ),
-    );
-  }
-
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(textVariants[variant].fontSize)}
-      style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...textProps}
     >
-      {Children.map(children, tagHanziRuns)}
+      {Array.isArray(children) ? Children.map(children, tagHanziRuns) : tagHanziRuns(children)}
     </Text>
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+const styles = StyleSheet.create({
   ...textVariants,
   hanzi: { fontFamily: fontFamilies.hanzi },
   centered: { textAlign: 'center' },
-}));
+});

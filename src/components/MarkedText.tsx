@@ -14,6 +14,7 @@ interface MarkedTextProps extends AppTextProps {
 
 export function MarkedText({ text, markedRanges = [], ...textProps }: MarkedTextProps) {
   const styles = useStyles();
+  if (markedRanges.length === 0) return <AppText {...textProps}>{text}</AppText>;
   return (
     <AppText {...textProps}>
       {markedRanges.flatMap(({ start, end }, index) => [

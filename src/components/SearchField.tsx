@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { layout } from '@/src/theme/layout';
@@ -7,28 +7,27 @@ import { FlatPressable } from './FlatPressable';
 import { Icon } from './Icon';
 import { TextField } from './TextField';
 
-const DEBOUNCE_MS = 150;
-
 interface SearchFieldProps {
   label: string;
   placeholder: string;
-  /** Called once typing has paused, and at once when the field is emptied. */
+  query: string;
   onQueryChange(query: string): void;
+  onFocus(): void;
 }
 
-export function SearchField({ label, placeholder, onQueryChange }: SearchFieldProps) {
+export function SearchField({
+  label,
+  placeholder,
+  query,
+  onQueryChange,
+  onFocus,
+}: SearchFieldProps) {
   const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => onQueryChange(text), text === '' ? 0 : DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text, onQueryChange]);
 
   function clearText() {
     inputRef.current?.clear();
     inputRef.current?.focus();
-    setText('');
+    onQueryChange('');
   }
 
   return (
@@ -42,9 +41,10 @@ export function SearchField({ label, placeholder, onQueryChange }: SearchFieldPr
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="search"
-      onChangeText={setText}
+      onChangeText={onQueryChange}
+      onFocus={onFocus}
       accessory={
-        text !== '' && (
+        query !== '' && (
           <FlatPressable aria-label="Clear search" onPress={clearText} style={layout.centered}>
             <Icon name="close-circle" color="caption" />
           </FlatPressable>

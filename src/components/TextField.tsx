@@ -19,7 +19,15 @@ export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLengt
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, icon, accessory, error, style, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  icon,
+  accessory,
+  error,
+  style,
+  onFocus,
+  ...inputProps
+}: TextFieldProps) {
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -33,7 +41,10 @@ export function TextField({ label, icon, accessory, error, style, ...inputProps 
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.caption}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, style]}
           {...inputProps}

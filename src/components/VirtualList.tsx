@@ -4,6 +4,8 @@ import { type Ref, useState } from 'react';
 const RESTING_DRAW_DISTANCE = 1;
 const SCROLLING_DRAW_DISTANCE = 250;
 const KEEP_SCROLL_OFFSET = { disabled: true };
+/** The default of two rows a batch lays the first screenful out six times. */
+const DRAW_IN_ONE_BATCH = { initialDrawBatchSize: 20 };
 
 /** A FlashList that draws no rows beyond the screen until it is scrolled, so it opens sooner. */
 export function VirtualList<Item>({
@@ -17,6 +19,7 @@ export function VirtualList<Item>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      overrideProps={DRAW_IN_ONE_BATCH}
       onScroll={(event) => {
         setIsScrolled(event.nativeEvent.contentOffset.y > 0);
         onScroll?.(event);

@@ -1,5 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useIsFocused, useTheme } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue } from 'react';
+import { View } from 'react-native';
+
+import { INVISIBLE_STYLE } from './invisibleStyle';
 
 /**
  * With `card`, a browser collapses covered screens, and their virtualised lists then measure every
@@ -8,11 +11,12 @@ import type { ReactElement } from 'react';
 export const STACK_PRESENTATION = 'transparentModal';
 
 function HiddenWhenCovered({ children }: { children: ReactElement }) {
-  const visibility = useIsFocused() ? undefined : 'hidden';
+  const backgroundColor = useTheme().colors.background;
+  const isFocused = useIsFocused();
+  // Hiding restyles every descendant, so it waits until the screen on top has been drawn.
+  const isVisible = useDeferredValue(isFocused) || isFocused;
   return (
-    <div style={{ display: 'flex', flex: 1, flexDirection: 'column', minHeight: 0, visibility }}>
-      {children}
-    </div>
+    <View style={[{ flex: 1, backgroundColor }, !isVisible && INVISIBLE_STYLE]}>{children}</View>
   );
 }
 

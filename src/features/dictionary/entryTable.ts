@@ -98,6 +98,11 @@ export class EntryTable {
     return entry;
   }
 
+  /** `entry` must come from this table. */
+  getRowIndex(entry: Entry): number {
+    return findLowerBound(this.lines, `${entry.id}\t`);
+  }
+
   getUnlockedIds(): ReadonlySet<string> {
     this.unlockedIds ??= new Set(extractUnlockedIds(this.lines));
     return this.unlockedIds;

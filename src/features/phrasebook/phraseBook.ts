@@ -43,7 +43,8 @@ export function findPhraseRegion(
   entry: Entry,
 ): Region | undefined {
   if (!entry.isPhrase) return undefined;
+  const rowIndex = entries.getRowIndex(entry);
   return (['mainland', 'taiwan'] as const).find((region) =>
-    catalog.regionalRows[region].some((row) => entries.getByRow(row).id === entry.id),
+    catalog.regionalRows[region].includes(rowIndex),
   );
 }

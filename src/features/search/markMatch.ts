@@ -30,6 +30,7 @@ interface SenseWord {
   forms: string[];
 }
 
+const WHOLE_WORD_SCORE = 2;
 const SENSE_WORD_PATTERN = /[\p{L}\p{N}]+(?:['’]\p{L}+)?/gu;
 const HANZI_PATTERN = /\p{Script=Han}/gu;
 
@@ -82,7 +83,7 @@ function findPartialRanges(senseWords: SenseWord[], queryWord: string): IndexRan
   });
 }
 
-/** `score` counts 2 for each of `queryWords` that `sense` holds whole, and 1 for a part. */
+/** Each of `queryWords` adds `WHOLE_WORD_SCORE` if `sense` holds it whole, and 1 for a part. */
 function markSense(lexicon: Lexicon, sense: string, queryWords: readonly string[]) {
   const senseWords = splitSense(lexicon, sense);
   const ranges: IndexRange[] = [];
@@ -94,7 +95,7 @@ function markSense(lexicon: Lexicon, sense: string, queryWords: readonly string[
       .map(({ text, start }) => ({ start, end: start + text.length }));
     const wordRanges =
       wholeRanges.length > 0 ? wholeRanges : findPartialRanges(senseWords, queryWord).slice(0, 1);
-    score += wholeRanges.length > 0 ? 2 : wordRanges.length;
+    score += wholeRanges.length > 0 ? WHOLE_WORD_SCORE : wordRanges.length;
     const isNew = ({ start, end }: IndexRange) =>
       ranges.every((range) => range.end <= start || range.start >= end);
     ranges.push(...wordRanges.filter(isNew));
@@ -103,10 +104,18 @@ function markSense(lexicon: Lexicon, sense: string, queryWords: readonly string[
 }
 
 function markEnglish(lexicon: Lexicon, senses: string[], words: readonly string[]): MatchMarks {
-  const best = senses
-    .map((sense, index) => ({ index, ...markSense(lexicon, sense, words) }))
-    .reduce((leader, candidate) => (candidate.score > leader.score ? candidate : leader));
-  return best.score > 0 ? { sense: { index: best.index, ranges: best.ranges } } : {};
+  const maxScore = WHOLE_WORD_SCORE * words.length;
+  let bestScore = 0;
+  let marks: MatchMarks = {};
+  for (const [index, sense] of senses.entries()) {
+    const { score, ranges } = markSense(lexicon, sense, words);
+    if (score > bestScore) {
+      bestScore = score;
+      marks = { sense: { index, ranges } };
+    }
+    if (score === maxScore) break;
+  }
+  return marks;
 }
 
 /** Finds what to highlight in `row`. It parses the row's senses, so call it for visible rows. */

@@ -1,17 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { formatEntryCount, formatNumber } from '@/src/components/formatCount';
 import { type Option, OptionRow } from '@/src/components/OptionRow';
-import { SearchField } from '@/src/components/SearchField';
-import { SearchResults } from '@/src/components/SearchResults';
+import { SearchPanel } from '@/src/components/SearchPanel';
+import { ListSectionHeader } from '@/src/components/Section';
 import { TabScreen } from '@/src/components/TabScreen';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { SearchDirection } from '@/src/features/search/searchOutcome';
-import { spacing } from '@/src/theme/metrics';
 
-import { RecentLookups } from './RecentLookups';
+import { useRecentEntries } from './useRecentEntries';
 
 const DIRECTIONS: Option<SearchDirection>[] = [
   { value: 'auto', label: 'Auto' },
@@ -30,39 +29,38 @@ const MIN_WIDTH_FOR_FULL_LABELS = 360;
 export function SearchScreen() {
   const { manifest, entries } = useDictionary();
   const { width, fontScale } = useWindowDimensions();
-  const [query, setQuery] = useState('');
+  const recent = useRecentEntries();
   const [direction, setDirection] = useState<SearchDirection>('auto');
   const lockedCount = entries.rowCount - manifest.entryCount;
 
+  const controls = (
+    <>
+      <OptionRow
+        label="Direction"
+        isCompact
+        options={
+          width / fontScale < MIN_WIDTH_FOR_FULL_LABELS ? ABBREVIATED_DIRECTIONS : DIRECTIONS
+        }
+        value={direction}
+        onChange={setDirection}
+      />
+      <AppText variant="hint" color="caption" maxFontSizeMultiplier={1.25}>
+        Searching {formatEntryCount(manifest.entryCount)}
+        {lockedCount > 0 && ` and ${formatNumber(lockedCount)} locked ones`}
+      </AppText>
+    </>
+  );
+
   return (
     <TabScreen title="Search">
-      <View style={styles.controls}>
-        <SearchField
-          label="Search the dictionary"
-          placeholder="汉字, Pinyin or English"
-          onQueryChange={setQuery}
-        />
-        <OptionRow
-          label="Direction"
-          isCompact
-          options={
-            width / fontScale < MIN_WIDTH_FOR_FULL_LABELS ? ABBREVIATED_DIRECTIONS : DIRECTIONS
-          }
-          value={direction}
-          onChange={setDirection}
-        />
-        <AppText variant="hint" color="caption" maxFontSizeMultiplier={1.25}>
-          Searching {formatEntryCount(manifest.entryCount)}
-          {lockedCount > 0 && ` and ${formatNumber(lockedCount)} locked ones`}
-        </AppText>
-      </View>
-      <SearchResults query={query} direction={direction}>
-        <RecentLookups />
-      </SearchResults>
+      <SearchPanel
+        label="Search the dictionary"
+        placeholder="汉字, Pinyin or English"
+        controls={controls}
+        direction={direction}
+        blankHeader={recent && <ListSectionHeader title={recent.title} />}
+        blankEntries={recent?.entries}
+      />
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.control, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-});

@@ -1,0 +1,111 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import type { Entry } from '@/src/features/dictionary/entry';
+import { markMatch } from '@/src/features/search/markMatch';
+import { searchEntries, type SearchSource } from '@/src/features/search/searchEntries';
+import {
+  MAX_QUERY_LENGTH,
+  type SearchDirection,
+  type SearchOutcome,
+  type SearchRow,
+} from '@/src/features/search/searchOutcome';
+import { layout } from '@/src/theme/layout';
+
+import { EmptyState } from './EmptyState';
+import { EntryRow } from './EntryRow';
+import { ListSectionHeader } from './Section';
+import { VirtualList } from './VirtualList';
+
+const RESULT_HEADINGS = { split: 'Word by word', close: 'Close matches' };
+
+const EMPTY_STATES = {
+  noMatches: {
+    icon: 'search',
+    title: 'No matches',
+    message: 'Try Pinyin or English, or check the spelling.',
+  },
+  noPhrases: {
+    icon: 'search',
+    title: 'No matches',
+    message: 'No phrase has that. Single words are in the Search tab.',
+  },
+  tooLong: {
+    icon: 'cut-outline',
+    title: 'That search is too long',
+    message: `Use ${MAX_QUERY_LENGTH} characters or fewer.`,
+  },
+} as const;
+
+export interface SearchResultListProps {
+  /** Undefined while the index loads. */
+  source: SearchSource | undefined;
+  query: string;
+  direction: SearchDirection;
+  phrasesOnly?: boolean;
+  /** Shown, with `blankEntries` below it, while the query is blank. */
+  blankHeader?: ReactElement;
+  blankEntries?: readonly Entry[];
+}
+
+type ListRow = SearchRow | { entry: Entry };
+
+/** Results are derived from the query while rendering, so old ones cannot replace newer ones. */
+export function SearchResultList({
+  source,
+  query,
+  direction,
+  phrasesOnly,
+  blankHeader,
+  blankEntries = [],
+}: SearchResultListProps) {
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, direction]);
+
+  if (!source) return null;
+  const outcome = searchEntries(source, query, direction, { phrasesOnly });
+  const matchedRows = 'rows' in outcome ? outcome.rows : [];
+
+  return (
+    <VirtualList<ListRow>
+      ref={listRef}
+      data={outcome.kind === 'empty' ? blankEntries.map((entry) => ({ entry })) : matchedRows}
+      ListHeaderComponent={
+        outcome.kind === 'empty' ? (
+          blankHeader
+        ) : (
+          <OutcomeHeader kind={outcome.kind} phrasesOnly={phrasesOnly} />
+        )
+      }
+      renderItem={({ item: row }) => (
+        <EntryRow
+          entry={row.entry}
+          marks={'term' in row ? markMatch(source.index, row) : undefined}
+          arrangement={phrasesOnly ? 'englishFirst' : 'chineseFirst'}
+        />
+      )}
+    />
+  );
+}
+
+function OutcomeHeader({
+  kind,
+  phrasesOnly,
+}: {
+  kind: Exclude<SearchOutcome['kind'], 'empty'>;
+  phrasesOnly?: boolean;
+}) {
+  if (kind === 'matches') return null;
+  if (kind === 'split' || kind === 'close') {
+    return <ListSectionHeader title={RESULT_HEADINGS[kind]} />;
+  }
+  return (
+    <View style={layout.screenContent}>
+      <EmptyState {...EMPTY_STATES[phrasesOnly && kind === 'noMatches' ? 'noPhrases' : kind]} />
+    </View>
+  );
+}
