@@ -172,6 +172,15 @@ describe('links', () => {
     expect(findMainEntry('问题').details.measureWords[0].gloss).toBe('general-purpose');
   });
 
+  test('every measure word says what it counts', () => {
+    const hasGenericGloss = ({ gloss }) => gloss === 'measure word';
+    expect(findIds((entry) => entry.details.measureWords.some(hasGenericGloss))).toEqual([]);
+  });
+
+  test('the measure word of a minor sense is not listed', () => {
+    expect(findMainEntry('词').details.measureWords.map(({ hanzi }) => hanzi)).not.toContain('首');
+  });
+
   test('every tile has a gloss', () => {
     expect(findIds((entry) => entry.details.components.some((tile) => tile.gloss === ''))).toEqual(
       [],

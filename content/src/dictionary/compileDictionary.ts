@@ -19,9 +19,10 @@ import { createWordIndex } from './wordIndex';
 /** Returns the entries in row order, without validating them. */
 export function compileEntries(
   tables: ContentTables,
-  cedict: Cedict,
+  sourceCedict: Cedict,
   sentencePairs: readonly SentencePair[] = [],
 ): CompiledEntry[] {
+  const cedict = correctReadings(sourceCedict, tables.readingCorrections);
   const words = compileWords(tables, cedict);
   const wordIndex = createWordIndex(words);
   const phrases = compilePhrases(tables.categories, wordIndex);
@@ -52,8 +53,7 @@ export async function compileDictionary({
   const tables = loadTables();
   const hasGlyph = loadGlyphCoverage();
   const sentencePairs = sourcesDirectory === null ? [] : readTatoeba(sourcesDirectory);
-  const cedict = correctReadings(await loadCedict(), tables.readingCorrections);
-  const entries = compileEntries(tables, cedict, sentencePairs);
+  const entries = compileEntries(tables, await loadCedict(), sentencePairs);
   const catalog = buildCatalog(entries, tables);
   const errors = [
     ...findCatalogErrors(catalog, hasGlyph),

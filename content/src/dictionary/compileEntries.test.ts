@@ -30,7 +30,9 @@ function compileTables(overrides, sentencePairs) {
     readingShares: [],
     reviews: [],
     senseCorrections: [],
+    readingCorrections: [],
     wordTiles: [],
+    measureWords: [],
     measureWordGlosses: [],
     approvedSentences: [],
     componentGlosses: [],
@@ -49,6 +51,25 @@ describe('corrections', () => {
   test('a sense correction replaces the later senses', () => {
     const [entry] = compileTables({ senseCorrections: [{ ...word, later_senses: ['cheers'] }] });
     expect(entry.senses).toEqual(['to thank', 'cheers']);
+  });
+
+  test('a corrected sense that resembles the first one is kept', () => {
+    const senseCorrections = [{ ...word, later_senses: ['to thank (formally)'] }];
+    expect(compileTables({ senseCorrections })[0].senses).toContain('to thank (formally)');
+  });
+
+  test('a measure word row sets the measure words', () => {
+    const measureWord = { hanzi: '声', reading: 'sheng1' };
+    const [entry] = compileTables({ measureWords: [{ ...word, measure_words: [measureWord] }] });
+    expect(entry.details.measureWords).toMatchObject([measureWord]);
+  });
+
+  test('a corrected reading keeps the senses of the original one', () => {
+    const [entry] = compileTables({
+      headwords: [{ hanzi: '谢谢', reading: 'xie4xie4', source_pos: [], frequency: 5.5 }],
+      readingCorrections: [{ ...word, corrected_reading: 'xie4xie4' }],
+    });
+    expect(entry.senses).toEqual(['to thank', 'thanks']);
   });
 
   test('a sense correction for an unknown word fails', () => {

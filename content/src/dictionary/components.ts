@@ -124,26 +124,6 @@ export function createCharacterTiles(
   );
 }
 
-/** These measure words are nouns too, and have the same meaning: a cup of, a pair of. */
-const NOMINAL_MEASURE_WORDS = '杯瓶罐桶盒袋碗壶包盆双群页';
-
-/** Says what `measureWord` counts, if its first sense does or one of its uses names `noun`. */
-function describeMeasureWord(measureWord: CompiledEntry, noun: CompiledEntry): string {
-  if (NOMINAL_MEASURE_WORDS.includes(measureWord.hanzi)) return getFirstGloss(measureWord);
-  const usages = measureWord.senses.map((sense) =>
-    /measure word for ([^;:()]+)/.exec(sense)?.[1]?.trim(),
-  );
-  const nounStems = extractSenseStems(noun.senses);
-  const matchingUsage = usages
-    .flatMap((usage) => usage?.replace(' etc.', '').split(/, | or /) ?? [])
-    .find(
-      (usage) =>
-        !usage.includes(' ') && extractStems(usage).some((stem) => nounStems.includes(stem)),
-    );
-  const usage = matchingUsage ?? usages[0];
-  return usage && usage.length <= MAX_TILE_GLOSS_LENGTH ? `for ${usage}` : 'measure word';
-}
-
 export function linkMeasureWords(
   noun: CompiledEntry,
   wordIndex: WordIndex,
@@ -153,7 +133,7 @@ export function linkMeasureWords(
     const entry = findWord(wordIndex, measureWord);
     if (!entry) return measureWord;
     const { hanzi, reading, id } = entry;
-    const gloss = glossRowsById.get(id)?.gloss ?? describeMeasureWord(entry, noun);
+    const gloss = glossRowsById.get(id)?.gloss ?? measureWord.gloss;
     return { hanzi, reading, gloss, entryId: id };
   });
 }

@@ -96,7 +96,10 @@ function fillBudget(words: Set<string>, lists: WordLists, context: ReadingContex
   }
 }
 
-/** Returns the rows of headwords.tsv, sorted by characters with the main reading first. */
+/**
+ * Returns the rows of headwords.tsv, sorted by characters with the main reading first. Its current
+ * rows are kept, because users' lists and cards refer to them.
+ */
 export function selectHeadwords(
   tables: ContentTables,
   lists: WordLists,
@@ -112,12 +115,15 @@ export function selectHeadwords(
     cedict,
     lists,
     sharesById: new Map(tables.readingShares.map((row) => [getRowId(row), row.share])),
-    requiredIds: new Set([...tables.reviews, ...tables.freeWords].map(getRowId)),
+    requiredIds: new Set(
+      [...tables.headwords, ...tables.reviews, ...tables.freeWords].map(getRowId),
+    ),
   };
   const definedWordsByHanzi = groupBy(definedWords, (word) => word.hanzi);
   const requiredWords = [
     ...listRequiredWords(tables, lists, cedict),
     ...definedWordsByHanzi.keys(),
+    ...tables.headwords.map((row) => row.hanzi),
   ];
   const words = new Set([...requiredWords, ...requiredWords.join('')]);
   fillBudget(words, lists, context);

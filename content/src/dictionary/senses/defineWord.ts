@@ -39,13 +39,13 @@ export function defineWord(
     ? review.bound === 'bound'
     : hanzi.length === 1 && isBoundInCedict(cedictSenses, writtenSense !== undefined);
   const tableSenses = [...(firstSense ? [firstSense] : []), ...(tableRow?.senses ?? [])];
-  const otherSenses =
-    senseCorrection?.later_senses ??
-    selectLaterSenses(cedictSenses, firstSense ?? '').map(({ text }) =>
-      isBoundForm ? text.replace('(in compounds) ', '') : text,
-    );
+  const computedLaterSenses = selectLaterSenses(cedictSenses, firstSense ?? '').map(({ text }) =>
+    isBoundForm ? text.replace('(in compounds) ', '') : text,
+  );
   return {
-    senses: removeRepeatedGlosses([...tableSenses, ...otherSenses]),
+    senses: senseCorrection
+      ? [...new Set([...tableSenses, ...senseCorrection.later_senses])]
+      : removeRepeatedGlosses([...tableSenses, ...computedLaterSenses]),
     mainSenses: [...tableSenses, ...candidates],
     isBoundForm,
     isIdiom: leadingSense?.isIdiom ?? false,

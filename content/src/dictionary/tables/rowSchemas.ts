@@ -91,6 +91,15 @@ export const senseCorrectionRowSchema = wordKeySchema.extend({
   later_senses: createListCell('|', text),
 });
 
+const measureWordSchema = z
+  .string()
+  .transform((item) => ({ hanzi: item.split(' ')[0] ?? '', reading: item.split(' ')[1] ?? '' }))
+  .pipe(wordKeySchema);
+
+export const measureWordRowSchema = wordKeySchema.extend({
+  measure_words: createListCell('|', measureWordSchema),
+});
+
 export const wordTileRowSchema = wordKeySchema
   .extend({ glosses: createListCell('|', text) })
   .refine((row) => row.glosses.length === row.hanzi.length, 'Expected one gloss per character');
@@ -143,6 +152,7 @@ export const creditRowSchema = z.object({
 export type PartOfSpeech = z.infer<typeof partOfSpeechSchema>;
 export type ReadingCorrectionRow = z.infer<typeof readingCorrectionRowSchema>;
 export type SenseCorrectionRow = z.infer<typeof senseCorrectionRowSchema>;
+export type MeasureWordRow = z.infer<typeof measureWordRowSchema>;
 export type WordKey = z.infer<typeof wordKeySchema>;
 export type HskReadingRow = z.infer<typeof hskReadingRowSchema>;
 export type HeadwordRow = z.infer<typeof headwordRowSchema>;
