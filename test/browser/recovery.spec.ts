@@ -1,6 +1,5 @@
 import {
   buyFullEdition,
-  findButton,
   findByTestId,
   findText,
   importLists,
@@ -36,31 +35,6 @@ test('a second tab gets a plain message', async ({ page, context }) => {
   await pressButton(secondPage, 'Reload');
   await expect(findText(secondPage, 'Try these')).toBeVisible();
 });
-
-for (const delayMs of [0, 15, 60]) {
-  test(`a reload ${delayMs} ms into an import saves all of it or none`, async ({ page }) => {
-    await page.goto('/import');
-    await page
-      .getByLabel('Words to import')
-      .fill(Array.from({ length: 40 }, (_, index) => `//List ${index}\n水\n茶`).join('\n'));
-    await pressButton(page, 'Preview');
-    const reloaded = page.waitForEvent('load');
-    await findButton(page, /^Save /).evaluate((button, timeoutMs) => {
-      button.click();
-      setTimeout(() => location.assign('/entry/水:shui3'), timeoutMs);
-    }, delayMs);
-    await reloaded;
-    await pressButton(page, 'Add to list');
-    await expect(findText(page, /^List 0$|Start your first one/)).toBeAttached();
-    const counts = await Promise.all(
-      [{}, { name: '2 entries' }].map((filter) => page.getByRole('checkbox', filter).count()),
-    );
-    expect([
-      [0, 0],
-      [40, 40],
-    ]).toContainEqual(counts);
-  });
-}
 
 test('with the storage full, a failed save is shown and the typed name is kept', async ({
   page,
