@@ -6,6 +6,7 @@ import {
 import { useState } from 'react';
 
 import { DownloadBanner } from '@/src/components/DownloadBanner';
+import { usePlaylistSync } from '@/src/features/player/usePlaylistSync';
 import { useUpgradeSync } from '@/src/features/upgrade/useUpgrade';
 import { darkColors } from '@/src/theme/colors';
 import { useColors } from '@/src/theme/useColors';
@@ -18,6 +19,7 @@ export function Navigation() {
   const navigationRef = useNavigationContainerRef();
   const [isOnUpgradeScreen, setIsOnUpgradeScreen] = useState(false);
   useUpgradeSync();
+  usePlaylistSync();
 
   const theme = {
     ...DefaultTheme,

@@ -87,6 +87,26 @@ describe('Player', () => {
     expect(await screen.findByTestId('headword')).toHaveTextContent('茶');
   });
 
+  test('an entry that is removed from the list leaves the playlist', async () => {
+    await openFoodList();
+    await pressText('Play list');
+    await pressLabel('Minimize');
+    await pressLabel('Move 茶');
+    await pressText('Remove from list');
+    expect(await screen.findByText('1 of 2 · Food')).toBeVisible();
+  });
+
+  test('deleting the list stops it', async () => {
+    const { audioOutput } = await openFoodList();
+    await pressText('Play list');
+    await waitFor(() => expect(audioOutput.isSounding).toBe(true));
+    await pressLabel('Minimize');
+    await pressLabel('List options');
+    await pressText('Delete list');
+    await pressText('Delete');
+    await waitFor(() => expect(audioOutput.isSounding).toBe(false));
+  });
+
   test('the mini player keeps control after the Player is left', async () => {
     const { audioOutput } = await openFoodList();
     await pressText('Play list');

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createSeededRandom } from '@/test/support/seededRandom';
 
-import { createPlayerState, reducePlayer } from './playerMachine';
+import { createPlayerState, reducePlayer, replacePlaylist } from './playerMachine';
 
 /** Returns the first state and the state after each event. */
 function runEvents(
@@ -105,4 +105,38 @@ test('toggling shuffle keeps the current entry', () => {
       expect(getEntryId(after)).toBe(getEntryId(before));
     }),
   );
+});
+
+describe('an edit of the list', () => {
+  function editList(events, entryIds, options) {
+    const playlist = { title: 'Food', entryIds: [...entryIds] };
+    return replacePlaylist(runEvents(events, options).at(-1), playlist, createSeededRandom(1));
+  }
+
+  test('does not interrupt an entry that is kept', () => {
+    expect(describeState(editList(['next', 'stepFinished'], 'cdab'))).toBe('b gap');
+  });
+
+  test('that removes the current entry starts the next one', () => {
+    expect(describeState(editList(['next', 'stepFinished'], 'ac'))).toBe('c chinese');
+  });
+
+  test('that removes the current entry leaves a paused player paused', () => {
+    expect(describeState(editList(['next', 'pause'], 'ac'))).toBe('paused');
+  });
+
+  test.each([
+    [false, 'ended'],
+    [true, 'a chinese'],
+  ])(
+    'that removes the playing last entry, with isRepeating %s, gives "%s"',
+    (isRepeating, expected) => {
+      expect(describeState(editList(['next', 'next'], 'ab', { isRepeating }))).toBe(expected);
+    },
+  );
+
+  test('keeps a shuffled order and appends new entries', () => {
+    const [{ order }] = runEvents([], { isShuffled: true });
+    expect(editList([], 'dabc', { isShuffled: true }).order).toEqual([...order, 'd']);
+  });
 });

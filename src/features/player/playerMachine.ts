@@ -3,6 +3,8 @@ import { type Random, shuffleItems } from '@/src/features/study/shuffle';
 export interface Playlist {
   title: string;
   entryIds: readonly string[];
+  /** The study list whose edits the playlist follows. */
+  listId?: string;
 }
 
 export interface PlayerState {
@@ -112,6 +114,28 @@ function toggleShuffle(state: PlayerState, random: Random): PlayerState {
   }
   const upcomingIds = shuffleItems(order.slice(entryIndex + 1), random);
   return { ...state, isShuffled: true, order: [...order.slice(0, entryIndex + 1), ...upcomingIds] };
+}
+
+/** Applies an edit of the list. If the current entry was removed, the next one takes its place. */
+export function replacePlaylist(
+  state: PlayerState,
+  playlist: Playlist,
+  random: Random,
+): PlayerState {
+  const entryIds = new Set(playlist.entryIds);
+  const isKept = (entryId: string) => entryIds.has(entryId);
+  const order = state.isShuffled
+    ? [...new Set([...state.order.filter(isKept), ...shuffleItems(playlist.entryIds, random)])]
+    : playlist.entryIds;
+  const currentId = state.order.slice(state.entryIndex).find(isKept);
+  const entryIndex = currentId === undefined ? 0 : order.indexOf(currentId);
+  const editedState = { ...state, playlist, order, entryIndex };
+
+  if (currentId === state.order[state.entryIndex]) return editedState;
+  if (currentId === undefined && !state.isRepeating) {
+    return { ...editedState, entryIndex: order.length - 1, status: 'ended' };
+  }
+  return state.status === 'playing' ? startStep(editedState, 'chinese') : editedState;
 }
 
 export function reducePlayer(

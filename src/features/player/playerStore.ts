@@ -21,6 +21,7 @@ import {
   type PlayerState,
   type Playlist,
   reducePlayer,
+  replacePlaylist,
 } from './playerMachine';
 
 const SILENCE_SAMPLE_RATE = 8000;
@@ -30,6 +31,8 @@ export interface PlayerStore {
   /** Null while the player is closed. */
   player: PlayerState | null;
   openPlaylist(playlist: Playlist): void;
+  /** Applies an edit of the open playlist. An empty `playlist` closes the player. */
+  updatePlaylist(playlist: Playlist): void;
   sendEvent(event: PlayerEvent): void;
   closePlayer(): void;
 }
@@ -50,6 +53,7 @@ export function createPlayerStore({
   const store = createStore<PlayerStore>(() => ({
     player: null,
     openPlaylist,
+    updatePlaylist,
     sendEvent,
     closePlayer,
   }));
@@ -72,16 +76,27 @@ export function createPlayerStore({
     void playStep(player);
   }
 
+  function updatePlaylist(playlist: Playlist): void {
+    if (playlist.entryIds.length === 0) closePlayer();
+    else applyTransition((player) => replacePlaylist(player, playlist, Math.random));
+  }
+
   function closePlayer(): void {
     releaseOutput();
     store.setState({ player: null });
   }
 
   function sendEvent(event: PlayerEvent): void {
+    const speaksEnglish = hasEnglishVoice && useSettings.getState().englishAfter;
+    applyTransition((player) =>
+      reducePlayer(player, event, { speaksEnglish, random: Math.random }),
+    );
+  }
+
+  function applyTransition(getNextState: (player: PlayerState) => PlayerState): void {
     const previous = store.getState().player;
     if (!previous) return;
-    const speaksEnglish = hasEnglishVoice && useSettings.getState().englishAfter;
-    const player = reducePlayer(previous, event, { speaksEnglish, random: Math.random });
+    const player = getNextState(previous);
     store.setState({ player });
     if (player.stepSerial !== previous.stepSerial) {
       void playStep(player);

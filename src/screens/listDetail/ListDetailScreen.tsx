@@ -51,7 +51,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
             {
               label: 'Play list',
               icon: 'play',
-              onPress: () => openPlaylist({ title: list.name, entryIds: unlockedIds }),
+              onPress: () => openPlaylist({ listId, title: list.name, entryIds: unlockedIds }),
             },
             { label: 'Flashcards', icon: 'albums-outline', onPress: () => setSheet('flashcards') },
             {
