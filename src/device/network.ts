@@ -1,7 +1,8 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 export interface Network {
   isOnline(): Promise<boolean>;
+  isCellular(): Promise<boolean>;
   /** Returns a function that removes the listener. */
   addListener(listener: (isOnline: boolean) => void): () => void;
 }
@@ -12,6 +13,7 @@ export interface Network {
  */
 export const network: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
+  isCellular: async () => (await getNetworkStateAsync()).type === NetworkStateType.CELLULAR,
   addListener(listener) {
     const subscription = addNetworkStateListener(({ isConnected }) =>
       listener(isConnected !== false),

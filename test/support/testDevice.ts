@@ -15,7 +15,11 @@ export function createTestDevice(overrides = {}) {
     audioOutput: createFakeAudioOutput(),
     englishVoice: createFakeEnglishVoice(),
     microphone: createFakeMicrophone(),
-    network: { isOnline: jest.fn(async () => true), addListener: () => () => {} },
+    network: {
+      isOnline: jest.fn(async () => true),
+      isCellular: jest.fn(async () => false),
+      addListener: () => () => {},
+    },
     sharing: { shareText: jest.fn(async () => 'shared'), exportTextFile: jest.fn(async () => {}) },
     acquireInstanceLock: async () => true,
     pickTextFile: jest.fn(async () => null),

@@ -229,6 +229,15 @@ test('a newer version replaces the installed pack', async () => {
   expect(await phone.device.files.listDirectory('packs')).toHaveLength(1);
 });
 
+test('a newer version is not downloaded over mobile data', async () => {
+  const phone = await createUpgradeHarness();
+  phone.device.network.isCellular.mockResolvedValue(true);
+  await phone.buyAndWait();
+  await publishVersion2(phone);
+  await phone.relaunchAndWait();
+  expect(describeActivePack()).toBe('full 1');
+});
+
 test('a failed update leaves the installed pack in use', async () => {
   const phone = await createUpgradeHarness();
   await phone.buyAndWait();

@@ -133,6 +133,8 @@ export function createPackManager(
   async function synchronizePack(): Promise<void> {
     if (status.state === 'absent' || status.state === 'paused') return downloadPack();
     if (status.state !== 'installed' || hasUpdateFailed || !(await network.isOnline())) return;
+    // The user did not ask for the update, and a traveller's mobile data may be roaming.
+    if (await network.isCellular()) return;
     const response = await backend.getPackInfo().catch(() => null);
     if (!response || 'retryAfterMs' in response || isPackBusy(status)) return;
     await (isInstalled(response) ? deleteTemporaryFiles(null) : downloadPack());
