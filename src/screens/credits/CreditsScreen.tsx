@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { IconButton } from '@/src/components/IconButton';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { StackScreen } from '@/src/components/StackScreen';
 import { Tag } from '@/src/components/Tag';
+import { openLink } from '@/src/device/openLink';
 import type { Credit } from '@/src/features/dictionary/catalog';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { showToast } from '@/src/features/toast/toastStore';
@@ -58,7 +58,7 @@ function CreditRow({ credit: { name, description, licence, url } }: { credit: Cr
             icon="open-outline"
             role="link"
             label={`Open the website of ${name}`}
-            onPress={() => openURL(url).catch(() => showToast("Couldn't open that link."))}
+            onPress={() => openLink(url).catch(() => showToast("Couldn't open that link."))}
           />
         )}
       </View>

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
@@ -8,6 +7,7 @@ import { OptionRow } from '@/src/components/OptionRow';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { SpeedOptions } from '@/src/components/SpeedOptions';
 import { StackScreen } from '@/src/components/StackScreen';
+import { APP_VERSION } from '@/src/device/appVersion';
 import { updateSettings, useSettings } from '@/src/features/settings/settings';
 import { layout } from '@/src/theme/layout';
 
@@ -62,7 +62,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         </View>
         <AppText variant="hint" color="caption" isCentered>
-          Tingshuo 听说 {Constants.expoConfig?.version}
+          Tingshuo 听说 {APP_VERSION}
         </AppText>
       </ScrollingContent>
     </StackScreen>

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, CHINESE_LANGUAGE_PROPS } from '@/src/components/AppText';
@@ -9,6 +8,7 @@ import { PinyinText } from '@/src/components/PinyinText';
 import { StackScreen } from '@/src/components/StackScreen';
 import { UnlockedEntryGate } from '@/src/components/UnlockedEntryGate';
 import { useLayoutSize } from '@/src/components/useLayoutSize';
+import { useKeepAwake } from '@/src/device/useKeepAwake';
 import type { Entry } from '@/src/features/dictionary/entry';
 import { SLOW_RATE } from '@/src/features/playback/playSound';
 import { usePlayEntry } from '@/src/features/playback/usePlayEntry';

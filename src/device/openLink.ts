@@ -1,0 +1,1 @@
+export { openURL as openLink } from 'expo-linking';
