@@ -1,3 +1,4 @@
+import { parseEntryId } from '@/src/features/dictionary/entry';
 import type { Region } from '@/src/features/dictionary/entryDetails';
 
 import type { CompiledDictionary, CompiledEntry } from './compiledDictionary';
@@ -50,7 +51,7 @@ export function buildCatalog(
         rows: entries
           .filter((entry) => entry.details[field] === level)
           .sort(compareByFrequency)
-          .map(getRowIndex),
+          .map(({ id }) => getRowIndex(parseEntryId(id))),
       })),
     ),
     credits: tables.credits,

@@ -4,6 +4,7 @@ import { formatReading } from '@/src/pinyin/spelling';
 
 import { GB2312_HANZI, isTraditional } from './characterSets';
 import { compileDictionary } from './compileDictionary';
+import { getRowId, loadTables } from './tables/loadTables';
 
 const COMPILE_TIMEOUT_MS = 300_000;
 
@@ -75,6 +76,8 @@ describe('readings', () => {
     ['薄', 'báo'],
     ['謦', 'qǐng'],
     ['得不到', 'débudào'],
+    ['早晨', 'zǎochen'],
+    ['刚刚', 'gānggāng'],
     ['京都', 'Jīngdū'],
     ['英镑', 'yīngbàng'],
     ['不客气', 'bù kèqi'],
@@ -91,6 +94,15 @@ describe('readings', () => {
   ])('%s is stored as %s and spoken as %s', (hanzi, dictionaryReading, spokenReading) => {
     const { reading } = findMainEntry(hanzi);
     expect([reading, toSpokenReading(hanzi, reading)]).toEqual([dictionaryReading, spokenReading]);
+  });
+
+  test('every erratum names an entry', () => {
+    const ids = loadTables().readingErrata.map(getRowId);
+    expect(ids.filter((id) => !findEntry(id))).toEqual([]);
+  });
+
+  test('no two entries have the same characters and reading', () => {
+    expect(new Set(entries.map(getRowId)).size).toBe(entries.length);
   });
 
   test('stores the Taiwan reading as a field', () => {
@@ -133,14 +145,17 @@ describe('senses', () => {
     expect(longIds.length / entries.length).toBeLessThan(0.01);
   });
 
-  test('start with a vulgar sense only where it is the main meaning', () => {
-    expect(findIds((entry) => /\([^)]*(slang|vulgar)\)/.test(entry.senses[0]))).toEqual([
-      '婊:biao3',
-    ]);
+  test('start with slang only where it is the main meaning', () => {
+    const ids = findIds((entry) => /\([^)]*(slang|vulgar)\)/.test(entry.senses[0]));
+    expect(ids).toEqual(['婊:biao3', '尬:ga4', '拽:zhuai3', '萌:meng2']);
+  });
+
+  test.each(['小姐', '同志'])('of %s include the slang meaning to beware of', (hanzi) => {
+    expect(findMainEntry(hanzi).senses.join()).toContain('(slang)');
   });
 
   test('of an erhua word omit the unrelated senses of its base', () => {
-    expect(findMainEntry('兜儿').senses).toEqual(['pocket; bag']);
+    expect(findMainEntry('兜儿').senses).toEqual(['pocket', 'bag; pouch']);
   });
 
   test('always have a part of speech', () => {

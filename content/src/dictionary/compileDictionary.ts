@@ -1,5 +1,6 @@
 import { compareEntryIds } from '@/src/features/dictionary/entryTable';
 
+import { applyReadingErrata } from './applyReadingErrata';
 import { buildCatalog } from './buildCatalog';
 import { correctReadings } from './cedict/correctReadings';
 import { type Cedict, loadCedict } from './cedict/loadCedict';
@@ -9,7 +10,7 @@ import { compileWords } from './compileWords';
 import { loadGlyphCoverage } from '../fonts/glyphCoverage';
 import { attachExamples } from './examples/attachExamples';
 import { readTatoeba, type SentencePair } from './examples/readTatoeba';
-import { indexSentences } from './examples/selectSentences';
+import { indexSentences } from './examples/sentenceCandidates';
 import { createSentenceLexicon } from './examples/sentenceLexicon';
 import { linkEntries } from './linkEntries';
 import { type ContentTables, loadTables } from './tables/loadTables';
@@ -25,18 +26,17 @@ export function compileEntries(
   const cedict = correctReadings(sourceCedict, tables.readingCorrections);
   const words = compileWords(tables, cedict);
   const wordIndex = createWordIndex(words);
-  const phrases = compilePhrases(tables.categories, wordIndex);
+  const phrases = applyReadingErrata(
+    compilePhrases(tables.categories, wordIndex),
+    tables.readingErrata,
+  );
   const phraseIds = new Set(phrases.map((phrase) => phrase.id));
   const entries = [...words.filter((word) => !phraseIds.has(word.id)), ...phrases];
-  const approvedIds = new Set(
-    tables.approvedSentences.map((row) => `#${row.english_id}#${row.chinese_id}`),
-  );
-  const includedPairs = sentencePairs.filter(({ credit }) =>
-    approvedIds.has(credit.match(/#\d+/g)?.join('') ?? ''),
-  );
+  const approvedIds = new Set(tables.approvedSentences.flatMap((row) => row.sentence_ids));
+  const includedPairs = sentencePairs.filter(({ id }) => approvedIds.has(id));
   return attachExamples(
     linkEntries(entries, wordIndex, tables),
-    [...tables.examples, ...tables.supplementaryExamples],
+    tables,
     indexSentences(includedPairs, createSentenceLexicon(wordIndex, cedict)),
   ).sort(compareEntryIds);
 }

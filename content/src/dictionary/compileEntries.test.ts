@@ -31,6 +31,7 @@ function compileTables(overrides, sentencePairs) {
     reviews: [],
     senseCorrections: [],
     readingCorrections: [],
+    readingErrata: [],
     wordTiles: [],
     measureWords: [],
     measureWordGlosses: [],
@@ -72,6 +73,11 @@ describe('corrections', () => {
     expect(entry.senses).toEqual(['to thank', 'thanks']);
   });
 
+  test('an erratum changes the reading and keeps the id', () => {
+    const [entry] = compileTables({ readingErrata: [{ ...word, corrected_reading: 'xie4xie4' }] });
+    expect(entry).toMatchObject({ id: '谢谢:xie4xie5', reading: 'xie4xie4' });
+  });
+
   test('a sense correction for an unknown word fails', () => {
     expect(() =>
       compileTables({ senseCorrections: [{ hanzi: '谢', reading: 'xie4', later_senses: [] }] }),
@@ -79,12 +85,19 @@ describe('corrections', () => {
   });
 
   test.each([
-    ['12', 1],
-    ['1', 0],
-  ])('approving Tatoeba id %s gives %i examples of sentence 12', (approvedId, expectedCount) => {
+    ['11-12', 1],
+    ['11-1', 0],
+  ])('approving Tatoeba id %s gives %i examples of sentence 11-12', (approvedId, expectedCount) => {
     const [entry] = compileTables(
-      { approvedSentences: [{ english_id: '11', chinese_id: approvedId }] },
-      [{ chinese: '谢谢，谢谢！', english: 'Thanks!', credit: 'Tatoeba #11 (a) & #12 (b)' }],
+      { approvedSentences: [{ ...word, sentence_ids: [approvedId] }] },
+      [
+        {
+          id: '11-12',
+          chinese: '谢谢，谢谢！',
+          english: 'Thanks!',
+          credit: 'Tatoeba #11 (a) & #12 (b)',
+        },
+      ],
     );
     expect(entry.details.examples).toHaveLength(expectedCount);
   });

@@ -1,3 +1,4 @@
+import { applyReadingErrata } from './applyReadingErrata';
 import { type Cedict, findRecords, isProperName } from './cedict/loadCedict';
 import {
   extractMeasureWords,
@@ -156,9 +157,10 @@ export function compileWords(tables: ContentTables, cedict: Cedict): CompiledEnt
     words.map((word) => word.evidence),
     englishText,
   );
-  return words.map(({ entry, evidence }) => {
+  const entries = words.map(({ entry, evidence }) => {
     const pos = entry.pos || inferPartsOfSpeech(evidence, lexicon).join(', ');
     const reading = pos.startsWith('name') ? capitalizeReading(entry.reading) : entry.reading;
     return { ...entry, pos, reading };
   });
+  return applyReadingErrata(entries, tables.readingErrata);
 }

@@ -21,7 +21,7 @@ export interface LockedEntry extends Headword {
 
 export interface UnlockedEntry extends Headword {
   isLocked: false;
-  /** One part of speech, or two joined by ", ". */
+  /** Up to three parts of speech, joined by ", ". */
   pos: string;
   /** The first sense is the everyday meaning. */
   senses: [string, ...string[]];

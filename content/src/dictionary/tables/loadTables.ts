@@ -17,6 +17,7 @@ import {
   measureWordRowSchema,
   phraseRowSchema,
   readingCorrectionRowSchema,
+  readingErratumRowSchema,
   readingShareRowSchema,
   reviewRowSchema,
   senseCorrectionRowSchema,
@@ -45,6 +46,7 @@ export function loadTables() {
       .sort()
       .flatMap((fileName) => readRows(`word-reviews/${fileName}`, reviewRowSchema)),
     readingCorrections: readRows('reading-corrections.tsv', readingCorrectionRowSchema),
+    readingErrata: readRows('reading-errata.tsv', readingErratumRowSchema),
     senseCorrections: readRows('sense-corrections.tsv', senseCorrectionRowSchema),
     wordTiles: readRows('word-tiles.tsv', wordTileRowSchema),
     measureWords: readRows('measure-words.tsv', measureWordRowSchema),

@@ -48,8 +48,8 @@ const reading = z
   .regex(/^[A-Za-z][a-zü]*[1-5]( ?[A-Za-z][a-zü]*[1-5])*$/, 'Expected numbered Pinyin')
   .refine((cell) => !cell.includes('v'), 'Expected ü instead of v');
 const partsOfSpeech = createListCell(',', partOfSpeechSchema).refine(
-  (items) => items.length <= 2,
-  'Expected at most two parts of speech',
+  (items) => items.length <= 3,
+  'Expected at most three parts of speech',
 );
 const region = createOptionalCell(z.enum(['mainland', 'taiwan']));
 const hskLevel = createOptionalCell(z.coerce.number().int().min(1).max(7));
@@ -87,6 +87,10 @@ export const readingCorrectionRowSchema = wordKeySchema.extend({
   corrected_reading: createOptionalCell(reading),
 });
 
+export const readingErratumRowSchema = readingCorrectionRowSchema.extend({
+  taiwan_reading: createOptionalCell(reading),
+});
+
 export const senseCorrectionRowSchema = wordKeySchema.extend({
   later_senses: createListCell('|', text),
 });
@@ -118,9 +122,12 @@ export const exampleRowSchema = z
   )
   .refine(hasReadingPerWord, 'Expected the same word count in hanzi and reading');
 
-const tatoebaId = z.string().regex(/^\d+$/);
-
-export const approvedSentenceRowSchema = z.object({ english_id: tatoebaId, chinese_id: tatoebaId });
+export const approvedSentenceRowSchema = wordKeySchema.extend({
+  sentence_ids: createListCell('|', z.string().regex(/^\d+-\d+$/)).refine(
+    (items) => items.length <= 3,
+    'Expected at most three sentences',
+  ),
+});
 
 export const categoryRowSchema = z.object({ id: z.string().regex(/^[a-z-]+$/), name: text });
 

@@ -12,13 +12,14 @@ import type { SentenceLexicon } from './sentenceLexicon';
 import { getRowId } from '../tables/loadTables';
 
 export interface CandidateSentence {
+  sentenceId: string;
   example: Example;
   englishStems: ReadonlySet<string>;
   /** Lower is better. */
   cost: number;
 }
 
-const MAX_EXAMPLE_COUNT = 3;
+const MAX_CANDIDATE_COUNT = 7;
 const IDEAL_CHARACTER_COUNT = 8;
 const COMMON_WORD_FREQUENCY = 4.5;
 const MAX_SIMILARITY = 0.5;
@@ -30,13 +31,6 @@ const COSTS = {
   otherSenseTranslated: 2,
   noSenseTranslated: 4,
 };
-
-/** Translations rarely contain the gloss of a word with one of these parts of speech. */
-const FUNCTION_WORD_PATTERN =
-  /^(particle|measure word|preposition|conjunction|pronoun|adverb|interjection|number)/;
-
-/** Above this Zipf frequency a character on its own is a word, whatever the translation says. */
-const CORE_WORD_FREQUENCY = 5.7;
 
 function computeCost(words: readonly SentenceWord[], lexicon: SentenceLexicon): number {
   const characterCount = words.reduce((count, word) => count + word.hanzi.length, 0);
@@ -50,7 +44,7 @@ function computeCost(words: readonly SentenceWord[], lexicon: SentenceLexicon): 
   return wordCosts.reduce((sum, cost) => sum + cost, lengthCost);
 }
 
-/** Returns the usable sentences by the entry id of each word that they contain. */
+/** Returns the usable sentences by the `getRowId` of each word that they contain. */
 export function indexSentences(
   pairs: readonly SentencePair[],
   lexicon: SentenceLexicon,
@@ -69,7 +63,13 @@ export function indexSentences(
     const example = { ...formatSentence(words), english: pair.english, credit: pair.credit };
     const englishStems = new Set(extractStems(pair.english));
     const cost = computeCost(words, lexicon);
-    return Array.from(new Set(words.map(getWordId)), (id) => ({ id, example, englishStems, cost }));
+    return Array.from(new Set(words.map(getWordId)), (id) => ({
+      id,
+      sentenceId: pair.id,
+      example,
+      englishStems,
+      cost,
+    }));
   });
   return groupBy(occurrences, (occurrence) => occurrence.id);
 }
@@ -90,37 +90,28 @@ function areNearDuplicates(first: Example, second: Example, headword: string): b
   );
 }
 
-/** Selects up to three dissimilar sentences, preferring those that show the first sense. */
-export function selectSentences(
+/** Returns the best dissimilar candidates, preferring those that show the first sense. */
+export function rankSentences(
   entry: CompiledEntry,
   candidates: readonly CandidateSentence[],
-): Example[] {
-  if (candidates.length === 0) return [];
+): CandidateSentence[] {
   const firstSenseStems = extractSenseStems([entry.senses[0]]);
   const senseStems = extractSenseStems(entry.senses);
-  // Without its meaning in the translation, a lone character may be part of an unlisted word.
-  const needsTranslation =
-    entry.hanzi.length === 1 &&
-    (entry.details.isBoundForm ||
-      (entry.frequency < CORE_WORD_FREQUENCY && !FUNCTION_WORD_PATTERN.test(entry.pos)));
-  const getSenseCost = ({ englishStems }: CandidateSentence) => {
-    if (firstSenseStems.some((stem) => englishStems.has(stem))) return 0;
-    if (senseStems.some((stem) => englishStems.has(stem))) return COSTS.otherSenseTranslated;
-    return needsTranslation ? Infinity : COSTS.noSenseTranslated;
+  const getCost = ({ cost, englishStems }: CandidateSentence) => {
+    if (firstSenseStems.some((stem) => englishStems.has(stem))) return cost;
+    if (senseStems.some((stem) => englishStems.has(stem))) return cost + COSTS.otherSenseTranslated;
+    return cost + COSTS.noSenseTranslated;
   };
-  const rankedCandidates = candidates
-    .map((candidate) => ({
-      example: candidate.example,
-      cost: candidate.cost + getSenseCost(candidate),
-    }))
-    .filter(({ cost }) => Number.isFinite(cost))
-    .sort((first, second) => first.cost - second.cost);
 
-  const examples: Example[] = [];
-  for (const { example } of rankedCandidates) {
-    if (examples.length === MAX_EXAMPLE_COUNT) break;
-    if (!examples.some((other) => areNearDuplicates(example, other, entry.hanzi)))
-      examples.push(example);
+  const bestCandidates: CandidateSentence[] = [];
+  for (const candidate of candidates.toSorted(
+    (first, second) => getCost(first) - getCost(second),
+  )) {
+    if (bestCandidates.length === MAX_CANDIDATE_COUNT) break;
+    const isDuplicate = bestCandidates.some(({ example }) =>
+      areNearDuplicates(candidate.example, example, entry.hanzi),
+    );
+    if (!isDuplicate) bestCandidates.push(candidate);
   }
-  return examples;
+  return bestCandidates;
 }
