@@ -158,6 +158,10 @@ describe('senses', () => {
     expect(findMainEntry('兜儿').senses).toEqual(['pocket', 'bag; pouch']);
   });
 
+  test('leave the standard spelling to a usage note', () => {
+    expect(findMainEntry('帐单').details.usageNote).toBe('Usually written 账单.');
+  });
+
   test('always have a part of speech', () => {
     expect(findIds((entry) => entry.pos === '')).toEqual([]);
   });

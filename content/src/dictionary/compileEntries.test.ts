@@ -32,6 +32,7 @@ function compileTables(overrides, sentencePairs) {
     senseCorrections: [],
     readingCorrections: [],
     readingErrata: [],
+    usageNotes: [],
     wordTiles: [],
     measureWords: [],
     measureWordGlosses: [],

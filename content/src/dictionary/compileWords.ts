@@ -27,6 +27,7 @@ interface WordRows {
   review?: ReviewRow;
   senseCorrection?: SenseCorrectionRow;
   measureWordRow?: MeasureWordRow;
+  usageNote?: string;
   isFromPublisher: boolean;
   isFree: boolean;
   readingShare: ReadingShare;
@@ -42,6 +43,7 @@ function joinWordTables(tables: ContentTables): WordRows[] {
   const reviews = indexRowsById('word-reviews', tables.reviews);
   const senseCorrections = indexRowsById('sense-corrections.tsv', tables.senseCorrections);
   const measureWordRows = indexRowsById('measure-words.tsv', tables.measureWords);
+  const usageNotes = indexRowsById('usage-notes.tsv', tables.usageNotes);
   const freeWords = indexRowsById('free-words.tsv', tables.freeWords);
 
   for (const [id, { hanzi, reading }] of [...ownWords, ...publisherWords]) {
@@ -51,6 +53,7 @@ function joinWordTables(tables: ContentTables): WordRows[] {
     'word-reviews': reviews,
     'sense-corrections.tsv': senseCorrections,
     'measure-words.tsv': measureWordRows,
+    'usage-notes.tsv': usageNotes,
     'free-words.tsv': freeWords,
   })) {
     const unknownIds = [...rows.keys()].filter((id) => !headwords.has(id));
@@ -67,6 +70,7 @@ function joinWordTables(tables: ContentTables): WordRows[] {
     review: publisherWords.has(id) ? undefined : reviews.get(id),
     senseCorrection: publisherWords.has(id) ? undefined : senseCorrections.get(id),
     measureWordRow: measureWordRows.get(id),
+    usageNote: usageNotes.get(id)?.note,
     isFromPublisher: publisherWords.has(id),
     isFree: freeWords.has(id),
     readingShare: shares.get(id) ?? 'main',
@@ -134,6 +138,7 @@ function compileWord(
         hsk3Level: headword.hsk3,
         taiwanReading: extractTaiwanReading(records, reading),
         isBoundForm: definition.isBoundForm,
+        usageNote: rows.usageNote,
         region: tableRow?.region,
       },
     },

@@ -108,6 +108,8 @@ export const wordTileRowSchema = wordKeySchema
   .extend({ glosses: createListCell('|', text) })
   .refine((row) => row.glosses.length === row.hanzi.length, 'Expected one gloss per character');
 
+export const usageNoteRowSchema = wordKeySchema.extend({ note: text });
+
 export const componentGlossRowSchema = wordKeySchema.extend({ gloss: text });
 
 export const readingShareRowSchema = wordKeySchema.extend({
