@@ -33,6 +33,23 @@ function applyFontScale(fontScale) {
   }
 }
 
+/** Runs in the page. Makes every `useWindowDimensions` report `fontScale`, which a browser fixes at 1. */
+function reportFontScale(fontScale) {
+  function visitFibers(firstFiber) {
+    for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
+      for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+        if (hook.memoizedState?.fontScale)
+          hook.queue?.dispatch({ ...hook.memoizedState, fontScale });
+      }
+      visitFibers(fiber.child);
+    }
+  }
+
+  const root = document.getElementById('root');
+  const containerKey = Object.keys(root).find((key) => key.startsWith('__reactContainer'));
+  visitFibers(root[containerKey].stateNode.current);
+}
+
 for (const [tourName, runTour] of Object.entries(TOURS)) {
   test.describe(() => {
     test.use({ expectedErrorPattern: TOUR_ERROR_PATTERNS[tourName] });
@@ -42,6 +59,8 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
       await runTour(page, async (stateName) => {
         await page.waitForTimeout(SETTLE_MS);
         if (project.metadata.fontScale) {
+          await page.evaluate(reportFontScale, project.metadata.fontScale);
+          await page.waitForTimeout(SETTLE_MS / 2);
           await page.evaluate(applyFontScale, project.metadata.fontScale);
           await page.waitForTimeout(SETTLE_MS / 2);
         }
