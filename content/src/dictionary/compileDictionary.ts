@@ -13,7 +13,7 @@ import { readTatoeba, type SentencePair } from './examples/readTatoeba';
 import { indexSentences } from './examples/sentenceCandidates';
 import { createSentenceLexicon } from './examples/sentenceLexicon';
 import { linkEntries } from './linkEntries';
-import { type ContentTables, loadTables } from './tables/loadTables';
+import { type ContentTables, getRowId, loadTables } from './tables/loadTables';
 import { findCatalogErrors, findEntryErrors, findFreeCountErrors } from './validateEntries';
 import { createWordIndex } from './wordIndex';
 
@@ -32,6 +32,13 @@ export function compileEntries(
   );
   const phraseIds = new Set(phrases.map((phrase) => phrase.id));
   const entries = [...words.filter((word) => !phraseIds.has(word.id)), ...phrases];
+  const entryIds = new Set(entries.map((entry) => entry.id));
+  const unknownIds = tables.readingErrata.map(getRowId).filter((id) => !entryIds.has(id));
+  if (unknownIds.length > 0) {
+    throw new Error(
+      `${unknownIds.join(', ')}: listed in reading-errata.tsv, but no such entry exists`,
+    );
+  }
   const approvedIds = new Set(tables.approvedSentences.flatMap((row) => row.sentence_ids));
   const includedPairs = sentencePairs.filter(({ id }) => approvedIds.has(id));
   return attachExamples(

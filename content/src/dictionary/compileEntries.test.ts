@@ -79,6 +79,12 @@ describe('corrections', () => {
     expect(entry).toMatchObject({ id: '谢谢:xie4xie5', reading: 'xie4xie4' });
   });
 
+  test('an erratum for an unknown entry fails', () => {
+    expect(() => compileTables({ readingErrata: [{ hanzi: '谢', reading: 'xie4' }] })).toThrow(
+      '谢:xie4: listed in reading-errata.tsv',
+    );
+  });
+
   test('a sense correction for an unknown word fails', () => {
     expect(() =>
       compileTables({ senseCorrections: [{ hanzi: '谢', reading: 'xie4', later_senses: [] }] }),

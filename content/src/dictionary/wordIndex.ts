@@ -25,6 +25,7 @@ export function findWord(index: WordIndex, word: WordKey): CompiledEntry | undef
   const id = getRowId(word);
   return (
     entries.find((entry) => entry.id === id) ??
+    entries.find((entry) => getRowId(entry) === id) ??
     entries.find((entry) => toPlainPinyin(entry.reading) === toPlainPinyin(word.reading))
   );
 }

@@ -1,3 +1,4 @@
+import { createEntryId } from '@/src/features/dictionary/entry';
 import type { Lexicon } from '@/src/features/search/lexicon';
 import { createGlossKey, VERB_KEY_PREFIX } from '@/src/features/search/parseEnglish';
 
@@ -43,8 +44,10 @@ export function listEnglishKeys(
   { lexicon, britishSpellings, getTranslationShare }: EnglishContext,
 ): IndexKey[] {
   const headwordPenalty = getHeadwordPenalty(entry);
+  // Sentences spell the corrected reading, which after an erratum is not the one in `entry.id`.
+  const wordId = createEntryId(entry.hanzi, entry.reading);
   return listEnglishTerms(entry, lexicon).flatMap(({ words, isVerb, penalty }) => {
-    const usagePenalty = UNATTESTED_PENALTY * (1 - Math.sqrt(getTranslationShare(entry.id, words)));
+    const usagePenalty = UNATTESTED_PENALTY * (1 - Math.sqrt(getTranslationShare(wordId, words)));
     const grade = Math.round(penalty + headwordPenalty + usagePenalty);
     const key = createGlossKey(words);
     const keys: IndexKey[] = words.length === 1 ? [{ table: 'words', key, grade }] : [];

@@ -7,7 +7,7 @@ import { formatEntryCount } from '@/src/components/formatCount';
 import { HanziText } from '@/src/components/HanziText';
 import { Icon } from '@/src/components/Icon';
 import { DragHandle } from '@/src/components/reorder/DragHandle';
-import { parseEntryId } from '@/src/features/dictionary/entry';
+import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { StudyList } from '@/src/features/lists/listStorage';
 import { layout } from '@/src/theme/layout';
 import { radii, sizes, spacing } from '@/src/theme/metrics';
@@ -17,7 +17,7 @@ import { createStylesHook } from '@/src/theme/useColors';
 export function ListRow({ list, onOpenOptions }: { list: StudyList; onOpenOptions(): void }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { hanzi, reading } = parseEntryId(list.firstEntryId ?? '');
+  const { hanzi, reading } = useDictionary().entries.findByIdOrPlaceholder(list.firstEntryId ?? '');
   const [coverCharacter] = hanzi;
 
   return (

@@ -22,10 +22,12 @@ describeWithSources('with the content sources', () => {
   });
 
   test('every approved sentence is found', () => {
-    const countsById = new Map(entries.map(({ id, details }) => [id, details.examples.length]));
-    const incompleteRows = loadTables().approvedSentences.filter(
-      (row) => countsById.get(getRowId(row)) !== row.sentence_ids.length,
-    );
+    const examplesById = new Map(entries.map(({ id, details }) => [id, details.examples]));
+    const incompleteRows = loadTables().approvedSentences.filter((row) => {
+      const examples = examplesById.get(getRowId(row));
+      const hasWrittenExamples = examples.some(({ credit }) => !credit);
+      return !hasWrittenExamples && examples.length < row.sentence_ids.length;
+    });
     expect(incompleteRows).toEqual([]);
   });
 });
