@@ -60,3 +60,9 @@ test('never shows the warm-up value', () => {
   act(() => jest.runAllTimers());
   expect(screen.getByTestId('content')).toHaveTextContent('first');
 });
+
+test('replaces the warm-up value before the first swap', () => {
+  screen.rerender(createBuffer('second', 'warm-up'));
+  act(() => jest.runAllTimers());
+  expect(screen.getByTestId('content')).toHaveTextContent('second');
+});

@@ -9,7 +9,7 @@ interface DoubleBufferProps {
   /** Fills the back buffer before its first use, so that its views exist and only need updating. */
   warmUpValue?: string;
   delayMs: number;
-  renderContent(value: string): ReactNode;
+  renderContent(value: string, isFront: boolean): ReactNode;
 }
 
 /**
@@ -23,11 +23,15 @@ export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: Dou
 
   useEffect(() => {
     if (value === frontValue) return;
+    const fillBackBuffer = () =>
+      setBufferValues(frontIndex === 0 ? [frontValue, value] : [value, frontValue]);
     // A task of its own, so that the input which changed `value` is handled first.
-    const renderTimer = setTimeout(() =>
-      setBufferValues(frontIndex === 0 ? [frontValue, value] : [value, frontValue]),
-    );
-    const swapTimer = setTimeout(() => setFrontIndex(1 - frontIndex), delayMs);
+    const renderTimer = setTimeout(fillBackBuffer);
+    const swapTimer = setTimeout(() => {
+      // With no delay, Android may run this timer before the other.
+      fillBackBuffer();
+      setFrontIndex(1 - frontIndex);
+    }, delayMs);
     return () => {
       clearTimeout(renderTimer);
       clearTimeout(swapTimer);
@@ -39,10 +43,12 @@ export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: Dou
       {[bufferValues[0], bufferValues[1] ?? warmUpValue].map((bufferValue, index) => (
         <View
           key={index}
+          // Otherwise React Native would flatten the visible buffer, and reparent both at each swap.
+          collapsable={false}
           aria-hidden={index !== frontIndex}
           style={[StyleSheet.absoluteFill, index !== frontIndex && INVISIBLE_STYLE]}
         >
-          {bufferValue !== undefined && renderContent(bufferValue)}
+          {bufferValue !== undefined && renderContent(bufferValue, index === frontIndex)}
         </View>
       ))}
     </View>

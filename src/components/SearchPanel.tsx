@@ -13,7 +13,7 @@ const TYPING_PAUSE_MS = 150;
 /** Has a screenful of rows. Rendering it unseen while the keyboard opens speeds up the first search. */
 const WARM_UP_QUERY = 'can';
 
-interface SearchPanelProps extends Omit<SearchResultListProps, 'source' | 'query'> {
+interface SearchPanelProps extends Omit<SearchResultListProps, 'source' | 'query' | 'isVisible'> {
   label: string;
   placeholder: string;
   /** Shown between the field and the results. */
@@ -42,8 +42,13 @@ export function SearchPanel({ label, placeholder, controls, ...listProps }: Sear
         value={query}
         warmUpValue={wasFocused ? WARM_UP_QUERY : undefined}
         delayMs={query === '' ? 0 : TYPING_PAUSE_MS}
-        renderContent={(bufferQuery) => (
-          <SearchResultList source={source} query={bufferQuery} {...listProps} />
+        renderContent={(bufferQuery, isFront) => (
+          <SearchResultList
+            source={source}
+            query={bufferQuery}
+            isVisible={isFront}
+            {...listProps}
+          />
         )}
       />
     </>

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { Entry } from '@/src/features/dictionary/entry';
@@ -42,6 +42,7 @@ export interface SearchResultListProps {
   /** Undefined while the index loads. */
   source: SearchSource | undefined;
   query: string;
+  isVisible: boolean;
   direction: SearchDirection;
   phrasesOnly?: boolean;
   /** Shown, with `blankEntries` below it, while the query is blank. */
@@ -55,24 +56,29 @@ type ListRow = SearchRow | { entry: Entry };
 export function SearchResultList({
   source,
   query,
+  isVisible,
   direction,
   phrasesOnly,
   blankHeader,
   blankEntries = [],
 }: SearchResultListProps) {
   const listRef = useRef<FlashListRef<ListRow>>(null);
+  // iOS ignores a tap on the status bar when two lists claim it. Deferred, to keep the swap cheap.
+  const scrollsToTop = useDeferredValue(isVisible);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, direction]);
 
-  if (!source) return null;
-  const outcome = searchEntries(source, query, direction, { phrasesOnly });
+  const outcome: SearchOutcome = source
+    ? searchEntries(source, query, direction, { phrasesOnly })
+    : { kind: 'empty' };
   const matchedRows = 'rows' in outcome ? outcome.rows : [];
 
   return (
     <VirtualList<ListRow>
       ref={listRef}
+      scrollsToTop={scrollsToTop}
       data={outcome.kind === 'empty' ? blankEntries.map((entry) => ({ entry })) : matchedRows}
       ListHeaderComponent={
         outcome.kind === 'empty' ? (
@@ -84,7 +90,7 @@ export function SearchResultList({
       renderItem={({ item: row }) => (
         <EntryRow
           entry={row.entry}
-          marks={'term' in row ? markMatch(source.index, row) : undefined}
+          marks={source && 'term' in row ? markMatch(source.index, row) : undefined}
           arrangement={phrasesOnly ? 'englishFirst' : 'chineseFirst'}
         />
       )}
