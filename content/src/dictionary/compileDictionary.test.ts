@@ -230,6 +230,10 @@ describe('catalog', () => {
     expect(catalog.firstWordRows.map((row) => entries[row].tier)).toEqual(Array(30).fill('free'));
   });
 
+  test('has 150 words in each of the first two levels of HSK 2.0', () => {
+    expect(catalog.hskLevels.slice(0, 2).map(({ rows }) => rows.length)).toEqual([150, 150]);
+  });
+
   test('lists an HSK level commonest first', () => {
     expect(entries[catalog.hskLevels[0].rows[0]].id).toBe('的:de5');
   });
