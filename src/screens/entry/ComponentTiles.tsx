@@ -33,6 +33,7 @@ export function ComponentTiles({
             style={[
               styles.tile,
               components.length <= TILES_PER_ROW && layout.grow,
+              components.length === TILES_PER_ROW + 1 && layout.halfWidth,
               entryId === undefined && styles.unlinked,
             ]}
           >
