@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
   ring: { width: RING_SIZE, height: RING_SIZE },
   ringDrawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   label: { flex: 1, marginRight: spacing.xl },
-  time: { minWidth: RING_SIZE, fontVariant: ['tabular-nums'] },
+  time: { minWidth: RING_SIZE, paddingRight: spacing.sm, fontVariant: ['tabular-nums'] },
 });
