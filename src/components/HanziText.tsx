@@ -50,11 +50,16 @@ export function HanziText({
   ...textProps
 }: HanziTextProps) {
   const styles = useStyles();
+  const getToneStyle = (tone?: Tone) => (tone ? styles[`tone${tone}`] : styles.toneless);
+  const runs = splitRuns(hanzi, reading, markedRange);
+  // The outer text takes the first run's colour, which saves every row of a list a nested text.
+  const baseTone = runs[0]?.tone;
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(size)}
       style={[
         styles.text,
+        getToneStyle(baseTone),
         { fontSize: size, lineHeight: Math.round(size * HANZI_LINE_HEIGHT_RATIO) },
         isCentered && styles.centered,
         style,
@@ -62,19 +67,24 @@ export function HanziText({
       {...CHINESE_LANGUAGE_PROPS}
       {...textProps}
     >
-      {splitRuns(hanzi, reading, markedRange).map(({ text, tone, isMarked }, index) => (
-        <Text key={index} style={[tone && styles[`tone${tone}`], isMarked && styles.marked]}>
-          {text}
-        </Text>
-      ))}
+      {runs.map(({ text, tone, isMarked }, index) =>
+        tone === baseTone && !isMarked ? (
+          text
+        ) : (
+          <Text key={index} style={[getToneStyle(tone), isMarked && styles.marked]}>
+            {text}
+          </Text>
+        ),
+      )}
     </Text>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  text: { fontFamily: fontFamilies.hanzi, color: colors.text, includeFontPadding: false },
+  text: { fontFamily: fontFamilies.hanzi, includeFontPadding: false },
   centered: { textAlign: 'center' },
   marked: { backgroundColor: colors.highlight },
+  toneless: { color: colors.text },
   tone1: { color: colors.tone1 },
   tone2: { color: colors.tone2 },
   tone3: { color: colors.tone3 },
