@@ -22,6 +22,14 @@ export function describeTake(
       },
     ];
   }
+  if (problem === 'nonSpeech') {
+    return [
+      {
+        kind: 'info',
+        message: 'That sounded more like a hum than a word. Say it clearly and try again.',
+      },
+    ];
+  }
   if (problem) {
     return [
       { kind: 'info', message: "We couldn't follow your pitch. Try again somewhere quieter." },

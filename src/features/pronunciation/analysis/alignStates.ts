@@ -1,61 +1,72 @@
 import type { Task } from '@/src/device/task';
 
-/** A state of a left-to-right hidden Markov model. It lasts one frame or more. */
+/** A state of a left-to-right hidden Markov model. It lasts one step or more. */
 export interface ChainState {
-  /** The log probability of each frame in this state. */
-  frameScores: Float32Array;
+  /** The log probability of each step in this state. */
+  stepScores: number[];
   /** The cost of leaving the state out. Infinity makes it obligatory. */
   skipCost: number;
 }
 
 export interface Alignment {
-  /** The index of each frame's state on the best path. Empty when there are too few frames. */
-  path: number[];
-  /** Element `i` scores the best path through only the first `i` states. */
+  /** Element `n` scores the best path through the first `n` states, or is -Infinity without one. */
   prefixScores: Float64Array;
+  /** Returns the index of each step's state on that path. Empty when there is no path. */
+  tracePath(stateCount: number): number[];
 }
 
-/** Finds, for each state, the best earlier state to enter it from, and the score of doing so. */
-function findEntries(states: ChainState[], scores: Float64Array, startScore: number) {
-  const entryScores = new Float64Array(states.length + 1);
-  const sources = new Int16Array(states.length + 1);
-  entryScores[0] = startScore;
+/**
+ * Updates `scores` in place for `step`, and writes each state's predecessor to `sources`. A state
+ * is entered from the best of the states before it, less the cost of those that are skipped.
+ */
+function advanceStep(
+  states: ChainState[],
+  scores: Float64Array,
+  sources: Int16Array,
+  step: number,
+): void {
+  let entryScore = step === 0 ? 0 : -Infinity;
+  let entrySource = 0;
   for (let index = 0; index < states.length; index++) {
-    const skipScore = entryScores[index]! - states[index]!.skipCost;
-    const isSkipped = skipScore > scores[index]!;
-    entryScores[index + 1] = isSkipped ? skipScore : scores[index]!;
-    sources[index + 1] = isSkipped ? sources[index]! : index;
+    const { stepScores, skipCost } = states[index]!;
+    const stayScore = scores[index]!;
+    const isEntered = entryScore > stayScore;
+    scores[index] = (isEntered ? entryScore : stayScore) + stepScores[step]!;
+    sources[index] = isEntered ? entrySource : index;
+    entryScore -= skipCost;
+    if (stayScore >= entryScore) {
+      entryScore = stayScore;
+      entrySource = index;
+    }
   }
-  return { entryScores, sources };
 }
 
-/** Updates `scores` in place for `frame` and returns each state's predecessor. */
-function advanceFrame(states: ChainState[], scores: Float64Array, frame: number): Int16Array {
-  const { entryScores, sources } = findEntries(states, scores, frame === 0 ? 0 : -Infinity);
-  for (let index = 0; index < states.length; index++) {
-    if (entryScores[index]! > scores[index]!) scores[index] = entryScores[index]!;
-    else sources[index] = index;
-    scores[index]! += states[index]!.frameScores[frame]!;
-  }
-  return sources;
-}
-
-/** Assigns the frames to `states`, in order, with the highest total score (Viterbi). */
-export function* alignStates(states: ChainState[], frameCount: number): Task<Alignment> {
+/** Assigns the steps to `states`, in order, with the highest total score (Viterbi). */
+export function* alignStates(states: ChainState[], stepCount: number): Task<Alignment> {
   const scores = new Float64Array(states.length).fill(-Infinity);
-  const predecessors: Int16Array[] = [];
-  for (let frame = 0; frame < frameCount; frame++) {
+  const sources = new Int16Array(stepCount * states.length);
+  for (let step = 0; step < stepCount; step++) {
     yield;
-    predecessors.push(advanceFrame(states, scores, frame));
+    advanceStep(states, scores, sources.subarray(step * states.length), step);
   }
 
-  const { entryScores: prefixScores, sources } = findEntries(states, scores, -Infinity);
-  if (prefixScores[states.length] === -Infinity) return { path: [], prefixScores };
-  const path = new Array<number>(frameCount);
-  let stateIndex = sources[states.length]!;
-  for (let frame = frameCount - 1; frame >= 0; frame--) {
-    path[frame] = stateIndex;
-    stateIndex = predecessors[frame]![stateIndex]!;
+  const prefixScores = new Float64Array(states.length + 1).fill(-Infinity);
+  const lastStates = new Int16Array(states.length + 1);
+  states.forEach(({ skipCost }, index) => {
+    const skipScore = prefixScores[index]! - skipCost;
+    prefixScores[index + 1] = Math.max(skipScore, scores[index]!);
+    lastStates[index + 1] = skipScore > scores[index]! ? lastStates[index]! : index;
+  });
+
+  function tracePath(stateCount: number): number[] {
+    if (prefixScores[stateCount] === -Infinity) return [];
+    const path = new Array<number>(stepCount);
+    let stateIndex = lastStates[stateCount]!;
+    for (let step = stepCount - 1; step >= 0; step--) {
+      path[step] = stateIndex;
+      stateIndex = sources[step * states.length + stateIndex]!;
+    }
+    return path;
   }
-  return { path, prefixScores };
+  return { prefixScores, tracePath };
 }

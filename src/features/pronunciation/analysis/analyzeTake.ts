@@ -4,11 +4,12 @@ import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
 import { classifyPhones } from './classifyPhones';
 import { createContour, createEmptyContour, type Contour } from './createContour';
+import { isNonSpeech } from './detectNonSpeech';
 import { measureFrames, type Frames } from './measureFrames';
 import { predictProbabilities } from './network';
 import { estimateMiddlePitch, estimatePitchRange } from './pitchRange';
 import { summarizePitch, type PitchSummary } from './pitchSummary';
-import { segmentSyllables } from './segmentSyllables';
+import { segmentTake } from './segmentedTake';
 import { hasWrongSyllableCount } from './syllableCount';
 import { extractSyllablePitches } from './syllablePitch';
 import { findSignalProblem, type TakeProblem } from './takeProblem';
@@ -16,7 +17,6 @@ import { extractToneFeatures } from './toneFeatures';
 import { FITTED_TONE_MODEL, getEntryLength, type ToneModel } from './toneModel';
 import { decideVerdict, inferSpokenTone, MAX_JUDGED_SYLLABLES, type ToneVerdict } from './verdict';
 import type { PcmAudio } from '../signal/pcmAudio';
-import { clamp } from '../signal/statistics';
 
 export { MAX_JUDGED_SYLLABLES, type TakeProblem };
 
@@ -44,23 +44,10 @@ export interface TakeClassification extends Omit<TakeAnalysis, 'verdicts'> {
   toneProbabilities: (number[] | null)[];
 }
 
-const TARGET_PHONE_PREDICTIONS = 50;
-const MIN_PREDICTIONS_PER_SYLLABLE = 8;
-const MAX_PHONE_STRIDE = 5;
-
-/** The phone network is the costliest step, so it skips more frames in long and slow takes. */
-function choosePhoneStride(frameCount: number, syllableCount: number): number {
-  const predictionCount = Math.max(
-    TARGET_PHONE_PREDICTIONS,
-    MIN_PREDICTIONS_PER_SYLLABLE * syllableCount,
-  );
-  return clamp(Math.round(frameCount / predictionCount), 1, MAX_PHONE_STRIDE);
-}
-
 export function* classifyTake(
   frames: Frames,
   { syllables, earlierTakes }: Omit<TakeInput, 'audio'>,
-  { phoneNetwork, countNetwork, toneNetwork }: Omit<ToneModel, 'thresholds'>,
+  { phoneNetwork, speechNetwork, countNetwork, toneNetwork }: Omit<ToneModel, 'thresholds'>,
 ): Task<TakeClassification> {
   const rejectTake = (problem: TakeProblem): TakeClassification => ({
     contours: syllables.map(createEmptyContour),
@@ -70,19 +57,24 @@ export function* classifyTake(
   });
   const signalProblem = findSignalProblem(frames);
   if (signalProblem) return rejectTake(signalProblem);
-  const stride = choosePhoneStride(frames.levels.length, syllables.length);
-  const phoneScores = yield* classifyPhones(frames, phoneNetwork, stride);
+  const phoneScores = yield* classifyPhones(frames, phoneNetwork);
   const spellings = syllables.map(({ letters }) => letters);
-  const segmentation = yield* segmentSyllables(phoneScores, spellings);
-  const take = { frames, phoneScores, spellings, segmentation };
-  if (yield* hasWrongSyllableCount(take, countNetwork)) return rejectTake('syllableCount');
+  const take = yield* segmentTake(frames, phoneScores, spellings);
+  if (take.segmentation.score === -Infinity) return rejectTake('syllableCount');
 
-  const pitches = extractSyllablePitches(frames.pitch, segmentation.finals);
+  const pitches = extractSyllablePitches(frames.pitch, take.segmentation.finals);
   const range = estimatePitchRange(earlierTakes);
   yield;
   const toneProbabilities = extractToneFeatures(pitches, range).map(
     (features) => features && predictProbabilities(toneNetwork, features),
   );
+  if (yield* hasWrongSyllableCount(take, toneProbabilities, countNetwork)) {
+    return rejectTake('syllableCount');
+  }
+  // The speech network is fitted only on prompts that get verdicts.
+  const isJudged = syllables.length <= MAX_JUDGED_SYLLABLES;
+  if (isJudged && isNonSpeech(take, speechNetwork)) return rejectTake('nonSpeech');
+
   const spokenTones = syllables.map(({ tone }, index): Tone =>
     inferSpokenTone(toneProbabilities[index] ?? null, tone),
   );

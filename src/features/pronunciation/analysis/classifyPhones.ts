@@ -1,82 +1,109 @@
 import type { Task } from '@/src/device/task';
 
+import { predictSequence, type Sequence } from './convolutionalNetwork';
 import type { Frames } from './measureFrames';
-import { predictProbabilities, type Network } from './network';
-import { PHONE_CLASSES, PHONE_GROUPS, type PhoneClass, type PhoneGroup } from './phoneClasses';
-import { getFrameStride } from './units';
+import type { Network } from './network';
+import {
+  PHONE_CLASSES,
+  PHONE_INDICES_BY_GROUP,
+  VOWELS,
+  type PhoneClass,
+  type PhoneGroup,
+} from './phoneClasses';
+import { isVoiced } from './trackPitch';
+import { FRAMES_PER_STEP, getStepCount } from './units';
+import { computeMedian } from '../signal/statistics';
 
-/** For each phone class and group, its log probability in each frame. */
-export type PhoneScores = Record<PhoneClass | PhoneGroup, Float32Array>;
+/** For each phone class and group, its log probability in each step. */
+export type PhoneScores = Record<PhoneClass | PhoneGroup, number[]>;
 
 /** Levels are floored, so that a studio and a quiet room look alike. */
-const LEVEL_FLOOR_DB = -40;
-const BAND_FLOOR_DB = -50;
-/** Nearby frames contribute every feature, distant frames only the first few. */
-const NEAR_OFFSETS = [-8, -4, -2, 0, 2, 4, 8];
-const FAR_OFFSETS = [-22, -13, 13, 22];
-const FAR_FEATURE_COUNT = 3;
+const LEVEL_FLOOR_DB = -42;
+/** Bands are floored this far below the step's highest band. */
+const BAND_RANGE_DB = 40;
 /** A learner's consonants and vowels may be wrong, so any sound of the right group counts a little. */
 const GROUP_SHARE = 0.08;
-const MIN_PROBABILITY = 1e-4;
+const MIN_PROBABILITY = 1e-5;
 
-/** Describes each frame on its own. Pitch is left out, so a wrong tone cannot move a boundary. */
-export function describeFrames({ pitch, levels, bandLevels }: Frames): number[][] {
-  const scaleLevel = (level: number) => 2 * Math.max(0, 1 - level / LEVEL_FLOOR_DB);
-  return Array.from(levels, (level, frame) => {
-    // Fades the other features to 0 at the floor, the value that frames outside the audio have.
-    const audibility = Math.min(1, scaleLevel(level) * 1.5);
-    const spectrum = bandLevels.map(
-      (band) => (audibility * (Math.max(band[frame]!, BAND_FLOOR_DB) - level + 14)) / 7,
-    );
-    const clarity = audibility * (3 * pitch.clarity[frame]! - 1.5);
-    return [scaleLevel(level), scaleLevel(pitch.levels[frame]!), clarity, ...spectrum];
+const scaleLevel = (level: number) => 2 * Math.max(0, 1 - level / LEVEL_FLOOR_DB);
+/** Gives 0 for NaN, which is the interval to or from an unvoiced frame. */
+const scaleInterval = (semitones: number) => 1.5 * Math.tanh(semitones) || 0;
+
+/** Returns the RMS change in the spectrum's shape across `step`, in dB. It peaks at boundaries. */
+function measureSpectralChange(bandLevels: Float32Array[], step: number): number {
+  const previousStep = Math.max(0, step - 1);
+  const nextStep = Math.min(bandLevels[0]!.length - 1, step + 1);
+  let sum = 0;
+  let squareSum = 0;
+  for (let band = 0; band < bandLevels.length; band++) {
+    const change = bandLevels[band]![nextStep]! - bandLevels[band]![previousStep]!;
+    sum += change;
+    squareSum += change * change;
+  }
+  return Math.sqrt(Math.max(0, squareSum / bandLevels.length - (sum / bandLevels.length) ** 2));
+}
+
+/** Returns the phone network's input for each step. It holds no absolute pitch or loudness. */
+export function extractPhoneFeatures({ pitch, levels, bandLevels }: Frames): Sequence {
+  const { semitones, clarity } = pitch;
+  const medianPitch = computeMedian(semitones.filter(isVoiced));
+  return Array.from({ length: getStepCount(levels.length) }, (_, step) => {
+    const frame = step * FRAMES_PER_STEP;
+    const envelope = bandLevels.map((band) => band[step]!);
+    const envelopePeak = Math.max(...envelope);
+    // Fades features to 0 at the level floor, the value that steps outside the audio have.
+    const audibility = Math.min(1, 1.5 * scaleLevel(Math.max(levels[frame]!, levels[frame + 1]!)));
+    const previousPitch = semitones[Math.max(0, frame - FRAMES_PER_STEP)]!;
+    const features = [
+      scaleLevel(envelopePeak),
+      scaleLevel(levels[frame]!),
+      scaleLevel(levels[frame + 1]!),
+      scaleLevel((pitch.levels[frame]! + pitch.levels[frame + 1]!) / 2),
+      audibility * 1.5 * (clarity[frame]! + clarity[frame + 1]! - 1),
+      audibility * Math.log(0.1 + measureSpectralChange(bandLevels, step) / 3),
+      scaleInterval((semitones[frame]! - previousPitch) / 1.2),
+      scaleInterval((semitones[frame]! - medianPitch) / 6),
+    ];
+    for (let band = 0; band < envelope.length; band++) {
+      const depth = Math.min(1, (envelopePeak - envelope[band]!) / BAND_RANGE_DB);
+      features.push(audibility * (1.5 - 4 * depth));
+    }
+    return features;
   });
 }
 
-export function extractPhoneFeatures(descriptions: number[][], frame: number): number[] {
-  const features: number[] = [];
-  const appendFrame = (offset: number, featureCount: number) => {
-    const description = descriptions[frame + offset];
-    for (let index = 0; index < featureCount; index++) features.push(description?.[index] ?? 0);
-  };
-  for (const offset of NEAR_OFFSETS) appendFrame(offset, descriptions[frame]!.length);
-  for (const offset of FAR_OFFSETS) appendFrame(offset, FAR_FEATURE_COUNT);
-  return features;
-}
-
-/** Runs `network` on one frame in every `stride`. */
-export function* classifyPhones(
-  frames: Frames,
-  network: Network,
-  stride = getFrameStride(frames.levels.length),
-): Task<PhoneScores> {
-  const descriptions = describeFrames(frames);
-  const predictions: number[][] = [];
-  for (let frame = 0; frame < descriptions.length; frame += stride) {
-    yield;
-    predictions.push(predictProbabilities(network, extractPhoneFeatures(descriptions, frame)));
-  }
-
-  const toFrameScores = (probabilities: number[]) =>
-    frames.levels.map((_, frame) =>
-      Math.log(MIN_PROBABILITY + probabilities[Math.floor(frame / stride)]!),
+/** Converts the phone network's output to the scores that alignment adds up. */
+export function computePhoneScores(probabilities: Sequence): PhoneScores {
+  const toScore = (probability: number) => Math.log(MIN_PROBABILITY + probability);
+  const scores: Record<string, number[]> = {};
+  for (const [group, phoneIndices] of PHONE_INDICES_BY_GROUP) {
+    const groupProbabilities = probabilities.map((outputs) =>
+      phoneIndices.reduce((sum, phoneIndex) => sum + outputs[phoneIndex]!, 0),
     );
-  const scores: Record<string, Float32Array> = {};
-  for (const [group, phones] of Object.entries(PHONE_GROUPS)) {
-    yield;
-    const outputIndices = phones.map((phone) => PHONE_CLASSES.indexOf(phone));
-    const groupProbabilities = predictions.map((outputs) =>
-      outputIndices.reduce((sum, outputIndex) => sum + outputs[outputIndex]!, 0),
-    );
-    scores[group] = toFrameScores(groupProbabilities);
-    for (const outputIndex of outputIndices) {
-      scores[PHONE_CLASSES[outputIndex]!] = toFrameScores(
-        predictions.map(
-          (outputs, index) =>
-            (1 - GROUP_SHARE) * outputs[outputIndex]! + GROUP_SHARE * groupProbabilities[index]!,
-        ),
+    scores[group] = groupProbabilities.map(toScore);
+    for (const phoneIndex of phoneIndices) {
+      scores[PHONE_CLASSES[phoneIndex]!] = probabilities.map((outputs, step) =>
+        toScore((1 - GROUP_SHARE) * outputs[phoneIndex]! + GROUP_SHARE * groupProbabilities[step]!),
       );
     }
   }
   return scores as PhoneScores;
+}
+
+/** Gives each vowel one score, in whichever third of a final the network heard it. */
+export function mergeVowelPositions(scores: PhoneScores): PhoneScores {
+  const merged = { ...scores };
+  for (const vowel of VOWELS) {
+    const phones = [`head-${vowel}`, `nucleus-${vowel}`, `tail-${vowel}`] as const;
+    const [head = [], nucleus = [], tail = []] = phones.map((phone) => scores[phone]);
+    const vowelScores = head.map((score, step) => Math.max(score, nucleus[step]!, tail[step]!));
+    for (const phone of phones) merged[phone] = vowelScores;
+  }
+  return merged;
+}
+
+export function* classifyPhones(frames: Frames, network: Network): Task<PhoneScores> {
+  const probabilities = yield* predictSequence(network, extractPhoneFeatures(frames));
+  yield;
+  return computePhoneScores(probabilities);
 }

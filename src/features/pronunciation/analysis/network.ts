@@ -1,65 +1,91 @@
 import { computeSum } from '../signal/statistics';
 
 export interface Layer {
-  /** Row-major, with one row of input weights for each output. */
-  weights: Float64Array;
-  biases: Float64Array;
+  /** One row of output weights for each input. */
+  weights: number[][];
+  biases: number[];
 }
 
-/** A multilayer perceptron with ReLU hidden layers and a softmax output. */
 export type Network = readonly Layer[];
 
-/** Converts a network from its JSON form. */
-export function createNetwork(layers: { weights: number[]; biases: number[] }[]): Network {
-  return layers.map(({ weights, biases }) => ({
-    weights: new Float64Array(weights),
-    biases: new Float64Array(biases),
-  }));
+/** Adds `factors[index] * rows[index]` to `sums`, skipping zero factors, as most ReLU outputs are. */
+export function addWeightedRows(
+  sums: number[],
+  rows: readonly number[][],
+  factors: readonly number[],
+): void {
+  const indices: number[] = [];
+  for (let index = 0; index < factors.length; index++) {
+    if (factors[index] !== 0) indices.push(index);
+  }
+  const columnCount = sums.length;
+  let position = 0;
+  // Four rows a pass, because without a JIT the loop and the store cost more than a multiplication.
+  for (; position + 3 < indices.length; position += 4) {
+    const row0 = rows[indices[position]!]!;
+    const row1 = rows[indices[position + 1]!]!;
+    const row2 = rows[indices[position + 2]!]!;
+    const row3 = rows[indices[position + 3]!]!;
+    const factor0 = factors[indices[position]!]!;
+    const factor1 = factors[indices[position + 1]!]!;
+    const factor2 = factors[indices[position + 2]!]!;
+    const factor3 = factors[indices[position + 3]!]!;
+    for (let column = 0; column < columnCount; column++) {
+      sums[column]! +=
+        factor0 * row0[column]! +
+        factor1 * row1[column]! +
+        factor2 * row2[column]! +
+        factor3 * row3[column]!;
+    }
+  }
+  for (; position < indices.length; position++) {
+    const row = rows[indices[position]!]!;
+    const factor = factors[indices[position]!]!;
+    for (let column = 0; column < columnCount; column++) sums[column]! += factor * row[column]!;
+  }
 }
 
-export function applyLayer(layer: Layer, inputs: Float64Array, isHidden: boolean): Float64Array {
-  const { weights, biases } = layer;
-  const inputCount = inputs.length;
-  if (inputCount * biases.length !== weights.length) {
+export function applyLayer({ weights, biases }: Layer, inputs: readonly number[]): number[] {
+  if (inputs.length !== weights.length) {
     throw new Error(
-      `Layer expects ${weights.length / biases.length} inputs but received ${inputCount}. ` +
+      `Layer expects ${weights.length} inputs but received ${inputs.length}. ` +
         'Run `npm run fit:tones` after changing the features.',
     );
   }
-  const outputs = new Float64Array(biases.length);
-  const unrolledCount = inputCount - (inputCount % 4);
-  let weightIndex = 0;
-  for (let row = 0; row < biases.length; row++) {
-    let sum = biases[row]!;
-    let column = 0;
-    // Unrolled, because without a JIT the loop test costs about as much as a multiplication.
-    while (column < unrolledCount) {
-      sum =
-        sum +
-        weights[weightIndex]! * inputs[column]! +
-        weights[weightIndex + 1]! * inputs[column + 1]! +
-        weights[weightIndex + 2]! * inputs[column + 2]! +
-        weights[weightIndex + 3]! * inputs[column + 3]!;
-      weightIndex += 4;
-      column += 4;
-    }
-    while (column < inputCount) sum += weights[weightIndex++]! * inputs[column++]!;
-    outputs[row] = isHidden && sum < 0 ? 0 : sum;
+  const outputs = biases.slice();
+  addWeightedRows(outputs, weights, inputs);
+  return outputs;
+}
+
+export function applyRelu(values: readonly number[]): number[] {
+  const outputs = values.slice();
+  for (let index = 0; index < outputs.length; index++) {
+    if (outputs[index]! < 0) outputs[index] = 0;
   }
   return outputs;
 }
 
-export function applySoftmax(logits: Float64Array): Float64Array {
+export function applySoftmax(logits: readonly number[]): number[] {
   const maximum = Math.max(...logits);
-  const exponentials = logits.map((logit) => Math.exp(logit - maximum));
-  const sum = computeSum(exponentials);
-  return exponentials.map((value) => value / sum);
+  const outputs = logits.slice();
+  for (let index = 0; index < outputs.length; index++) {
+    outputs[index] = Math.exp(logits[index]! - maximum);
+  }
+  const sum = computeSum(outputs);
+  for (let index = 0; index < outputs.length; index++) outputs[index]! /= sum;
+  return outputs;
 }
 
-export function predictProbabilities(network: Network, features: readonly number[]): number[] {
-  const logits = network.reduce<Float64Array>(
-    (inputs, layer, index) => applyLayer(layer, inputs, index < network.length - 1),
-    new Float64Array(features),
-  );
-  return Array.from(applySoftmax(logits));
+/** Runs a multilayer perceptron. Returns each layer's input and then the class probabilities. */
+export function computeActivations(network: Network, features: number[]): number[][] {
+  const activations = [features];
+  network.forEach((layer, index) => {
+    const outputs = applyLayer(layer, activations[index]!);
+    activations.push(index < network.length - 1 ? applyRelu(outputs) : applySoftmax(outputs));
+  });
+  return activations;
+}
+
+export function predictProbabilities(network: Network, features: number[]): number[] {
+  return computeActivations(network, features).at(-1)!;
 }

@@ -13,13 +13,21 @@ export type PhoneClass = (typeof PHONE_GROUPS)[PhoneGroup][number];
 /** The outputs of the phone network, in order. */
 export const PHONE_CLASSES: readonly PhoneClass[] = Object.values(PHONE_GROUPS).flat();
 
+export const PHONE_INDICES_BY_GROUP = new Map(
+  Object.entries(PHONE_GROUPS).map(([group, phones]) => [
+    group as PhoneGroup,
+    phones.map((phone) => PHONE_CLASSES.indexOf(phone)),
+  ]),
+);
+
 /** A syllable's initial, if it has one, and the three thirds of its final. */
 export interface SyllablePhones {
   initial: PhoneClass | null;
   final: [PhoneClass, PhoneClass, PhoneClass];
 }
 
-type Vowel = 'i' | 'u' | 'a' | 'e';
+export const VOWELS = ['i', 'u', 'a', 'e'] as const;
+type Vowel = (typeof VOWELS)[number];
 
 const INITIAL_PATTERNS: [RegExp, PhoneClass][] = [
   [/^[bdg]/, 'stop'],

@@ -2,10 +2,14 @@ import { Autocorrelator } from 'pitchy';
 
 import { hertzToSemitones } from './units';
 
-export const PITCH_SAMPLE_RATE = 3200;
+export const PITCH_SAMPLE_RATE = 1600;
 /** 40 ms: two periods of the lowest pitch. */
-export const WINDOW_LENGTH = 128;
+export const WINDOW_LENGTH = 64;
 
+/** Lags are in half samples. Interpolating them costs far less than an FFT of twice the size. */
+const LAGS_PER_SECOND = 2 * PITCH_SAMPLE_RATE;
+/** One side of a windowed sinc that interpolates halfway between two samples. */
+const HALF_SAMPLE_KERNEL = [0.6231, -0.1745, 0.0727, -0.0281, 0.0068];
 const MIN_LAG = 5; // 640 Hz
 const MAX_LAG = 66; // 48 Hz
 const SUSTAINED_LAG = 18; // 5.6 ms
@@ -24,25 +28,38 @@ export interface PitchCandidate {
 }
 
 interface Peak {
-  /** In samples. */
+  /** In lags. */
   period: number;
   height: number;
 }
 
 const autocorrelator = Autocorrelator.forNumberArray(WINDOW_LENGTH);
-const correlation = new Array<number>(WINDOW_LENGTH).fill(0);
 
-/** Returns McLeod's normalised square difference function, valid until the next call. */
+/** Returns McLeod's normalised square difference function for each whole sample of delay. */
 function computeNormalizedCorrelation(window: Float32Array): number[] {
-  autocorrelator.autocorrelate(window, correlation);
+  const correlation = autocorrelator.autocorrelate(window);
   let energy = 2 * correlation[0]!;
-  for (let lag = 0; lag <= MAX_LAG + 1; lag++) {
-    correlation[lag] = energy > 0 ? (2 * correlation[lag]!) / energy : 0;
-    const first = window[lag]!;
-    const last = window[WINDOW_LENGTH - 1 - lag]!;
+  for (let delay = 0; delay <= MAX_LAG / 2 + HALF_SAMPLE_KERNEL.length; delay++) {
+    correlation[delay] = energy > 0 ? (2 * correlation[delay]!) / energy : 0;
+    const first = window[delay]!;
+    const last = window[WINDOW_LENGTH - 1 - delay]!;
     energy -= first * first + last * last;
   }
   return correlation;
+}
+
+/** Returns `correlation`, which is symmetric about 0, at each lag up to MAX_LAG + 1. */
+function interpolateHalfSamples(correlation: number[]): number[] {
+  const values: number[] = [];
+  for (let delay = 0; delay <= MAX_LAG / 2; delay++) {
+    let midpoint = 0;
+    for (let tap = 0; tap < HALF_SAMPLE_KERNEL.length; tap++) {
+      const before = correlation[delay < tap ? tap - delay : delay - tap]!;
+      midpoint += HALF_SAMPLE_KERNEL[tap]! * (before + correlation[delay + 1 + tap]!);
+    }
+    values.push(correlation[delay]!, midpoint);
+  }
+  return values;
 }
 
 /** Fits a cosine through a peak and its neighbours. A parabola underestimates peaks this narrow. */
@@ -88,13 +105,13 @@ function measureSustainedClarity({ period, height }: Peak, peaks: Peak[]): numbe
 
 /** Returns the likeliest pitches of WINDOW_LENGTH samples at PITCH_SAMPLE_RATE, best first. */
 export function findPitchCandidates(window: Float32Array): PitchCandidate[] {
-  const peaks = findPeaks(computeNormalizedCorrelation(window));
+  const peaks = findPeaks(interpolateHalfSamples(computeNormalizedCorrelation(window)));
   const candidates = peaks.map((peak) => {
     const clarity =
       (1 - SUSTAINED_WEIGHT) * peak.height +
       SUSTAINED_WEIGHT * measureSustainedClarity(peak, peaks);
     return {
-      semitones: hertzToSemitones(PITCH_SAMPLE_RATE / peak.period),
+      semitones: hertzToSemitones(LAGS_PER_SECOND / peak.period),
       clarity,
       score: clarity - COST_PER_OCTAVE * Math.log2(peak.period / MIN_LAG),
     };

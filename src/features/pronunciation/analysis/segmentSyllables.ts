@@ -2,8 +2,9 @@ import type { Task } from '@/src/device/task';
 
 import { alignStates, type ChainState } from './alignStates';
 import type { PhoneScores } from './classifyPhones';
-import { getSyllablePhones } from './phoneClasses';
+import { getSyllablePhones, type PhoneGroup } from './phoneClasses';
 import type { FrameSpan } from './syllablePitch';
+import { FRAMES_PER_STEP } from './units';
 
 export interface Segmentation {
   initials: FrameSpan[];
@@ -12,28 +13,28 @@ export interface Segmentation {
   score: number;
 }
 
-interface SyllableModel {
-  initial: keyof PhoneScores | null;
-  final: (keyof PhoneScores)[];
+export interface CountAlignment {
+  /** Element `n` is the log probability that the audio holds any `n` syllables. */
+  countScores: number[];
+  /** Returns each step's phone group in the best alignment of `count` syllables. */
+  traceGroups(count: number): PhoneGroup[];
 }
 
-/** A syllable's states are a pause, the initial, and two for each third of the final. */
-const INITIAL_STATE_OFFSET = 1;
-const FINAL_STATE_OFFSET = 2;
-const STATES_PER_SYLLABLE = 8;
-const MISSING_INITIAL_COST = 3;
-const ANY_SYLLABLE: SyllableModel = { initial: 'initial', final: ['head', 'nucleus', 'tail'] };
+/** The states of one syllable, in order. */
+const SYLLABLE_STATES: readonly PhoneGroup[] = ['pause', 'initial', 'head', 'nucleus', 'tail'];
+const INITIAL_STATE_OFFSET = SYLLABLE_STATES.indexOf('initial');
+const FINAL_STATE_OFFSET = SYLLABLE_STATES.indexOf('head');
+const MISSING_INITIAL_COST = 2;
 
-function createChain(scores: PhoneScores, syllables: SyllableModel[]): ChainState[] {
-  const pause = { frameScores: scores.pause, skipCost: 0 };
-  const states = syllables.flatMap(({ initial, final }) => [
-    pause,
-    initial ? { frameScores: scores[initial], skipCost: MISSING_INITIAL_COST } : pause,
-    ...final.flatMap((phone) => {
-      const state = { frameScores: scores[phone], skipCost: Infinity };
-      return [state, state];
-    }),
-  ]);
+function createSpellingChain(scores: PhoneScores, spellings: readonly string[]): ChainState[] {
+  const pause = { stepScores: scores.pause, skipCost: 0 };
+  const states = spellings
+    .map(getSyllablePhones)
+    .flatMap(({ initial, final }) => [
+      pause,
+      initial ? { stepScores: scores[initial], skipCost: MISSING_INITIAL_COST } : pause,
+      ...final.map((phone) => ({ stepScores: scores[phone], skipCost: Infinity })),
+    ]);
   return [...states, pause];
 }
 
@@ -42,30 +43,40 @@ export function* segmentSyllables(
   scores: PhoneScores,
   spellings: readonly string[],
 ): Task<Segmentation> {
-  const states = createChain(scores, spellings.map(getSyllablePhones));
-  const { path, prefixScores } = yield* alignStates(states, scores.pause.length);
-  const startFrames = new Array<number>(states.length).fill(path.length);
-  path.forEach((stateIndex, frame) =>
-    startFrames.fill(frame, (path[frame - 1] ?? -1) + 1, stateIndex + 1),
+  const states = createSpellingChain(scores, spellings);
+  const { prefixScores, tracePath } = yield* alignStates(states, scores.pause.length);
+  const path = tracePath(states.length);
+  const startSteps = new Array<number>(states.length).fill(path.length);
+  path.forEach((stateIndex, step) =>
+    startSteps.fill(step, (path[step - 1] ?? -1) + 1, stateIndex + 1),
   );
   const findSpans = (startOffset: number, endOffset: number) =>
     spellings.map((_, index) => ({
-      start: startFrames[index * STATES_PER_SYLLABLE + startOffset]!,
-      end: startFrames[index * STATES_PER_SYLLABLE + endOffset]!,
+      start: FRAMES_PER_STEP * startSteps[index * SYLLABLE_STATES.length + startOffset]!,
+      end: FRAMES_PER_STEP * startSteps[index * SYLLABLE_STATES.length + endOffset]!,
     }));
   return {
     initials: findSpans(INITIAL_STATE_OFFSET, FINAL_STATE_OFFSET),
-    finals: findSpans(FINAL_STATE_OFFSET, STATES_PER_SYLLABLE),
+    finals: findSpans(FINAL_STATE_OFFSET, SYLLABLE_STATES.length),
     score: prefixScores[states.length]!,
   };
 }
 
-/** Element `n` is the log probability that the audio holds any `n` syllables, up to `maxCount`. */
-export function* scoreSyllableCounts(scores: PhoneScores, maxCount: number): Task<number[]> {
-  const states = createChain(scores, new Array<SyllableModel>(maxCount).fill(ANY_SYLLABLE));
-  const { prefixScores } = yield* alignStates(states, scores.pause.length);
-  return Array.from(
-    { length: maxCount + 1 },
-    (_, count) => prefixScores[count * STATES_PER_SYLLABLE + 1]!,
-  );
+/** Aligns the audio to every number of arbitrary syllables from 0 to `maxCount`. */
+export function* alignSyllableCounts(scores: PhoneScores, maxCount: number): Task<CountAlignment> {
+  const getStateCount = (count: number) => count * SYLLABLE_STATES.length + 1;
+  const getGroup = (stateIndex: number) => SYLLABLE_STATES[stateIndex % SYLLABLE_STATES.length]!;
+  const states = Array.from({ length: getStateCount(maxCount) }, (_, stateIndex) => {
+    const group = getGroup(stateIndex);
+    const isOptional = group === 'pause' || group === 'initial';
+    return { stepScores: scores[group], skipCost: isOptional ? 0 : Infinity };
+  });
+  const { prefixScores, tracePath } = yield* alignStates(states, scores.pause.length);
+  return {
+    countScores: Array.from(
+      { length: maxCount + 1 },
+      (_, count) => prefixScores[getStateCount(count)]!,
+    ),
+    traceGroups: (count) => tracePath(getStateCount(count)).map(getGroup),
+  };
 }

@@ -1,35 +1,27 @@
 import type { Task } from '@/src/device/task';
 
-import type { PhoneScores } from './classifyPhones';
-import type { Frames } from './measureFrames';
 import { predictProbabilities, type Network } from './network';
 import { getSyllablePhones } from './phoneClasses';
-import { scoreSyllableCounts, type Segmentation } from './segmentSyllables';
+import { scaleScore, type SegmentedTake } from './segmentedTake';
+import { alignSyllableCounts } from './segmentSyllables';
 import type { FrameSpan } from './syllablePitch';
 import { isVoiced } from './trackPitch';
 import { MAX_JUDGED_SYLLABLES } from './verdict';
 import { clamp, computeSum, interpolateAt } from '../signal/statistics';
 
-export interface SegmentedTake {
-  frames: Frames;
-  phoneScores: PhoneScores;
-  spellings: readonly string[];
-  segmentation: Segmentation;
-}
-
 /** The count network's outputs, in order. */
 export const COUNT_CLASSES = ['correct', 'tooFew', 'tooMany'] as const;
 
-const MAX_ERROR_PROBABILITY = 0.55;
-/** Higher, because a lone third tone with a glottal break resembles two syllables. */
-const MAX_SECOND_SYLLABLE_PROBABILITY = 0.85;
+/** Above one half, because a verdict on the wrong syllables is worse than asking for another take. */
+const MIN_CORRECT_PROBABILITY = 0.8;
+/** Lower, because a lone third tone with a glottal break resembles two syllables. */
+const MIN_CORRECT_PROBABILITY_IN_THIRD_TONE = 0.25;
 const PITCH_POSITIONS = [0.05, 0.35, 0.65, 0.95];
 /** Fluent phrases run syllables together and get no verdicts, so only a gross error counts. */
 const MIN_PHRASE_COUNT_RATIO = 0.55;
 const MAX_PHRASE_COUNT_RATIO = 1.4;
 
 const getLength = ({ start, end }: FrameSpan) => end - start;
-const scaleScore = (logProbability: number) => Math.asinh(clamp(logProbability, -150, 150) / 6);
 const scaleLength = (frameCount: number) => Math.log2(clamp(frameCount, 4, 48) / 16);
 
 /** The fall in level between the peaks on either side of the deepest dip in `levels`, in dB. */
@@ -61,7 +53,7 @@ function describeFinal({ frames }: SegmentedTake, span: FrameSpan): number[] {
 export function* extractCountFeatures(take: SegmentedTake): Task<number[]> {
   const { phoneScores, spellings, segmentation } = take;
   const count = spellings.length;
-  const countScores = yield* scoreSyllableCounts(phoneScores, count + 1);
+  const { countScores } = yield* alignSyllableCounts(phoneScores, count + 1);
   const expectedScore = countScores[count]!;
   const spellingScore = segmentation.score - expectedScore;
   const finals = [...segmentation.finals].sort((a, b) => getLength(a) - getLength(b));
@@ -71,6 +63,8 @@ export function* extractCountFeatures(take: SegmentedTake): Task<number[]> {
     scaleScore(Math.max(...countScores.slice(0, count)) - expectedScore),
     scaleScore(spellingScore),
     scaleScore((10 * spellingScore) / computeSum(finals.map(getLength))),
+    scaleScore(take.soundScore - expectedScore),
+    scaleScore(take.soundScore / count) + 1,
     ...describeFinal(take, finals[0]!),
     ...describeFinal(take, finals[count - 1]!),
     scaleLength(Math.max(...segmentation.initials.map(getLength))),
@@ -84,18 +78,26 @@ export function* extractCountFeatures(take: SegmentedTake): Task<number[]> {
   ];
 }
 
-export function* hasWrongSyllableCount(take: SegmentedTake, countNetwork: Network): Task<boolean> {
-  const expectedCount = take.spellings.length;
-  if (take.segmentation.score === -Infinity) return true;
-  if (expectedCount <= MAX_JUDGED_SYLLABLES) {
-    const features = yield* extractCountFeatures(take);
-    const [, tooFew = 0, tooMany = 0] = predictProbabilities(countNetwork, features);
-    const maxTooMany =
-      expectedCount === 1 ? MAX_SECOND_SYLLABLE_PROBABILITY : MAX_ERROR_PROBABILITY;
-    return tooFew > MAX_ERROR_PROBABILITY || tooMany > maxTooMany;
-  }
-  const maxCount = Math.ceil(expectedCount * MAX_PHRASE_COUNT_RATIO);
-  const countScores = yield* scoreSyllableCounts(take.phoneScores, maxCount + 1);
+function* hasWrongPhraseLength({ phoneScores, spellings }: SegmentedTake): Task<boolean> {
+  const maxCount = Math.ceil(spellings.length * MAX_PHRASE_COUNT_RATIO);
+  const { countScores } = yield* alignSyllableCounts(phoneScores, maxCount + 1);
   const heardCount = countScores.indexOf(Math.max(...countScores));
-  return heardCount > maxCount || heardCount < expectedCount * MIN_PHRASE_COUNT_RATIO;
+  return heardCount > maxCount || heardCount < spellings.length * MIN_PHRASE_COUNT_RATIO;
+}
+
+/** `toneProbabilities` are those that the tone network gives each syllable of `take`. */
+export function* hasWrongSyllableCount(
+  take: SegmentedTake,
+  toneProbabilities: readonly (number[] | null)[],
+  countNetwork: Network,
+): Task<boolean> {
+  if (take.spellings.length > MAX_JUDGED_SYLLABLES) return yield* hasWrongPhraseLength(take);
+  const features = yield* extractCountFeatures(take);
+  const [correctProbability = 0] = predictProbabilities(countNetwork, features);
+  const [, , thirdToneProbability = 0] = toneProbabilities[0] ?? [];
+  const isLoneThirdTone = take.spellings.length === 1 && thirdToneProbability > 0.5;
+  return (
+    correctProbability <
+    (isLoneThirdTone ? MIN_CORRECT_PROBABILITY_IN_THIRD_TONE : MIN_CORRECT_PROBABILITY)
+  );
 }

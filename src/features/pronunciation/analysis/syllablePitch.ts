@@ -1,5 +1,5 @@
 import { correctOctaves } from './correctOctaves';
-import { isVoiced, type PitchTrack } from './trackPitch';
+import { findLoudVoicedFrames, isVoiced, type PitchTrack } from './trackPitch';
 import { computeMedian } from '../signal/statistics';
 
 /** The frames of a syllable's final (the part that carries the tone). `end` is exclusive. */
@@ -15,13 +15,8 @@ export interface SyllablePitch extends PitchTrack {
   rawSemitones: Float32Array;
 }
 
-/** Frames within this range of the peak level have the most reliable pitch. */
-const RELIABLE_RANGE_DB = 15;
-
 export function extractSyllablePitches(track: PitchTrack, spans: FrameSpan[]): SyllablePitch[] {
-  const reliablePitches = track.semitones.filter(
-    (pitch, frame) => isVoiced(pitch) && track.levels[frame]! > -RELIABLE_RANGE_DB,
-  );
+  const reliablePitches = findLoudVoicedFrames(track).map((frame) => track.semitones[frame]!);
   const median = computeMedian(
     reliablePitches.length > 0 ? reliablePitches : track.semitones.filter(isVoiced),
   );

@@ -4,16 +4,19 @@ import { FRAME_SECONDS, hertzToSemitones } from './units';
 import { computeQuantile } from '../signal/statistics';
 import { MIN_SPEECH_LEVEL_DB } from '../signal/trimSilence';
 
-export type TakeProblem = 'silence' | 'noise' | 'hum' | 'syllableCount';
+/** `hum` is steadier than any voice. `nonSpeech` has a voice's pitch, as humming or a glide does. */
+export type TakeProblem = 'silence' | 'noise' | 'hum' | 'nonSpeech' | 'syllableCount';
 
 /** Frames within this range of the peak level show what the dominant sound is. */
 const LOUD_RANGE_DB = 12;
 /** In speech, at least a quarter of the loud frames are this periodic. */
 const MIN_SPEECH_CLARITY = 0.64;
 const MIN_VOICED_FRAMES = 5;
-/** A voice cannot keep its interquartile pitch range this narrow for MIN_STEADY_SECONDS. */
-const MAX_STEADY_SEMITONES = 0.08;
-const MIN_STEADY_SECONDS = 0.9;
+/** A voice cannot keep its interquartile pitch range this narrow for this long. */
+const STEADINESS_LIMITS = [
+  { semitones: 0.025, seconds: 0.25 },
+  { semitones: 0.08, seconds: 0.9 },
+];
 /** Hum under noise is less steady, but it sits at the mains frequency or its double. */
 const MAINS_PITCHES = [50, 60, 100, 120].map(hertzToSemitones);
 const MAINS_TOLERANCE_SEMITONES = 0.15;
@@ -28,7 +31,9 @@ function isHum(loudPitches: Float32Array, frameCount: number): boolean {
     (pitch) => Math.max(pitch - lowerQuartile, upperQuartile - pitch) < MAINS_TOLERANCE_SEMITONES,
   );
   if (isAtMainsPitch) return lastsAtLeast(MIN_MAINS_SECONDS);
-  return upperQuartile - lowerQuartile < MAX_STEADY_SEMITONES && lastsAtLeast(MIN_STEADY_SECONDS);
+  return STEADINESS_LIMITS.some(
+    ({ semitones, seconds }) => upperQuartile - lowerQuartile < semitones && lastsAtLeast(seconds),
+  );
 }
 
 /** Returns why `frames` hold no speech, or null when they do. */

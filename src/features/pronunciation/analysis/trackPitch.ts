@@ -26,9 +26,17 @@ export const VOICE_SAMPLE_RATE = 8000;
 
 /** Low enough to weaken the first formant against the fundamental. */
 const LOW_PASS_HZ = 330;
-const HIGH_PASS_HZ = 80;
+/** High enough to weaken rumble, which makes a voice look periodic at half its pitch. */
+const HIGH_PASS_HZ = 120;
+const FILTER_SAMPLE_RATE = 2 * PITCH_SAMPLE_RATE;
+const ANTI_ALIASING_HZ = 650;
+const ANTI_ALIASING_QUALITY = 1;
+/** A strong harmonic near the Nyquist frequency would corrupt the interpolated lags. */
+const NOTCH_HZ = 770;
+const NOTCH_QUALITY = 1.5;
 /** Frames further than this below the peak level are unvoiced without being examined. */
 const VOICED_RANGE_DB = 42;
+const LOUD_RANGE_DB = 15;
 /** The score that a candidate has to beat. It rises in frames below QUIET_LEVEL_DB. */
 const UNVOICED_SCORE = 0.34;
 const QUIET_LEVEL_DB = -18;
@@ -47,6 +55,13 @@ interface PathNode {
 
 export function isVoiced(semitones: number): boolean {
   return !Number.isNaN(semitones);
+}
+
+/** Returns the indices of the frames with the most reliable pitch. */
+export function findLoudVoicedFrames({ semitones, levels }: PitchTrack): number[] {
+  return [...levels.keys()].filter(
+    (frame) => isVoiced(semitones[frame]!) && levels[frame]! > -LOUD_RANGE_DB,
+  );
 }
 
 function getTransitionCost(from: number, to: number): number {
@@ -72,7 +87,10 @@ function* isolateFirstHarmonics(audio: PcmAudio): Task<PcmAudio> {
   const voice = resampleByAveraging(audio, VOICE_SAMPLE_RATE);
   const lowBand = filterAudio(voice, 'lowPass', LOW_PASS_HZ);
   yield;
-  return filterAudio(resampleByAveraging(lowBand, PITCH_SAMPLE_RATE), 'highPass', HIGH_PASS_HZ);
+  let band = resampleByAveraging(lowBand, FILTER_SAMPLE_RATE);
+  band = filterAudio(band, 'lowPass', ANTI_ALIASING_HZ, ANTI_ALIASING_QUALITY);
+  band = filterAudio(band, 'notch', NOTCH_HZ, NOTCH_QUALITY);
+  return filterAudio(resampleByAveraging(band, PITCH_SAMPLE_RATE), 'highPass', HIGH_PASS_HZ);
 }
 
 /** Chooses the smoothest clear path through each frame's pitch candidates (Viterbi). */

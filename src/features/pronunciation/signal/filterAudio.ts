@@ -1,6 +1,6 @@
 import type { PcmAudio } from './pcmAudio';
 
-export type FilterType = 'lowPass' | 'highPass' | 'bandPass';
+export type FilterType = 'lowPass' | 'highPass' | 'bandPass' | 'notch';
 
 /** Applies a second-order (biquad) filter. The default `quality` gives a Butterworth response. */
 export function filterAudio(
@@ -16,6 +16,7 @@ export function filterAudio(
     lowPass: [(1 - cosine) / 2, 1 - cosine, (1 - cosine) / 2],
     highPass: [(1 + cosine) / 2, -1 - cosine, (1 + cosine) / 2],
     bandPass: [alpha, 0, -alpha],
+    notch: [1, -2 * cosine, 1],
   };
   const [b0 = 0, b1 = 0, b2 = 0] = numerators[type].map((value) => value / (1 + alpha));
   const a1 = (-2 * cosine) / (1 + alpha);
@@ -34,6 +35,17 @@ export function filterAudio(
   return { samples, sampleRate };
 }
 
+function averageBlocks(input: Float32Array, blockLength: number): Float32Array {
+  const samples = new Float32Array(Math.floor(input.length / blockLength));
+  for (let index = 0, inputIndex = 0, count = samples.length; index < count; index++) {
+    const end = inputIndex + blockLength;
+    let sum = input[inputIndex++]!;
+    while (inputIndex < end) sum += input[inputIndex++]!;
+    samples[index] = sum / blockLength;
+  }
+  return samples;
+}
+
 /**
  * Resamples by averaging the input over each output sample. It aliases too much for listening, but
  * costs one addition per input sample, which suits measurement on a phone.
@@ -42,6 +54,7 @@ export function resampleByAveraging(audio: PcmAudio, sampleRate: number): PcmAud
   if (audio.sampleRate === sampleRate) return audio;
   const input = audio.samples;
   const step = audio.sampleRate / sampleRate;
+  if (Number.isInteger(step)) return { samples: averageBlocks(input, step), sampleRate };
   const samples = new Float32Array(Math.floor(input.length / step));
   let inputIndex = 0;
   let wholeSampleSum = 0;

@@ -36,6 +36,20 @@ test('keeps speech that has no silence around it', () => {
   expect(getDurationMs(trimSilence({ samples, sampleRate }))).toBe(200);
 });
 
+test('keeps a long level syllable that has no silence around it', () => {
+  const { samples } = synthesizeSpeech([TONE_SHAPES[1]], { syllableSeconds: 1 });
+  const vowel = samples.subarray(0.1 * sampleRate, 0.9 * sampleRate);
+  expect(getDurationMs(trimSilence({ samples: vowel, sampleRate }))).toBe(800);
+});
+
+test('keeps the quieter half of a syllable that has no silence around it', () => {
+  const { samples } = synthesizeSpeech([TONE_SHAPES[1]], { syllableSeconds: 1 });
+  const vowel = samples
+    .subarray(0.1 * sampleRate, 0.7 * sampleRate)
+    .map((sample, index) => (index < 0.3 * sampleRate ? sample : sample / 3));
+  expect(getDurationMs(trimSilence({ samples: vowel, sampleRate }))).toBe(600);
+});
+
 test('keeps a pause between syllables', () => {
   const samples = Float32Array.from([
     ...SYLLABLE.samples,

@@ -9,7 +9,7 @@ const FRAME_SECONDS = 0.02;
 /** A median over 100 ms removes clicks and finger taps and keeps the shortest vowel. */
 const MEDIAN_RADIUS_FRAMES = 2;
 /** Audio shorter than this may be one syllable with no background around it. */
-const MIN_BACKGROUND_FRAMES = 35;
+const MIN_BACKGROUND_FRAMES = 50;
 const MIN_SPEECH_TO_BACKGROUND_DB = 6;
 /** Short audio with a steady level is taken for speech only above this level, in dBFS. */
 const MIN_STEADY_SPEECH_LEVEL_DB = -35;
@@ -72,11 +72,12 @@ export function trimSilence(audio: PcmAudio): PcmAudio | null {
   if (peak < MIN_SPEECH_LEVEL_DB) return null;
 
   const background = computeQuantile(levels, 0.1);
-  if (peak - background < MIN_SPEECH_TO_BACKGROUND_DB) {
-    const isBareSyllable =
-      levels.length < MIN_BACKGROUND_FRAMES && peak > MIN_STEADY_SPEECH_LEVEL_DB;
-    return isBareSyllable ? sliceWithFades(audio, 0, levels.length) : null;
-  }
+  const isBareSyllable =
+    levels.length < MIN_BACKGROUND_FRAMES &&
+    peak > MIN_STEADY_SPEECH_LEVEL_DB &&
+    peak - background < VOWEL_RANGE_DB;
+  if (isBareSyllable) return sliceWithFades(audio, 0, levels.length);
+  if (peak - background < MIN_SPEECH_TO_BACKGROUND_DB) return null;
 
   const edgeThreshold = Math.max(peak - SPEECH_RANGE_DB, background + BACKGROUND_MARGIN_DB);
   const vowelThreshold = Math.max(peak - VOWEL_RANGE_DB, (peak + background) / 2);
