@@ -2,6 +2,7 @@ import { runTaskInSlices, type Task } from '@/src/device/task';
 import type { Tone } from '@/src/pinyin/reading';
 import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
+import { allowForThirdTone } from './allowForThirdTone';
 import { classifyPhones } from './classifyPhones';
 import { createContour, createEmptyContour, type Contour } from './createContour';
 import { isNonSpeech } from './detectNonSpeech';
@@ -66,7 +67,8 @@ export function* classifyTake(
   const range = estimatePitchRange(earlierTakes);
   yield;
   const toneProbabilities = extractToneFeatures(pitches, range).map(
-    (features) => features && predictProbabilities(toneNetwork, features),
+    (features, index) =>
+      features && allowForThirdTone(predictProbabilities(toneNetwork, features), pitches[index]!),
   );
   if (yield* hasWrongSyllableCount(take, toneProbabilities, countNetwork)) {
     return rejectTake('syllableCount');
