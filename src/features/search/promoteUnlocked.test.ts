@@ -11,7 +11,7 @@ beforeAll(async () => {
 test.each([
   ['the bill', '买单'],
   ['vegetarian', '我吃素'],
-  ['bathroom', '请问，洗手间在哪里？'],
+  ['bathroom', '厕所'],
   ['pharmacy', '附近有药店吗？'],
 ])('"%s" has the unlocked %s in its first three rows', (query, expected) => {
   expect(getHeadwords(searchEntries(free, query, 'auto')).slice(0, 3)).toContain(expected);
