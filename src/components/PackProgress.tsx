@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { PackStatus } from '@/src/features/upgrade/packStatus';
+import { getProgress, type PackStatus } from '@/src/features/upgrade/packStatus';
 import { PACK_FAILURE_MESSAGES } from '@/src/features/upgrade/upgradeMessages';
 import { useUpgrade } from '@/src/features/upgrade/useUpgrade';
 import { layout } from '@/src/theme/layout';
@@ -16,17 +16,18 @@ function describePack(pack: PackStatus): { title: string; detail: string; fracti
   if (pack.state === 'failed') {
     return { title: 'Full edition not installed', detail: PACK_FAILURE_MESSAGES[pack.failure] };
   }
-  if (pack.state !== 'downloading' && pack.state !== 'paused') {
+  if (pack.state === 'verifying') {
     return { title: 'Installing the full edition', detail: 'Checking the download…', fraction: 1 };
   }
-  const fraction = Math.min(pack.bytesDone / (pack.bytesTotal || 1), 1);
+  const { bytesDone, bytesTotal } = getProgress(pack);
+  const fraction = Math.min(bytesDone / (bytesTotal || 1), 1);
   if (pack.state === 'paused')
     return { title: 'Download paused', detail: PACK_FAILURE_MESSAGES.offline, fraction };
-  const [doneMegabytes, totalMegabytes] = [pack.bytesDone, pack.bytesTotal].map((bytes) =>
+  const [doneMegabytes, totalMegabytes] = [bytesDone, bytesTotal].map((bytes) =>
     Math.round(bytes / BYTES_PER_MEGABYTE),
   );
   const detail =
-    pack.bytesTotal === 0 ? 'Preparing your download…' : `${doneMegabytes} of ${totalMegabytes} MB`;
+    bytesTotal === 0 ? 'Preparing your download…' : `${doneMegabytes} of ${totalMegabytes} MB`;
   return { title: 'Downloading the full edition', detail, fraction };
 }
 
