@@ -9,7 +9,7 @@ interface DoubleBufferProps {
   /** Fills the back buffer before its first use, so that its views exist and only need updating. */
   warmUpValue?: string;
   delayMs: number;
-  renderContent(value: string, isFront: boolean): ReactNode;
+  renderContent(value: string): ReactNode;
 }
 
 /**
@@ -48,7 +48,7 @@ export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: Dou
           aria-hidden={index !== frontIndex}
           style={[StyleSheet.absoluteFill, index !== frontIndex && INVISIBLE_STYLE]}
         >
-          {bufferValue !== undefined && renderContent(bufferValue, index === frontIndex)}
+          {bufferValue !== undefined && renderContent(bufferValue)}
         </View>
       ))}
     </View>

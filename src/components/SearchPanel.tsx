@@ -1,4 +1,4 @@
-import { type ReactNode, startTransition, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSearchSource } from '@/src/features/search/useSearchSource';
@@ -13,7 +13,7 @@ const TYPING_PAUSE_MS = 150;
 /** Has a screenful of rows. Rendering it unseen while the keyboard opens speeds up the first search. */
 const WARM_UP_QUERY = 'can';
 
-interface SearchPanelProps extends Omit<SearchResultListProps, 'source' | 'query' | 'isVisible'> {
+interface SearchPanelProps extends Omit<SearchResultListProps, 'source' | 'query'> {
   label: string;
   placeholder: string;
   /** Shown between the field and the results. */
@@ -34,7 +34,7 @@ export function SearchPanel({ label, placeholder, controls, ...listProps }: Sear
           placeholder={placeholder}
           query={query}
           onQueryChange={setQuery}
-          onFocus={() => startTransition(() => setWasFocused(true))}
+          onFocus={() => setTimeout(() => setWasFocused(true))}
         />
         {controls}
       </View>
@@ -42,11 +42,11 @@ export function SearchPanel({ label, placeholder, controls, ...listProps }: Sear
         value={query}
         warmUpValue={wasFocused ? WARM_UP_QUERY : undefined}
         delayMs={query === '' ? 0 : TYPING_PAUSE_MS}
-        renderContent={(bufferQuery, isFront) => (
+        renderContent={(bufferQuery) => (
           <SearchResultList
             source={source}
             query={bufferQuery}
-            isVisible={isFront}
+
             {...listProps}
           />
         )}

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { Entry } from '@/src/features/dictionary/entry';
@@ -42,7 +42,6 @@ export interface SearchResultListProps {
   /** Undefined while the index loads. */
   source: SearchSource | undefined;
   query: string;
-  isVisible: boolean;
   direction: SearchDirection;
   phrasesOnly?: boolean;
   /** Shown, with `blankEntries` below it, while the query is blank. */
@@ -56,15 +55,12 @@ type ListRow = SearchRow | { entry: Entry };
 export function SearchResultList({
   source,
   query,
-  isVisible,
   direction,
   phrasesOnly,
   blankHeader,
   blankEntries = [],
 }: SearchResultListProps) {
   const listRef = useRef<FlashListRef<ListRow>>(null);
-  // iOS ignores a tap on the status bar when two lists claim it. Deferred, to keep the swap cheap.
-  const scrollsToTop = useDeferredValue(isVisible);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -78,7 +74,6 @@ export function SearchResultList({
   return (
     <VirtualList<ListRow>
       ref={listRef}
-      scrollsToTop={scrollsToTop}
       data={outcome.kind === 'empty' ? blankEntries.map((entry) => ({ entry })) : matchedRows}
       ListHeaderComponent={
         outcome.kind === 'empty' ? (

@@ -20,6 +20,8 @@ export function VirtualList<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       overrideProps={DRAW_IN_ONE_BATCH}
+      // iOS ignores a tap on the status bar when more than one list claims it.
+      scrollsToTop={isScrolled}
       onScroll={(event) => {
         setIsScrolled(event.nativeEvent.contentOffset.y > 0);
         onScroll?.(event);
