@@ -28,12 +28,12 @@ async function recordTake(
 }
 
 test('a rising take matches a second tone', async () => {
-  await recordTake(await openComparison(), createSyllable(110, 175));
+  await recordTake(await openComparison(), createSyllable(2, 130));
   expect(await screen.findByText('Matches')).toBeVisible();
 });
 
 test('a falling take is heard as tone 4, with a hint', async () => {
-  await recordTake(await openComparison(), createSyllable(320, 170));
+  await recordTake(await openComparison(), createSyllable(4));
   expect(
     await screen.findByText(/sounded like tone 4, not tone 2. Start in the middle/),
   ).toBeVisible();
@@ -42,14 +42,14 @@ test('a falling take is heard as tone 4, with a hint', async () => {
 test.each(['accessibilityTap', 'press'])(
   'a screen reader records with %s alone',
   async (eventName) => {
-    await recordTake(await openComparison(), createSyllable(200, 300), [eventName, eventName]);
+    await recordTake(await openComparison(), createSyllable(2), [eventName, eventName]);
     expect(await screen.findByLabelText('Take 1')).toBeVisible();
   },
 );
 
 test('Play both plays the native clip and then the take', async () => {
   const device = await openComparison();
-  await recordTake(device, createSyllable(200, 300));
+  await recordTake(device, createSyllable(2));
   await pressText('Play both');
   await waitFor(() => expect(device.audioOutput.isSounding).toBe(true));
   await act(async () => device.audioOutput.emitEvent('finished'));
@@ -59,7 +59,7 @@ test('Play both plays the native clip and then the take', async () => {
 test('a full disk is reported', async () => {
   const device = await openComparison();
   device.files.capacityBytes = 0;
-  await recordTake(device, createSyllable(200, 300));
+  await recordTake(device, createSyllable(2));
   expect(await screen.findByText(/Couldn't save that take/)).toBeVisible();
 });
 
@@ -90,7 +90,7 @@ test('the permission is checked again on return', async () => {
 
 test('"Delete my recordings" removes the files', async () => {
   const device = await openComparison();
-  await recordTake(device, createSyllable(200, 300));
+  await recordTake(device, createSyllable(2));
   for (const label of ['Back', 'Back', 'Settings']) await pressLabel(label);
   await pressText('Delete my recordings');
   await pressText('Delete');

@@ -1,3 +1,5 @@
+import { addRoomNoise, synthesizeSpeech, TONE_SHAPES } from '@/bench/tones/syntheticVoice';
+
 export function createFakeAudioOutput() {
   let listener;
   const output = {
@@ -67,16 +69,7 @@ export function createSilence(seconds, sampleRate = 16_000) {
   return { samples: new Float32Array(seconds * sampleRate), sampleRate };
 }
 
-/** One vowel-like syllable of half a second that glides between two pitches, with silence around it. */
-export function createSyllable(startHz, endHz) {
-  const { samples, sampleRate } = createSilence(1.5);
-  const sampleCount = sampleRate / 2;
-  let phase = 0;
-  for (let index = 0; index < sampleCount; index++) {
-    const progress = index / sampleCount;
-    phase += (2 * Math.PI * (startHz + (endHz - startHz) * progress ** 2)) / sampleRate;
-    const harmonics = Math.sin(phase) + Math.sin(2 * phase) / 2 + Math.sin(3 * phase) / 3;
-    samples[sampleCount + index] = 0.2 * Math.sin(Math.PI * progress) ** 0.5 * harmonics;
-  }
-  return { samples, sampleRate };
+/** One synthetic syllable in `tone`, with room noise around it. */
+export function createSyllable(tone, middleHz = 220) {
+  return addRoomNoise(synthesizeSpeech([TONE_SHAPES[tone]], { middleHz }));
 }

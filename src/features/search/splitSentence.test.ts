@@ -53,7 +53,7 @@ test('other readings do not displace a word at the row limit', () => {
   expect(getHeadwords(searchEntries(source, characters.join('，'), 'auto'))).toEqual(characters);
 });
 
-test.each(['karaoke', 'linguine'])('the absent English word %s is not split', (query) => {
+test.each(['karaoke', 'manatee'])('the absent English word %s is not split', (query) => {
   expect(searchEntries(source, query, 'auto').kind).toBe('noMatches');
 });
 

@@ -22,7 +22,7 @@ function releaseAfter(audio) {
 }
 
 test('speech is returned without the silence around it', async () => {
-  releaseAfter(createSyllable(220, 220));
+  releaseAfter(createSyllable(1));
   const durationMs = getDurationMs((await capture.result).audio);
   expect(durationMs).toBeGreaterThan(450);
   expect(durationMs).toBeLessThan(900);
