@@ -60,10 +60,12 @@ function decodeLine(line: string): Entry {
 }
 
 /** Decodes no line: a locked entry's line ends in its null content. */
+function isUnlockedLine(line: string): boolean {
+  return !line.endsWith('null]');
+}
+
 function extractUnlockedIds(lines: readonly string[]): string[] {
-  return lines
-    .filter((line) => !line.endsWith('null]'))
-    .map((line) => line.slice(0, line.indexOf('\t')));
+  return lines.filter(isUnlockedLine).map((line) => line.slice(0, line.indexOf('\t')));
 }
 
 /** The table's row order: by the UTF-16 code units of the id. */
@@ -101,6 +103,10 @@ export class EntryTable {
   /** `entry` must come from this table. */
   getRowIndex(entry: Entry): number {
     return findLowerBound(this.lines, `${entry.id}\t`);
+  }
+
+  isRowUnlocked(rowIndex: number): boolean {
+    return isUnlockedLine(this.lines[rowIndex] ?? '');
   }
 
   getUnlockedIds(): ReadonlySet<string> {

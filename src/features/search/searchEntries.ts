@@ -18,11 +18,15 @@ export interface SearchOptions {
   phrasesOnly?: boolean;
 }
 
+function getRowIndex(index: SearchIndex, posting: Posting): number {
+  return index.rowIndexes[getCommonnessRank(posting)] ?? -1;
+}
+
 export function getMatchedEntry(
   { index, entries }: SearchSource,
   { posting }: Pick<Match, 'posting'>,
 ): Entry {
-  return entries.getByRow(index.rowIndexes[getCommonnessRank(posting)] ?? -1);
+  return entries.getByRow(getRowIndex(index, posting));
 }
 
 export function searchEntries(
@@ -40,7 +44,8 @@ export function searchEntries(
   const { kind, matches } = findMatches(index, query, direction);
   if (matches.length === 0) return { kind: 'noMatches' };
 
-  const isUnlocked = (posting: Posting) => !getMatchedEntry(source, { posting }).isLocked;
+  const isUnlocked = (posting: Posting) =>
+    source.entries.isRowUnlocked(getRowIndex(source.index, posting));
   const sortedMatches =
     kind === 'split' ? matches : promoteUnlocked(index, matches, { isUnlocked, phrasesOnly });
   const rows = sortedMatches.map((match) => ({
