@@ -66,3 +66,10 @@ test('replaces the warm-up value before the first swap', () => {
   act(() => jest.runAllTimers());
   expect(screen.getByTestId('content')).toHaveTextContent('second');
 });
+
+test('swaps without waiting for a timer when rendering takes longer than the delay', async () => {
+  screen.rerender(createBuffer('second'));
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now() + DELAY_MS);
+  await act(() => jest.advanceTimersByTimeAsync(1));
+  expect(screen.getByTestId('content')).toHaveTextContent('second');
+});

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { INVISIBLE_STYLE } from '@/src/device/invisibleStyle';
 import { layout } from '@/src/theme/layout';
@@ -17,26 +18,32 @@ interface DoubleBufferProps {
  * is rendered and laid out in an invisible back buffer, so that showing it takes one frame.
  */
 export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: DoubleBufferProps) {
-  const [bufferValues, setBufferValues] = useState([value]);
-  const [frontIndex, setFrontIndex] = useState(0);
+  // React renders a store's change in a microtask, whereas `useState` would queue behind other tasks.
+  const [store] = useState(() => createStore(() => ({ bufferValues: [value], frontIndex: 0 })));
+  const { bufferValues, frontIndex } = useStore(store);
   const frontValue = bufferValues[frontIndex] ?? value;
 
   useEffect(() => {
     if (value === frontValue) return;
-    const fillBackBuffer = () =>
-      setBufferValues(frontIndex === 0 ? [frontValue, value] : [value, frontValue]);
+    const swapTime = performance.now() + delayMs;
+    const nextValues = frontIndex === 0 ? [frontValue, value] : [value, frontValue];
+    const swapBuffers = () =>
+      store.setState({ bufferValues: nextValues, frontIndex: 1 - frontIndex });
+    const fillBackBuffer = () => {
+      store.setState({ bufferValues: nextValues });
+      // When rendering has used up the delay, the swap joins the same frame.
+      queueMicrotask(() => {
+        if (performance.now() >= swapTime) swapBuffers();
+      });
+    };
     // A task of its own, so that the input which changed `value` is handled first.
     const renderTimer = setTimeout(fillBackBuffer);
-    const swapTimer = setTimeout(() => {
-      // With no delay, Android may run this timer before the other.
-      fillBackBuffer();
-      setFrontIndex(1 - frontIndex);
-    }, delayMs);
+    const swapTimer = setTimeout(swapBuffers, delayMs);
     return () => {
       clearTimeout(renderTimer);
       clearTimeout(swapTimer);
     };
-  }, [value, frontIndex, frontValue, delayMs]);
+  }, [store, value, frontIndex, frontValue, delayMs]);
 
   return (
     <View style={layout.fill}>

@@ -19,7 +19,7 @@ export function MarkedText({ text, markedRanges = [], ...textProps }: MarkedText
     <AppText {...textProps}>
       {markedRanges.flatMap(({ start, end }, index) => [
         text.slice(markedRanges[index - 1]?.end ?? 0, start),
-        <Text key={start} style={styles.marked}>
+        <Text key={index} style={styles.marked}>
           {text.slice(start, end)}
         </Text>,
       ])}

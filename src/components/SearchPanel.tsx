@@ -43,12 +43,7 @@ export function SearchPanel({ label, placeholder, controls, ...listProps }: Sear
         warmUpValue={wasFocused ? WARM_UP_QUERY : undefined}
         delayMs={query === '' ? 0 : TYPING_PAUSE_MS}
         renderContent={(bufferQuery) => (
-          <SearchResultList
-            source={source}
-            query={bufferQuery}
-
-            {...listProps}
-          />
+          <SearchResultList source={source} query={bufferQuery} {...listProps} />
         )}
       />
     </>
