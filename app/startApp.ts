@@ -6,6 +6,7 @@ import type { Billing } from '@/src/device/billing';
 import { AlreadyOpenError, type Device } from '@/src/device/device';
 import { getActiveDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { loadStudyDays } from '@/src/features/history/studyDays';
+import { prefetchLookups } from '@/src/features/history/useLookups';
 import { createPlayerStore } from '@/src/features/player/playerStore';
 import { deleteTakesWithoutFiles } from '@/src/features/pronunciation/takes/takeStorage';
 import { createSearchSourceQuery } from '@/src/features/search/useSearchSource';
@@ -31,7 +32,10 @@ function createAppRuntime(dependencies: AppDependencies) {
     if (!(await dependencies.device.acquireInstanceLock())) {
       throw new AlreadyOpenError('Another instance holds the storage lock');
     }
-    await upgradeStore.getState().initializeEdition();
+    await Promise.all([
+      upgradeStore.getState().initializeEdition(),
+      prefetchLookups(queryClient, dependencies.device.database),
+    ]);
     await queryClient.prefetchQuery(createSearchSourceQuery(getActiveDictionary()));
   }
 

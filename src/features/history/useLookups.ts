@@ -1,12 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import type { Queryable } from '@/src/device/database/database';
 import { useDevice } from '@/src/device/device';
 import { useUserDataMutation, useUserDataQuery } from '@/src/features/storage/useUserData';
 
 import { deleteLookups, insertLookup, readLookups } from './lookupStorage';
 
 const MIN_LOOKUP_DURATION_MS = 1000;
+
+export function prefetchLookups(queryClient: QueryClient, database: Queryable): Promise<void> {
+  return queryClient.prefetchQuery({ queryKey: ['lookups'], queryFn: () => readLookups(database) });
+}
 
 export function useLookups() {
   return useUserDataQuery(['lookups'], readLookups);
