@@ -67,7 +67,9 @@ export function findWordPostings(index: SearchIndex, word: string): Uint32Array 
 
 /** Keeps the entries that are in both lists, each graded by the weaker of its two matches. */
 function intersectPostings(first: Uint32Array, second: Uint32Array): Uint32Array {
-  if (first.length === 0 || second.length === 0) return NO_POSTINGS;
+  // Filling the map costs more than reading it, so it holds the shorter list.
+  if (first.length > second.length) return intersectPostings(second, first);
+  if (first.length === 0) return NO_POSTINGS;
   const firstByRank = new Map<number, Posting>();
   for (const posting of first) {
     const rank = getCommonnessRank(posting);
