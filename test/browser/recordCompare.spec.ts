@@ -10,7 +10,7 @@ import {
   pressButton,
   recordTake,
 } from './support/actions';
-import { feedSilence, feedSpeech, test } from './support/fakeMicrophone';
+import { feedHumming, feedSilence, feedSpeech, test } from './support/fakeMicrophone';
 import { expect } from './support/fixtures';
 
 async function openComparison(page, entryId) {
@@ -49,6 +49,21 @@ test.describe('with the microphone granted', () => {
     await feedSpeech('骂');
     await recordTake(page, 3);
     await expect(findText(page, /妈 sounded like tone 4/)).toBeVisible();
+  });
+
+  test('a take with an extra syllable earns no verdict', async ({ page }) => {
+    test.skip(!hasRealRecordings() && !process.env.CI, 'The native recordings are unavailable');
+    await feedSpeech('老师');
+    await openComparison(page, '十:shi2');
+    await recordTake(page, 3);
+    await expect(findText(page, /didn't sound like one syllable/)).toBeVisible();
+  });
+
+  test('humming earns no verdict', async ({ page }) => {
+    await feedHumming();
+    await openComparison(page, '十:shi2');
+    await recordTake(page, 3);
+    await expect(findText(page, /more like a hum than a word/)).toBeVisible();
   });
 
   test('a silent take is not saved', async ({ page }) => {

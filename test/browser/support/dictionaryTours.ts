@@ -10,7 +10,7 @@ import {
   startDrag,
   typeQuery,
 } from './actions';
-import { feedSilence, feedSpeech } from './fakeMicrophone';
+import { feedHumming, feedSilence, feedSpeech } from './fakeMicrophone';
 
 export const DICTIONARY_TOURS = {
   async search(page, visit) {
@@ -94,7 +94,7 @@ export const DICTIONARY_TOURS = {
     await visit('recording');
     await page.mouse.up();
     await expect(page.getByRole('radio', { name: 'Take 2' })).toBeChecked();
-    await visit('mismatch');
+    await visit('other-word');
     await findButton(page, 'Delete take 2').scrollIntoViewIfNeeded();
     await visit('takes');
     await page.goto('/phrases');
@@ -104,5 +104,19 @@ export const DICTIONARY_TOURS = {
     await feedSpeech('我对花生过敏');
     await recordTake(page, 4.5);
     await visit('phrase');
+  },
+
+  async verdicts(page, visit) {
+    await page.context().grantPermissions(['microphone']);
+    await page.goto(`/record/${encodeURIComponent('十:shi2')}`);
+    await feedSpeech('是');
+    await recordTake(page, 2.5);
+    await visit('different-tone');
+    await feedSpeech('老师');
+    await recordTake(page, 2.5);
+    await visit('syllable-count');
+    await feedHumming();
+    await recordTake(page, 2.5);
+    await visit('humming');
   },
 };

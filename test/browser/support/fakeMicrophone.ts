@@ -2,6 +2,8 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 
+import { synthesizeNonSpeech } from '@/bench/tones/nonSpeech';
+import { createRandom } from '@/bench/tones/random';
 import { decodeMp3 } from '@/content/src/audio/decodeMp3';
 import { encodeWav } from '@/src/features/pronunciation/signal/wav';
 
@@ -37,6 +39,10 @@ async function feedAudio({ samples, sampleRate }) {
 
 export function feedSilence() {
   return feedAudio({ samples: [], sampleRate: 16_000 });
+}
+
+export function feedHumming() {
+  return feedAudio(synthesizeNonSpeech('humming', 1, createRandom(1)));
 }
 
 /** Feeds the recording of a tone example or a free entry, named by its characters. */
