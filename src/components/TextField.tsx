@@ -1,9 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { createFontStack } from '@/src/device/fontStack';
 import { layout } from '@/src/theme/layout';
 import { radii, sizes, spacing } from '@/src/theme/metrics';
-import { textVariants } from '@/src/theme/typography';
+import { fontFamilies, textVariants } from '@/src/theme/typography';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
 
 import { AppText } from './AppText';
@@ -81,7 +82,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: spacing.control,
     paddingRight: spacing.sm,
     color: colors.text,
-    fontFamily: textVariants.body.fontFamily,
+    fontFamily: createFontStack([textVariants.body.fontFamily, fontFamilies.hanzi]),
     fontSize: textVariants.body.fontSize,
     outlineWidth: 0,
     outlineStyle: 'solid',
