@@ -66,6 +66,15 @@ test.describe('with the microphone granted', () => {
     await expect(findText(page, /more like a hum than a word/)).toBeVisible();
   });
 
+  test('a new take scrolls its chart into view', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await feedSpeech('水');
+    await openComparison(page, '水:shui3');
+    await findText(page, /This judges tones/).scrollIntoViewIfNeeded();
+    await recordTake(page, 3);
+    await expect(page.getByRole('img', { name: /^Pitch chart/ })).toBeInViewport({ ratio: 1 });
+  });
+
   test('a silent take is not saved', async ({ page }) => {
     await feedSilence();
     await openComparison(page, '水:shui3');

@@ -9,7 +9,7 @@ import { layout } from '@/src/theme/layout';
 import { radii } from '@/src/theme/metrics';
 import { createStylesHook, useColors } from '@/src/theme/useColors';
 
-import { createContourPath } from './contourPath';
+import { createContourPath, type PitchAxis } from './contourPath';
 import { SyllableLabel } from './SyllableLabel';
 
 const GRID_LINE_FRACTIONS = [0.2, 0.5, 0.8];
@@ -26,11 +26,12 @@ interface PitchChartProps {
   columns: PitchColumn[];
   /** May exceed the number of `columns` on a phrase's last line. */
   columnCount: number;
+  axis: PitchAxis;
   isCompact: boolean;
 }
 
 /** Each syllable has a column of its own, which aligns the two speakers in time. */
-export function PitchChart({ columns, columnCount, isCompact }: PitchChartProps) {
+export function PitchChart({ columns, columnCount, axis, isCompact }: PitchChartProps) {
   const colors = useColors();
   const styles = useStyles();
   const { width, onLayout } = useLayoutSize();
@@ -72,14 +73,14 @@ export function PitchChart({ columns, columnCount, isCompact }: PitchChartProps)
               return (
                 <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
                   <Path
-                    d={createContourPath(nativeContour, area)}
+                    d={createContourPath(nativeContour, axis, area)}
                     stroke={colors[`tone${syllable.tone}`]}
                     strokeWidth={bandWidth}
                     opacity={0.45}
                   />
                   <Path
                     testID="take-contour"
-                    d={createContourPath(takeContour, area)}
+                    d={createContourPath(takeContour, axis, area)}
                     stroke={colors.text}
                     strokeWidth={3}
                   />

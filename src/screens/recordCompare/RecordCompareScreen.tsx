@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { IconButton } from '@/src/components/IconButton';
@@ -45,12 +46,19 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
   const report = useTakeReport(entry, take);
   const { permission, requestPermission } = useMicrophonePermission();
   const { state, startRecording, stopRecording } = useRecorder(useSaveTake(entry));
+  const scrollViewRef = useRef<ScrollView>(null);
   const shownReport = state.phase === 'idle' ? report : undefined;
 
   function handleStart() {
     if (permission !== 'granted') return requestPermission();
     setSelectedTakeId(undefined);
     void startRecording();
+  }
+
+  function handleStop() {
+    stopRecording();
+    // The verdict appears in the first card.
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   return (
@@ -63,13 +71,13 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
             {state.phase === 'idle' && state.failure && (
               <Notice kind="error" message={FAILURE_MESSAGES[state.failure]} />
             )}
-            <RecordButton state={state} onStart={handleStart} onStop={stopRecording} />
+            <RecordButton state={state} onStart={handleStart} onStop={handleStop} />
           </>
         )
       }
     >
       {details && (
-        <ScrollingContent>
+        <ScrollingContent ref={scrollViewRef}>
           {permission === 'denied' && <MicrophoneDeniedCard onRetry={requestPermission} />}
           <TonesCard entry={entry} nativeProfile={details.nativeProfile} report={shownReport} />
           <WaveformsCard

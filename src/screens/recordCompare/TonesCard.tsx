@@ -12,6 +12,7 @@ import { layout } from '@/src/theme/layout';
 import { radii, spacing } from '@/src/theme/metrics';
 import { createStylesHook } from '@/src/theme/useColors';
 
+import { fitPitchAxis } from './contourPath';
 import { PitchChart } from './PitchChart';
 
 /** Longer phrases continue on further lines of the chart. */
@@ -32,6 +33,7 @@ export function TonesCard({ entry, nativeProfile, report }: TonesCardProps) {
     takeContour: report?.contours[index] ?? [],
     verdict: report?.problem ? undefined : report?.verdicts?.[index],
   }));
+  const axis = fitPitchAxis([...nativeProfile.contours, ...(report?.contours ?? [])]);
   const lineCount = Math.ceil(columns.length / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(columns.length / lineCount);
 
@@ -57,6 +59,7 @@ export function TonesCard({ entry, nativeProfile, report }: TonesCardProps) {
           key={lineIndex}
           columns={columns.slice(lineIndex * columnCount, (lineIndex + 1) * columnCount)}
           columnCount={columnCount}
+          axis={axis}
           isCompact={columns.length >= MAX_COLUMN_COUNT}
         />
       ))}

@@ -1,6 +1,13 @@
-/** The chart's range in semitones from the speaker's middle pitch. */
-const TOP_SEMITONES = 8;
-const BOTTOM_SEMITONES = -10;
+type Contour = readonly (number | null)[];
+
+/** The chart's vertical axis, in semitones from the speaker's middle pitch. */
+export interface PitchAxis {
+  top: number;
+  bottom: number;
+}
+
+/** Holds most speech, so that the native band seldom moves between takes. */
+const DEFAULT_AXIS: PitchAxis = { top: 8, bottom: -10 };
 
 interface Area {
   left: number;
@@ -9,14 +16,22 @@ interface Area {
   height: number;
 }
 
+export function fitPitchAxis(contours: readonly Contour[]): PitchAxis {
+  const semitones = contours.flat().filter((point) => point !== null);
+  return {
+    top: Math.max(DEFAULT_AXIS.top, ...semitones),
+    bottom: Math.min(DEFAULT_AXIS.bottom, ...semitones),
+  };
+}
+
 /** Returns an SVG path that curves smoothly through the voiced points of `contour`. */
-export function createContourPath(contour: readonly (number | null)[], area: Area): string {
+export function createContourPath(contour: Contour, axis: PitchAxis, area: Area): string {
   const points = contour.flatMap((semitones, index) => {
     if (semitones === null) return [];
-    const depth = (TOP_SEMITONES - semitones) / (TOP_SEMITONES - BOTTOM_SEMITONES);
+    const depth = (axis.top - semitones) / (axis.top - axis.bottom);
     return {
       x: area.left + (area.width * index) / (contour.length - 1 || 1),
-      y: area.top + area.height * Math.max(0, Math.min(depth, 1)),
+      y: area.top + area.height * depth,
     };
   });
   return points
