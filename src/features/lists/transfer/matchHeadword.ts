@@ -78,7 +78,7 @@ function findEntries(source: SearchSource, hanzi: string): Entry[] {
 function matchCandidate(source: SearchSource, candidate: HeadwordCandidate): HeadwordMatch[] {
   const [commonestEntry, ...otherEntries] = findEntries(source, candidate.hanzi);
   if (commonestEntry) return [matchReading(source, [commonestEntry, ...otherEntries], candidate)];
-  const words = candidate.hanzi.split(/[\s，,、]+/).filter(Boolean);
+  const words = candidate.hanzi.split(/[\s，,、…]+/).filter(Boolean);
   checkRowCount(words.length);
   if (words.length < 2) return [{ text: candidate.hanzi, reason: 'unknownWord' }];
   return words.flatMap((hanzi) => matchCandidate(source, { hanzi, otherTexts: [] }));

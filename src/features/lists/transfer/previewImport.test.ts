@@ -59,6 +59,34 @@ test('a word without Pinyin gets its commonest reading', async () => {
   expect(await importIds('说\n好')).toEqual(['说:shuo1', '好:hao3']);
 });
 
+test.each(['有（一）点儿', '有(一)点儿\tyǒu(yì)diǎnr'])(
+  '%s keeps its bracketed character',
+  async (row) => {
+    expect(await importIds(row)).toEqual([expect.stringMatching(/^有一点儿:/)]);
+  },
+);
+
+test.each(['T恤', 'u盘', 'AA制', '维生素C', '卡拉OK厅'])(
+  '%s is skipped and not saved without its letters',
+  async (text) => {
+    expect(await previewImport(source, text)).toEqual({
+      lists: [],
+      skippedRows: [{ rowNumber: 1, text, reason: 'unknownWord' }],
+    });
+  },
+);
+
+test.each(['北京Běijīng', 'Beijing北京', '北京 N', '北京HSK1'])(
+  '%s is read as 北京',
+  async (row) => {
+    expect(await importIds(row)).toEqual([expect.stringMatching(/^北京:/)]);
+  },
+);
+
+test('a pattern with ellipses gives its words', async () => {
+  expect(await importIds('因为……所以……')).toEqual(await importIds('因为\n所以'));
+});
+
 test('a tag that ends in a digit is not taken for Pinyin', async () => {
   expect(await importIds('水,water,HSK1,A1')).toEqual(['水:shui3']);
 });

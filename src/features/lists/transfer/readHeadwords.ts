@@ -4,16 +4,31 @@ export interface HeadwordCandidate {
   otherTexts: string[];
 }
 
-/** The text before the characters, the characters, Pleco's `[traditional]`, and the text after. */
-const HEADWORD_PATTERN =
-  /^(\P{Script=Han}*)(\p{Script=Han}[\p{Script=Han}\s，,、。？?！!…]*)(?:[[(（][\p{Script=Han}-]*[\])）])?(.*)$/su;
+const HANZI_RUN = String.raw`\p{Script=Han}[\p{Script=Han}\s，,、。？?！!…]*`;
+/** Letters that belong to the word, as in T恤, u盘 and 卡拉OK, unlike Pinyin or English beside it. */
+const LATIN_PREFIX = String.raw`(?<![\p{L}\p{M}])(?:[A-ZＡ-Ｚ]{1,3}|[a-z])`;
+const LATIN_SUFFIX = String.raw`(?<=\p{Script=Han})[A-ZＡ-Ｚ]{1,3}(?![\p{Script=Latin}\p{M}'’\d])\p{Script=Han}*`;
+const BRACKETED_HANZI = String.raw`[\[(（][\p{Script=Han}-]*[\])）]`;
+
+/** The text before the headword, the headword, Pleco's `[traditional]`, and the text after. */
+const HEADWORD_PATTERN = new RegExp(
+  String.raw`^(\P{Script=Han}*?)((?:${LATIN_PREFIX})?${HANZI_RUN}(?:${LATIN_SUFFIX})?)(?:${BRACKETED_HANZI})?(.*)$`,
+  'su',
+);
+
+/** The HSK lists bracket a character that may be left out: 有（一）点儿. */
+const OPTIONAL_HANZI_PATTERN = /[(（](\p{Script=Han})[)）](?=\p{Script=Han})/gu;
 
 const MAX_INLINE_PINYIN_WORD_COUNT = 4;
 const MAX_COLUMN_COUNT = 20;
 
+function parseCell(cell: string): RegExpExecArray | null {
+  return HEADWORD_PATTERN.exec(cell.replace(OPTIONAL_HANZI_PATTERN, '$1'));
+}
+
 /** True when the cell holds a headword and no other letters. It may be numbered or bulleted. */
 export function isHeadwordCell(cell: string): boolean {
-  const match = HEADWORD_PATTERN.exec(cell);
+  const match = parseCell(cell);
   return match !== null && !/\p{L}/u.test(`${match[1]}${match[3]}`);
 }
 
@@ -31,7 +46,7 @@ function listLeadingTexts(text: string): string[] {
  */
 export function readHeadwords(cells: readonly string[]): HeadwordCandidate[][] {
   const candidates = cells.flatMap((cell) => {
-    const [, textBefore = '', hanzi, textAfter = ''] = HEADWORD_PATTERN.exec(cell) ?? [];
+    const [, textBefore = '', hanzi, textAfter = ''] = parseCell(cell) ?? [];
     if (hanzi === undefined) return [];
     const otherTexts = [
       ...listLeadingTexts(textAfter),
