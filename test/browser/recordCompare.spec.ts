@@ -75,6 +75,17 @@ test.describe('with the microphone granted', () => {
     await expect(page.getByRole('img', { name: /^Pitch chart/ })).toBeInViewport({ ratio: 1 });
   });
 
+  test('a double tap on the bin deletes one take', async ({ page }) => {
+    await feedSpeech('水');
+    await openComparison(page, '水:shui3');
+    await recordTake(page, 2.5);
+    await recordTake(page, 2.5);
+    await findButton(page, 'Delete take 2').dblclick({ delay: 60 });
+    await expect(findButton(page, 'Delete take 2')).toBeHidden();
+    await page.reload();
+    await expect(page.getByRole('radio', { name: /^Take/ })).toHaveCount(1);
+  });
+
   test('a silent take is not saved', async ({ page }) => {
     await feedSilence();
     await openComparison(page, '水:shui3');

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createSilence, createSyllable } from '../support/fakeAudio';
+import { createNoiseBurst, createSilence, createSyllable } from '../support/fakeAudio';
 import { pressLabel, pressText, renderApp, setAppState } from '../support/renderApp';
 import { createTestDevice } from '../support/testDevice';
 
@@ -54,6 +54,24 @@ test('Play both plays the native clip and then the take', async () => {
   await waitFor(() => expect(device.audioOutput.isSounding).toBe(true));
   await act(async () => device.audioOutput.emitEvent('finished'));
   expect(device.audioOutput.playedSounds).toMatchObject([{ format: 'mp3' }, { format: 'wav' }]);
+});
+
+test('a silent take does not show the verdict of the take before it', async () => {
+  const device = await openComparison();
+  await recordTake(device, createSyllable(2));
+  await screen.findByText('Matches');
+  await recordTake(device, createSilence(1));
+  await screen.findByText(/We didn't hear a voice/);
+  expect(screen.queryByText('Matches')).toBeNull();
+});
+
+test('noise does not push out one of five takes', async () => {
+  const device = await openComparison();
+  for (let takeIndex = 0; takeIndex < 5; takeIndex++) await recordTake(device, createSyllable(2));
+  const storedPaths = device.files.listPaths('recordings');
+  await recordTake(device, createNoiseBurst());
+  await screen.findByText(/that take wasn't saved/);
+  expect(device.files.listPaths('recordings')).toEqual(storedPaths);
 });
 
 test('a full disk is reported', async () => {

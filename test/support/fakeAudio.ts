@@ -1,3 +1,5 @@
+import { synthesizeNonSpeech } from '@/bench/tones/nonSpeech';
+import { createRandom } from '@/bench/tones/random';
 import { addRoomNoise, synthesizeSpeech, TONE_SHAPES } from '@/bench/tones/syntheticVoice';
 
 export function createFakeAudioOutput() {
@@ -72,4 +74,8 @@ export function createSilence(seconds, sampleRate = 16_000) {
 /** One synthetic syllable in `tone`, with room noise around it. */
 export function createSyllable(tone, middleHz = 220) {
   return addRoomNoise(synthesizeSpeech([TONE_SHAPES[tone]], { middleHz }));
+}
+
+export function createNoiseBurst() {
+  return addRoomNoise(synthesizeNonSpeech('noise', 1, createRandom(1)));
 }

@@ -23,6 +23,7 @@ import type { ScreenProps } from '../routes';
 const FAILURE_MESSAGES: Record<RecorderFailure, string> = {
   tooShort: 'Keep holding the button while you speak.',
   silence: "We didn't hear a voice. Move closer and try again.",
+  unclear: "We couldn't make out a word, so that take wasn't saved. Try again.",
   interrupted: 'The recording was interrupted, so it was not saved.',
   microphoneUnavailable: "The microphone isn't available. Another app may be using it.",
   saveFailed: "Couldn't save that take. Free up some storage and try again.",
@@ -47,6 +48,8 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
   const { permission, requestPermission } = useMicrophonePermission();
   const { state, startRecording, stopRecording } = useRecorder(useSaveTake(entry));
   const scrollViewRef = useRef<ScrollView>(null);
+  // A failure stands in for the previous take's verdicts until a take is picked.
+  const failure = state.phase === 'idle' && !selectedTakeId ? state.failure : undefined;
   const shownReport = state.phase === 'idle' ? report : undefined;
 
   function handleStart() {
@@ -68,9 +71,7 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
       footer={
         permission !== 'denied' && (
           <>
-            {state.phase === 'idle' && state.failure && (
-              <Notice kind="error" message={FAILURE_MESSAGES[state.failure]} />
-            )}
+            {failure && <Notice kind="error" message={FAILURE_MESSAGES[failure]} />}
             <RecordButton state={state} onStart={handleStart} onStop={handleStop} />
           </>
         )
@@ -79,7 +80,11 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
       {details && (
         <ScrollingContent ref={scrollViewRef}>
           {permission === 'denied' && <MicrophoneDeniedCard onRetry={requestPermission} />}
-          <TonesCard entry={entry} nativeProfile={details.nativeProfile} report={shownReport} />
+          <TonesCard
+            entry={entry}
+            nativeProfile={details.nativeProfile}
+            report={failure ? undefined : shownReport}
+          />
           <WaveformsCard
             entry={entry}
             details={details}

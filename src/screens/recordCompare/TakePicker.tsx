@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
+import { DoubleTapGuard } from '@/src/components/DoubleTapGuard';
 import { formatSeconds } from '@/src/components/formatTime';
 import { IconButton } from '@/src/components/IconButton';
 import { RaisedPressable } from '@/src/components/RaisedPressable';
@@ -73,6 +74,7 @@ export function TakePicker({ takes, selectedTake, onSelect }: TakePickerProps) {
       <View role="radiogroup" aria-label="Your takes" style={styles.slots}>
         {Array.from({ length: MAX_TAKES_PER_ENTRY }, (_, index) => renderSlot(index))}
       </View>
+      <DoubleTapGuard key={takes.length} />
     </Card>
   );
 }

@@ -6,10 +6,11 @@ import { useIsAppActive } from '@/src/device/useIsAppActive';
 import { acquireAudioFocus, releaseAudioFocus } from '@/src/features/playback/audioFocus';
 
 import { type Capture, type CaptureFailure, type CaptureResult, captureTake } from './captureTake';
+import type { TakeRejection } from './useTakes';
 import { measureLevels } from '../signal/measureLevels';
 import type { PcmAudio } from '../signal/pcmAudio';
 
-export type RecorderFailure = CaptureFailure | 'saveFailed';
+export type RecorderFailure = CaptureFailure | TakeRejection | 'saveFailed';
 
 export type RecorderState =
   | { phase: 'idle'; failure?: RecorderFailure }
@@ -24,8 +25,7 @@ function measureMeterLevel(chunk: PcmAudio): number {
   return Math.min(100, 100 * (1 + levelDb / METER_RANGE_DB));
 }
 
-/** `saveTake` resolves to false when it rejects the audio as voiceless. */
-export function useRecorder(saveTake: (audio: PcmAudio) => Promise<boolean>) {
+export function useRecorder(saveTake: (audio: PcmAudio) => Promise<TakeRejection | undefined>) {
   const { microphone, playHaptic } = useDevice();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -38,10 +38,7 @@ export function useRecorder(saveTake: (audio: PcmAudio) => Promise<boolean>) {
   async function storeResult(result: CaptureResult): Promise<RecorderFailure | undefined> {
     if ('failure' in result) return result.failure;
     setState({ phase: 'saving' });
-    return saveTake(result.audio).then(
-      (isSaved) => (isSaved ? undefined : 'silence'),
-      () => 'saveFailed' as const,
-    );
+    return saveTake(result.audio).catch(() => 'saveFailed' as const);
   }
 
   async function startRecording(): Promise<void> {

@@ -8,6 +8,7 @@ import { getSpokenSyllables } from '@/src/pinyin/sandhi';
 
 import {
   deleteTakes,
+  MAX_TAKES_PER_ENTRY,
   readEarlierPitchSummaries,
   readTakes,
   saveTake,
@@ -61,14 +62,21 @@ export function useTakeReport(entry: Entry, take: Take | undefined): TakeReport 
   }).data;
 }
 
-/** The function resolves to false, and stores nothing, when the take turns out to hold no voice. */
-export function useSaveTake(entry: Entry): (audio: PcmAudio) => Promise<boolean> {
+export type TakeRejection = 'silence' | 'unclear';
+
+/** The function resolves to the reason when it does not store the take. */
+export function useSaveTake(entry: Entry): (audio: PcmAudio) => Promise<TakeRejection | undefined> {
   const device = useDevice();
   const queryClient = useQueryClient();
   return async (audio) => {
     const id = device.createUuid();
     const report = await createTakeReport(device.database, entry, id, audio);
-    if (report.problem === 'silence' || report.problem === 'hum') return false;
+    if (report.problem === 'silence' || report.problem === 'hum') return 'silence';
+    // These checks sometimes refuse real speech, so the take is stored unless it would delete another.
+    if (report.problem === 'noise' || report.problem === 'nonSpeech') {
+      const storedTakes = await readTakes(device.database, entry.id);
+      if (storedTakes.length >= MAX_TAKES_PER_ENTRY) return 'unclear';
+    }
     queryClient.setQueryData(['takeReport', id], report);
     await saveTake(device, {
       id,
@@ -78,7 +86,7 @@ export function useSaveTake(entry: Entry): (audio: PcmAudio) => Promise<boolean>
       createdAt: Date.now(),
     });
     await queryClient.invalidateQueries({ queryKey: ['takes'] });
-    return true;
+    return undefined;
   };
 }
 
