@@ -68,6 +68,23 @@ test('a truncated pack falls back to the free edition and offers a new download'
 test.describe(() => {
   test.use({ expectedErrorPattern: /DamagedPackError/ });
 
+  test('a garbled pack is kept while there is no connection to replace it', async ({
+    page,
+    context,
+  }) => {
+    await buyFullEdition(page);
+    await damagePackFile(page, 'details.pack', 1);
+    await openEntry(page, '图书馆:tu2shu1guan3');
+    await expect(findText(page, 'The full edition is damaged')).toBeVisible();
+    await context.setOffline(true);
+    await pressButton(page, 'Download again');
+    await expect(findText(page, "You're offline; try again when connected.")).toBeVisible();
+    await page.route('**/*.zip', (route) => route.abort());
+    await context.setOffline(false);
+    await page.goto('/');
+    await expect(findText(page, /^Searching \d+,\d+ entries$/)).toBeVisible();
+  });
+
   test('a garbled pack shows the recovery screen, which downloads it again', async ({ page }) => {
     await buyFullEdition(page);
     await damagePackFile(page, 'details.pack', 1);

@@ -25,6 +25,7 @@ import {
   type PackFailure,
   type PackStatus,
 } from './packStatus';
+import { PACK_FAILURE_MESSAGES, UPDATE_FAILURE_MESSAGE } from './upgradeMessages';
 
 /** How long the server may answer "still preparing" before the download pauses. */
 const MAX_PREPARATION_WAIT_MS = 15 * 60_000;
@@ -123,7 +124,9 @@ export function createPackManager(
     const failure = await downloadAndInstall().then(() => null, classifyFailure);
     await deleteTemporaryFiles(failure);
     hasUpdateFailed = failure !== null && getActiveDictionary().manifest.id === 'full';
-    if (hasUpdateFailed) showToast("The download didn't finish. Your dictionary works as before.");
+    if (hasUpdateFailed) {
+      showToast(failure === 'offline' ? PACK_FAILURE_MESSAGES.offline : UPDATE_FAILURE_MESSAGE);
+    }
     setStatus(
       failure && !hasUpdateFailed ? interruptPack(status, failure) : { state: 'installed' },
     );

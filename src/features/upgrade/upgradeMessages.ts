@@ -23,3 +23,6 @@ export const PACK_FAILURE_MESSAGES: Record<PackFailure, string> = {
   changed: 'The full edition was updated during the download. Retry to get the new version.',
   damaged: 'The full edition is missing or damaged on this phone. Retry to download it again.',
 };
+
+export const UPDATE_FAILURE_MESSAGE =
+  "The download didn't finish. Your dictionary works as before.";

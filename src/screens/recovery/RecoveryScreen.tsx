@@ -7,8 +7,9 @@ import { EmptyState } from '@/src/components/EmptyState';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { AlreadyOpenError, useDevice } from '@/src/device/device';
 import { DamagedPackError } from '@/src/features/dictionary/packFormat';
-import { showSaveFailure } from '@/src/features/toast/toastStore';
+import { showSaveFailure, showToast } from '@/src/features/toast/toastStore';
 import { uninstallPack } from '@/src/features/upgrade/installedPack';
+import { PACK_FAILURE_MESSAGES } from '@/src/features/upgrade/upgradeMessages';
 import { useIsOwner } from '@/src/features/upgrade/useUpgrade';
 
 const PROBLEMS = {
@@ -44,8 +45,11 @@ export function RecoveryScreen({ error }: { error: unknown }) {
   const { actionLabel, ...description } = PROBLEMS[problem];
 
   async function recoverApp() {
-    // An owner without an installed pack starts the download at launch.
-    if (problem === 'damagedPack') await uninstallPack(device);
+    if (problem === 'damagedPack') {
+      if (!(await device.network.isOnline())) return showToast(PACK_FAILURE_MESSAGES.offline);
+      // An owner without an installed pack starts the download at launch.
+      await uninstallPack(device);
+    }
     await device.reloadApp();
   }
 
@@ -61,6 +65,7 @@ export function RecoveryScreen({ error }: { error: unknown }) {
             kind="primary"
             onPress={() => recoverApp().catch(showSaveFailure)}
           />
+          {problem === 'damagedPack' && <Button label="Not now" onPress={device.reloadApp} />}
         </EmptyState>
       </Card>
     </ScrollingContent>
