@@ -97,6 +97,15 @@ describe('events', () => {
     expect(events).toEqual([]);
   });
 
+  test('a refused audio session is reported as a pause', () => {
+    player.play.mockImplementation(() => {
+      throw new Error('Session activation failed');
+    });
+    output.play(SOUND, 1, (event) => events.push(event));
+    jest.runAllTicks();
+    expect(events).toEqual(['paused']);
+  });
+
   test('an undecodable clip is reported as a failure', () => {
     emitStatus({ error: 'Source error' });
     expect(events).toEqual(['failed']);

@@ -57,7 +57,12 @@ export function createAudioOutput(): AudioOutput {
         createStatusListener(player, listener),
       );
       player.setPlaybackRate(rate, 'high');
-      player.play();
+      try {
+        player.play();
+      } catch {
+        // iOS refuses to activate the audio session during a call. The sound is not at fault.
+        queueMicrotask(() => listener('paused'));
+      }
     },
     pause: () => player.pause(),
     stop() {

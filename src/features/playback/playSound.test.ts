@@ -36,3 +36,11 @@ test('a missing clip shows "Audio unavailable"', async () => {
   });
   expect(useToastStore.getState().toast.message).toBe('Audio unavailable');
 });
+
+test('a sound that the system pauses counts as interrupted', async () => {
+  const output = createFakeAudioOutput();
+  const result = playSound(output, createRequest('first'));
+  await flushPromises();
+  output.emitEvent('paused');
+  expect(await result).toBe('interrupted');
+});

@@ -30,10 +30,17 @@ export function playSound(output: AudioOutput, request: PlaybackRequest): Promis
       resolve(result);
     }
 
+    /** The sound stays loaded: the system resumes it after a call, but not after unplugged headphones. */
+    function handleSystemPause(): void {
+      releaseAudioFocus(owner);
+      resolve('interrupted');
+    }
+
     function startPlayback(sound: Sound): void {
       if (!hasAudioFocus(owner)) return;
       output.play(sound, request.rate, (event) => {
         if (event === 'finished' || event === 'failed') endPlayback(event);
+        else if (event === 'paused') handleSystemPause();
       });
     }
 

@@ -132,7 +132,7 @@ export function createPlayerStore({
 
   function skipMissingVoice(): void {
     hasEnglishVoice = false;
-    showToast('No English voice is installed, so only the Chinese will play.');
+    showToast('No English voice is available, so only the Chinese will play.');
     sendEvent('stepFinished');
   }
 
