@@ -21,6 +21,10 @@ export function getCategoryRows(category: PhraseCategory): number[] {
   return category.sections.flatMap((section) => section.rows);
 }
 
+export function getUnlockedPhraseIds({ catalog, entries }: Dictionary): string[] {
+  return entries.getUnlockedIdsOfRows(catalog.categories.flatMap(getCategoryRows));
+}
+
 /** Returns the sections that have unlocked phrases, and separately all the locked phrases. */
 export function groupPhrases(
   { entries }: Dictionary,

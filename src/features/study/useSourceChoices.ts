@@ -2,7 +2,7 @@ import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { StudyList } from '@/src/features/lists/listStorage';
 import { useListEntryIds } from '@/src/features/lists/useListEntries';
 import { useLists } from '@/src/features/lists/useLists';
-import { getCategoryRows } from '@/src/features/phrasebook/phraseBook';
+import { getUnlockedPhraseIds } from '@/src/features/phrasebook/phraseBook';
 
 import { getSourceName, type StudySource } from './studySource';
 
@@ -21,7 +21,7 @@ export function useSourceChoices(selectedSource: string): SourceChoice[] {
   const selectedListEntryIds = useListEntryIds(selectedList?.id);
   if (!lists || !listEntryIds) return [];
 
-  const { catalog, entries } = dictionary;
+  const { entries } = dictionary;
   // Only the selected list is read in full, to leave out its locked entries.
   const countEntries = (list: StudyList) =>
     list === selectedList && selectedListEntryIds
@@ -29,10 +29,7 @@ export function useSourceChoices(selectedSource: string): SourceChoice[] {
       : list.entryCount;
   const entryCounts: [StudySource, number][] = [
     ['all-lists', entries.filterUnlockedIds(listEntryIds).length],
-    [
-      'phrase-book',
-      entries.getUnlockedIdsOfRows(catalog.categories.flatMap(getCategoryRows)).length,
-    ],
+    ['phrase-book', getUnlockedPhraseIds(dictionary).length],
     ...lists.map((list): [StudySource, number] => [`list:${list.id}`, countEntries(list)]),
   ];
   return entryCounts

@@ -12,18 +12,19 @@ import { isNewCard } from '@/src/features/flashcards/leitner';
 import { createLeitnerSession } from '@/src/features/flashcards/leitnerSession';
 import { useCards } from '@/src/features/flashcards/useCards';
 import { useListEntryIds } from '@/src/features/lists/useListEntries';
+import { getUnlockedPhraseIds } from '@/src/features/phrasebook/phraseBook';
 import { getReviewEntryIds } from '@/src/features/study/studySource';
 import { useCurrentTime } from '@/src/features/study/useCurrentTime';
 
 export function ReviewCard() {
   const navigation = useNavigation();
-  const { entries } = useDictionary();
+  const dictionary = useDictionary();
   const now = useCurrentTime();
   const cards = useCards();
   const listEntryIds = useListEntryIds();
   if (!cards || !listEntryIds) return null;
 
-  const reviewIds = getReviewEntryIds(entries, cards, listEntryIds);
+  const reviewIds = getReviewEntryIds(dictionary.entries, cards, listEntryIds);
   const { queue } = createLeitnerSession(reviewIds, cards, now);
   const newCount = queue.filter(isNewCard).length;
   const nextDueTime = findNextDueTime(cards);
@@ -45,33 +46,37 @@ export function ReviewCard() {
     );
   }
 
+  const learnPhrases = () => navigation.navigate('LeitnerFlashcards', { source: 'phrase-book' });
+
+  if (nextDueTime === undefined) {
+    return (
+      <Card>
+        <Overline>0 cards due</Overline>
+        <AppText variant="title">Start learning</AppText>
+        <AppText color="secondaryText">
+          Words that you add to a list come up here for review.
+        </AppText>
+        <Button label="Learn your first phrases" kind="primary" onPress={learnPhrases} />
+      </Card>
+    );
+  }
+
+  // Without a list, the phrase book is the only source of new cards.
+  const studiedIds = new Set(reviewIds);
+  const offersPhrases =
+    listEntryIds.length === 0 && getUnlockedPhraseIds(dictionary).some((id) => !studiedIds.has(id));
+
   return (
     <Card>
       <Overline>0 cards due</Overline>
-      <AppText variant="title">
-        {nextDueTime === undefined ? 'Start learning' : 'All caught up'}
-      </AppText>
-      {nextDueTime === undefined ? (
-        <>
-          <AppText color="secondaryText">
-            Words that you add to a list come up here for review.
-          </AppText>
-          <Button
-            label="Learn your first phrases"
-            kind="primary"
-            onPress={() => navigation.navigate('LeitnerFlashcards', { source: 'phrase-book' })}
-          />
-        </>
-      ) : (
-        <>
-          <AppText color="secondaryText">{formatNextReview(nextDueTime, now)}</AppText>
-          <Button
-            label="Practise anyway"
-            kind="primary"
-            onPress={() => navigation.navigate('SimpleFlashcards', { source: 'review' })}
-          />
-        </>
-      )}
+      <AppText variant="title">All caught up</AppText>
+      <AppText color="secondaryText">{formatNextReview(nextDueTime, now)}</AppText>
+      {offersPhrases && <Button label="Learn more phrases" kind="primary" onPress={learnPhrases} />}
+      <Button
+        label="Practise anyway"
+        kind={offersPhrases ? 'secondary' : 'primary'}
+        onPress={() => navigation.navigate('SimpleFlashcards', { source: 'review' })}
+      />
     </Card>
   );
 }
