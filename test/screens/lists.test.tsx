@@ -51,6 +51,11 @@ describe('List Detail', () => {
     expect(await screen.findByText('Add words from any entry.')).toBeVisible();
   });
 
+  test('a wholly locked list offers the upgrade', async () => {
+    await openFoodList(['图书馆:tu2shu1guan3']);
+    expect(await screen.findByText('Get the full edition')).toBeVisible();
+  });
+
   test('an entry can be moved without dragging', async () => {
     const { database } = await openFoodList();
     await pressLabel('Move 水');

@@ -66,3 +66,23 @@ export function createReadyMadeGroups(dictionary: Dictionary): ReadyMadeGroup[] 
     },
   ];
 }
+
+/**
+ * Returns what a ready-made list that was added in the free edition lacks after the upgrade. Once
+ * it holds a full edition entry, the missing ones are taken to have been removed on purpose.
+ */
+export function findNewlyUnlockedIds(
+  dictionary: Dictionary,
+  readyMadeId: string,
+  listEntryIds: readonly string[],
+): string[] {
+  const readyMadeIds =
+    createReadyMadeGroups(dictionary)
+      .flatMap((group) => group.lists)
+      .find((list) => list.readyMadeId === readyMadeId)?.entryIds ?? [];
+  const isFullTier = (id: string) => dictionary.entries.findById(id)?.tier === 'full';
+  const heldIds = new Set(listEntryIds);
+  if (readyMadeIds.some((id) => heldIds.has(id) && isFullTier(id))) return [];
+  const missingIds = readyMadeIds.filter((id) => !heldIds.has(id));
+  return missingIds.some(isFullTier) ? missingIds : [];
+}

@@ -14,6 +14,7 @@ import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { useListEntryIds } from '@/src/features/lists/useListEntries';
 import { useList } from '@/src/features/lists/useLists';
 
+import { EditionTile } from './EditionTile';
 import { ListEntries } from './ListEntries';
 import type { ScreenProps } from '../routes';
 
@@ -62,6 +63,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
           ]}
         />
       )}
+      <EditionTile list={list} entryIds={entryIds} unlockedCount={unlockedIds.length} />
       <ListEntries listId={listId} entryIds={entryIds}>
         <ScrollingContent>
           <Card>

@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { findText, openEntry, pressButton } from './actions';
+import { findButton, findText, openEntry, pressButton } from './actions';
 
 export const SETTINGS_TOURS = {
   async upgrade(page, visit) {
+    await page.goto('/lists');
+    await pressButton(page, /^HSK 1/);
+    await expect(findButton(page, 'Options for HSK 1')).toBeVisible();
     await openEntry(page, '图书馆:tu2shu1guan3');
     await pressButton(page, 'Upgrade');
     await visit('offer');
@@ -27,6 +30,10 @@ export const SETTINGS_TOURS = {
     await page.goto('/upgrade');
     await expect(findText(page, 'Everything is unlocked')).toBeVisible({ timeout: 120_000 });
     await visit('installed');
+    await page.goto('/lists');
+    await pressButton(page, /^HSK 1/);
+    await expect(findButton(page, /^Complete this list/)).toBeVisible();
+    await visit('incomplete-list');
   },
 
   async settings(page, visit) {

@@ -69,6 +69,9 @@ export const STUDY_TOURS = {
     await visit('swiping');
     await page.mouse.up();
     await visit('undo');
+    await importLists(page, ['//Places', '图书馆']);
+    await pressButton(page, /^Places/);
+    await visit('detail-locked');
   },
 
   async player(page, visit) {
@@ -90,6 +93,8 @@ export const STUDY_TOURS = {
     await pressButton(page, 'Learn your first phrases');
     for (let answerCount = 0; answerCount < 20; answerCount++) await answerCard(page, 'Knew it');
     await visit('break');
+    await pressButton(page, 'Stop here');
+    await visit('study-more-phrases');
     await importLists(page, ['//Food', '米饭', '茶']);
     await openTab(page, 'Study');
     await visit('study-due');

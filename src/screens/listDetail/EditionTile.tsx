@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatEntryCount } from '@/src/components/formatCount';
+import { NavigationTile } from '@/src/components/NavigationTile';
+import { UpgradeOffer } from '@/src/components/UpgradeOffer';
+import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
+import type { StudyList } from '@/src/features/lists/listStorage';
+import { findNewlyUnlockedIds } from '@/src/features/lists/readyMadeLists';
+import { useAddListEntries } from '@/src/features/lists/useListEntries';
+import { spacing } from '@/src/theme/metrics';
+
+interface EditionTileProps {
+  list: StudyList;
+  entryIds: readonly string[];
+  unlockedCount: number;
+}
+
+/** Offers the upgrade for a wholly locked list, and afterwards the rest of a ready-made one. */
+export function EditionTile({ list, entryIds, unlockedCount }: EditionTileProps) {
+  const dictionary = useDictionary();
+  const { mutate: addEntries } = useAddListEntries();
+
+  if (entryIds.length > 0 && unlockedCount === 0) {
+    return (
+      <View style={styles.frame}>
+        <UpgradeOffer detail="Unlock this list to play and study it" />
+      </View>
+    );
+  }
+
+  const newIds = list.readyMadeId
+    ? findNewlyUnlockedIds(dictionary, list.readyMadeId, entryIds)
+    : [];
+  if (newIds.length === 0) return null;
+  return (
+    <View style={styles.frame}>
+      <NavigationTile
+        icon="lock-open-outline"
+        title="Complete this list"
+        detail={`Add ${formatEntryCount(newIds.length)}`}
+        trailingIcon="add"
+        onPress={() => addEntries({ listId: list.id, entryIds: newIds })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});
