@@ -18,10 +18,17 @@ import { Sheet } from './Sheet';
 interface AddToListSheetProps {
   entryIds: readonly string[];
   suggestedName?: string;
+  /** Lets a checked list be unchecked, which removes `entryIds` from it. */
+  allowsRemoval?: boolean;
   onClose(): void;
 }
 
-export function AddToListSheet({ entryIds, suggestedName, onClose }: AddToListSheetProps) {
+export function AddToListSheet({
+  entryIds,
+  suggestedName,
+  allowsRemoval,
+  onClose,
+}: AddToListSheetProps) {
   const lists = useLists();
   const checkedListIds = useListIdsContaining(entryIds) ?? [];
   const { mutate: addEntries } = useAddListEntries();
@@ -70,6 +77,7 @@ export function AddToListSheet({ entryIds, suggestedName, onClose }: AddToListSh
           label={list.name}
           detail={formatEntryCount(list.entryCount)}
           isChecked={checkedListIds.includes(list.id)}
+          isDisabled={!allowsRemoval && checkedListIds.includes(list.id)}
           onPress={() => toggleList(list)}
         />
       ))}

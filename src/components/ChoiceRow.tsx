@@ -17,21 +17,23 @@ interface ChoiceRowProps {
   label: string;
   detail: string;
   isChecked: boolean;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
-export function ChoiceRow({ role, label, detail, isChecked, onPress }: ChoiceRowProps) {
+export function ChoiceRow({ role, label, detail, isChecked, isDisabled, onPress }: ChoiceRowProps) {
   return (
     <FlatPressable
       role={role}
       aria-checked={isChecked}
+      disabled={isDisabled}
       onPress={onPress}
       style={[layout.row, styles.row]}
     >
       <Icon
         name={isChecked ? ICONS[role].checked : ICONS[role].unchecked}
         size={26}
-        color={isChecked ? 'accent' : 'controlBorder'}
+        color={isChecked && !isDisabled ? 'accent' : 'controlBorder'}
       />
       <View style={layout.fill}>
         <AppText variant="strong">{label}</AppText>

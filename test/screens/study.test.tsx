@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { readCards, saveCard } from '@/src/features/flashcards/cardStorage';
+import { readListEntryIds } from '@/src/features/lists/listStorage';
 
 import { FOOD_IDS, openFoodList, pressLabel, pressText, renderApp } from '../support/renderApp';
 
@@ -113,6 +114,19 @@ describe('Quiz', () => {
     expect(await screen.findByText(/^1\d s$/)).toBeVisible();
   });
 
+  test('"Add missed to list" never removes them from a list that has them', async () => {
+    const { database } = await startQuiz(['水:shui3']);
+    const choices = screen.getAllByTestId('quiz-choice');
+    await act(async () =>
+      fireEvent.press(choices.find((choice) => !within(choice).queryByText('water'))),
+    );
+    await pressText('See result');
+    await pressText('Add missed to list');
+    await screen.findByRole('checkbox', { checked: true });
+    await pressText('Food');
+    expect(await readListEntryIds(database)).toEqual(['水:shui3']);
+  });
+
   test('leaving asks first', async () => {
     await startQuiz(FOOD_IDS);
     await pressLabel('Close');
@@ -126,6 +140,16 @@ describe('Study and History', () => {
     await pressText('Study');
     await pressText('Start');
     expect(await screen.findByText('New · 120 left')).toBeVisible();
+  });
+
+  test('a learner with no lists is offered the phrases not yet seen', async () => {
+    await renderApp();
+    await pressText('Study');
+    await pressText('Learn your first phrases');
+    await answerCard('Knew it');
+    await pressLabel('Close');
+    await pressText('Learn more phrases');
+    expect(await screen.findByText('New · 119 left')).toBeVisible();
   });
 
   test('a flashcard session starts the streak', async () => {

@@ -46,7 +46,11 @@ function UnlockedEntryScreen({ entry }: { entry: UnlockedEntry }) {
         )}
       </ScrollingContent>
       {isAddingToList && (
-        <AddToListSheet entryIds={[entry.id]} onClose={() => setIsAddingToList(false)} />
+        <AddToListSheet
+          entryIds={[entry.id]}
+          allowsRemoval
+          onClose={() => setIsAddingToList(false)}
+        />
       )}
     </StackScreen>
   );
