@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +12,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ModalHost } from './ModalHost';
 import { Overlay } from './Overlay';
+
+const SLIDE_TIMING = { duration: 220 };
+const CLOSING_DRAG_DISTANCE = 60;
 
 interface SheetProps {
   title: string;
@@ -34,24 +38,40 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(160);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-  useEffect(() => offsetY.set(withTiming(0, { duration: 220 })), [offsetY]);
+  useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(10)
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }, isReleased) => {
+      if (isReleased && translationY > CLOSING_DRAG_DISTANCE) onClose();
+      else offsetY.set(withTiming(0, SLIDE_TIMING));
+    });
 
   return (
     <Overlay onClose={onClose} style={styles.overlay}>
       <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
-        <View style={styles.handle} />
-        <View style={[layout.row, styles.header]}>
-          <AppText
-            variant="heading"
-            role="heading"
-            aria-level={2}
-            numberOfLines={2}
-            style={layout.fill}
-          >
-            {title}
-          </AppText>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </View>
+        {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+        <GestureHandlerRootView style={styles.gestureRoot}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              <View style={[layout.row, styles.header]}>
+                <AppText
+                  variant="heading"
+                  role="heading"
+                  aria-level={2}
+                  numberOfLines={2}
+                  style={layout.fill}
+                >
+                  {title}
+                </AppText>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
+            </View>
+          </GestureDetector>
+        </GestureHandlerRootView>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -69,6 +89,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
   },
+  gestureRoot: { flexGrow: 0 },
   handle: {
     alignSelf: 'center',
     width: 38,

@@ -139,3 +139,11 @@ test('an exported file imports back to the same list', async ({ page }) => {
     .poll(() => readRowTexts(findRows(page), '[lang="zh-CN"] + *'))
     .toEqual(['zhǎng', 'shuǐ', 'cháng']);
 });
+
+test('a sheet closes when its header is dragged down', async ({ page }) => {
+  await openNewList(page, 'Food', ['水']);
+  await pressButton(page, 'List options');
+  await startDrag(page, page.getByRole('dialog').getByRole('heading'), { deltaY: 140 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
