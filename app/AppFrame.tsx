@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -10,6 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/src/components/ToastHost';
+import { FontScaleContext } from '@/src/device/fontScale';
 import { darkColors, lightColors } from '@/src/theme/colors';
 import { sizes } from '@/src/theme/metrics';
 import { ColorsContext } from '@/src/theme/useColors';
@@ -17,6 +18,7 @@ import { ColorsContext } from '@/src/theme/useColors';
 /** The themed, centred column below the status bar that holds every screen. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
+  const { fontScale } = useWindowDimensions();
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.page);
@@ -31,8 +33,10 @@ export function AppFrame({ children }: { children: ReactNode }) {
             edges={['top', 'left', 'right']}
             style={[styles.column, { backgroundColor: colors.page }]}
           >
-            {children}
-            <ToastHost />
+            <FontScaleContext value={fontScale}>
+              {children}
+              <ToastHost />
+            </FontScaleContext>
           </SafeAreaView>
         </GestureHandlerRootView>
       </SafeAreaProvider>

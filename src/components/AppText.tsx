@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { useFontScaleLimit } from '@/src/device/fontScale';
 import type { ColorName } from '@/src/theme/colors';
 import {
   fontFamilies,
@@ -15,7 +16,7 @@ export const CHINESE_LANGUAGE_PROPS = { accessibilityLanguage: 'zh-CN', lang: 'z
 
 const HANZI_RUN_PATTERN = /(\p{Script=Han}[\p{Script=Han}，。？！、]*)/u;
 
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends Omit<TextProps, 'allowFontScaling'> {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
@@ -40,15 +41,26 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
 }: AppTextProps) {
   const colorStyles = useColorStyles();
+  const { style: limitStyle, ...limitProps } = useFontScaleLimit(
+    textVariants[variant],
+    maxFontSizeMultiplier ?? getMaxFontScale(textVariants[variant].fontSize),
+  );
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(textVariants[variant].fontSize)}
-      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
+      style={[
+        styles[variant],
+        colorStyles[color],
+        isCentered && styles.centered,
+        limitStyle,
+        style,
+      ]}
+      {...limitProps}
       {...textProps}
     >
       {Array.isArray(children) ? Children.map(children, tagHanziRuns) : tagHanziRuns(children)}

@@ -1,5 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
+import { useFontScaleLimit } from '@/src/device/fontScale';
 import type { IndexRange } from '@/src/features/search/markMatch';
 import { isErhuaSuffix, isHanzi, parseReading, type Tone } from '@/src/pinyin/reading';
 import { fontFamilies, getMaxFontScale, HANZI_LINE_HEIGHT_RATIO } from '@/src/theme/typography';
@@ -7,7 +8,7 @@ import { createStylesHook } from '@/src/theme/useColors';
 
 import { CHINESE_LANGUAGE_PROPS } from './AppText';
 
-interface HanziTextProps extends TextProps {
+interface HanziTextProps extends Omit<TextProps, 'allowFontScaling'> {
   hanzi: string;
   /** Colours each character by its tone. Leave it out where the tones must not show. */
   reading?: string;
@@ -46,24 +47,30 @@ export function HanziText({
   size,
   isCentered,
   markedRange = EMPTY_RANGE,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: HanziTextProps) {
   const styles = useStyles();
+  const sizeStyle = { fontSize: size, lineHeight: Math.round(size * HANZI_LINE_HEIGHT_RATIO) };
+  const { style: limitStyle, ...limitProps } = useFontScaleLimit(
+    sizeStyle,
+    maxFontSizeMultiplier ?? getMaxFontScale(size),
+  );
   const getToneStyle = (tone?: Tone) => (tone ? styles[`tone${tone}`] : styles.toneless);
   const runs = splitRuns(hanzi, reading, markedRange);
   // The outer text takes the first run's colour, which saves every row of a list a nested text.
   const baseTone = runs[0]?.tone;
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(size)}
       style={[
         styles.text,
         getToneStyle(baseTone),
-        { fontSize: size, lineHeight: Math.round(size * HANZI_LINE_HEIGHT_RATIO) },
+        limitStyle ?? sizeStyle,
         isCentered && styles.centered,
         style,
       ]}
+      {...limitProps}
       {...CHINESE_LANGUAGE_PROPS}
       {...textProps}
     >

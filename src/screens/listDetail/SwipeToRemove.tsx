@@ -58,7 +58,7 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
         {isSwiping && (
           <View aria-hidden style={[layout.row, styles.action]}>
             <Icon name="trash-outline" color="onAccent" />
-            <AppText variant="button" color="onAccent" allowFontScaling={false}>
+            <AppText variant="button" color="onAccent" maxFontSizeMultiplier={1}>
               Remove
             </AppText>
           </View>

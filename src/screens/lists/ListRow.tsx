@@ -32,7 +32,7 @@ export function ListRow({ list, onOpenOptions }: { list: StudyList; onOpenOption
               hanzi={coverCharacter}
               reading={reading}
               size={hanziSizes.row}
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
             />
           ) : (
             <Icon name="bookmark-outline" color="secondaryText" />

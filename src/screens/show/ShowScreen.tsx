@@ -81,7 +81,7 @@ function FittedCharacters({ entry }: { entry: Entry }) {
       <View testID="shown-characters" accessible {...CHINESE_LANGUAGE_PROPS}>
         {fontSize > 0 &&
           lines.map((line, index) => (
-            <HanziText key={index} hanzi={line} size={fontSize} allowFontScaling={false} />
+            <HanziText key={index} hanzi={line} size={fontSize} maxFontSizeMultiplier={1} />
           ))}
       </View>
     </View>
