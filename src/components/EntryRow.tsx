@@ -83,7 +83,7 @@ export function EntryRow({
         {!isEnglishFirst && sense}
         {region && !isCompact && <Tag label={REGION_NAMES[region]} />}
         {entry.isLocked && (
-          <View role="img" aria-label="Locked" style={styles.lock}>
+          <View collapsable={false} role="img" aria-label="Locked" style={styles.lock}>
             <Icon name="lock-closed" size={18} color="caption" />
           </View>
         )}

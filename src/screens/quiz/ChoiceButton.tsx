@@ -67,7 +67,7 @@ export function ChoiceButton({ entry, showsChinese, mark, onPress }: ChoiceButto
       </View>
       <View style={styles.iconSlot}>
         {icon && (
-          <View role="img" aria-label={icon.label}>
+          <View collapsable={false} role="img" aria-label={icon.label}>
             <Icon name={icon.name} size={24} color={icon.color} />
           </View>
         )}
