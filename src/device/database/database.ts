@@ -18,8 +18,6 @@ export interface Transaction extends Queryable {
 }
 
 export interface Database extends Queryable {
-  /** Resolves when the database is open and migrated. */
-  open(): Promise<unknown>;
   /** Runs `work` in a transaction, which is rolled back if `work` throws. */
   transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
 }
@@ -72,7 +70,6 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   }
 
   return {
-    open,
     query: (sql, params = []) => enqueueTask((connection) => connection.getAllAsync(sql, params)),
     transact: (work) =>
       enqueueTask((connection) =>
