@@ -15,6 +15,7 @@ import { layout } from '@/src/theme/layout';
 
 import { EmptyState } from './EmptyState';
 import { EntryRow } from './EntryRow';
+import { KeyboardSpacer } from './KeyboardSpacer';
 import { ListSectionHeader } from './Section';
 import { VirtualList } from './VirtualList';
 
@@ -82,6 +83,7 @@ export function SearchResultList({
           <OutcomeHeader kind={outcome.kind} phrasesOnly={phrasesOnly} />
         )
       }
+      ListFooterComponent={KeyboardSpacer}
       renderItem={({ item: row }) => (
         <EntryRow
           entry={row.entry}

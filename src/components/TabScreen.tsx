@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsKeyboardVisible } from '@/src/device/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/src/device/keyboard';
 import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 

@@ -5,6 +5,7 @@ import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { formatEntryCount } from '@/src/components/formatCount';
+import { KeyboardSpacer } from '@/src/components/KeyboardSpacer';
 import { LeaveConfirmation } from '@/src/components/LeaveConfirmation';
 import { NavigationTile } from '@/src/components/NavigationTile';
 import { Notice } from '@/src/components/Notice';
@@ -91,6 +92,7 @@ export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
           Simplified or traditional characters, up to 5 MB and 20,000 rows. Nothing is saved until
           you have seen the preview.
         </AppText>
+        <KeyboardSpacer />
       </ScrollingContent>
       <LeaveConfirmation
         isEnabled={(text.trim() !== '' || preview !== undefined) && !isSaved}

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 function subscribeToKeyboard(listener: () => void): () => void {
   const subscriptions = [
@@ -11,4 +11,14 @@ function subscribeToKeyboard(listener: () => void): () => void {
 
 export function useIsKeyboardVisible(): boolean {
   return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
+
+/**
+ * The height that scrolling content has to add below itself. Android's edge-to-edge window does not
+ * shrink for the keyboard, and `automaticallyAdjustKeyboardInsets` exists only on iOS.
+ */
+export function useKeyboardInset(): number {
+  return useSyncExternalStore(subscribeToKeyboard, () =>
+    Platform.OS === 'android' ? (Keyboard.metrics()?.height ?? 0) : 0,
+  );
 }
