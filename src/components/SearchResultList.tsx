@@ -39,6 +39,12 @@ const EMPTY_STATES = {
   },
 } as const;
 
+const DIRECTION_HINTS: Record<SearchDirection, string> = {
+  auto: '',
+  'zh-en': ' Only Chinese is being searched: choose Auto for both.',
+  'en-zh': ' Only English is being searched: choose Auto for both.',
+};
+
 export interface SearchResultListProps {
   /** Undefined while the index loads. */
   source: SearchSource | undefined;
@@ -80,7 +86,7 @@ export function SearchResultList({
         outcome.kind === 'empty' ? (
           blankHeader
         ) : (
-          <OutcomeHeader kind={outcome.kind} phrasesOnly={phrasesOnly} />
+          <OutcomeHeader kind={outcome.kind} direction={direction} phrasesOnly={phrasesOnly} />
         )
       }
       ListFooterComponent={KeyboardSpacer}
@@ -97,18 +103,22 @@ export function SearchResultList({
 
 function OutcomeHeader({
   kind,
+  direction,
   phrasesOnly,
 }: {
   kind: Exclude<SearchOutcome['kind'], 'empty'>;
+  direction: SearchDirection;
   phrasesOnly?: boolean;
 }) {
   if (kind === 'matches') return null;
   if (kind === 'split' || kind === 'close') {
     return <ListSectionHeader title={RESULT_HEADINGS[kind]} />;
   }
+  const state = EMPTY_STATES[phrasesOnly && kind === 'noMatches' ? 'noPhrases' : kind];
+  const hint = kind === 'noMatches' ? DIRECTION_HINTS[direction] : '';
   return (
     <View style={layout.screenContent}>
-      <EmptyState {...EMPTY_STATES[phrasesOnly && kind === 'noMatches' ? 'noPhrases' : kind]} />
+      <EmptyState {...state} message={state.message + hint} />
     </View>
   );
 }

@@ -13,6 +13,8 @@ const findHeadwords = (query: string) => getHeadwords(searchEntries(source, quer
 test.each([
   ['punctuation', 'Water!', '水'],
   ['"to"', 'to eat', '吃'],
+  ['a digit', '6', '六'],
+  ['two digits', '20', '二十'],
   ['a plural', 'apples', '苹果'],
   ['an irregular plural', 'feet', '脚'],
   ['the singular of a plural gloss', 'chopstick', '筷子'],

@@ -17,6 +17,7 @@ import { getCommonnessRank } from './posting';
 import type { SearchIndex } from './searchIndex';
 import type { ResultKind, SearchDirection } from './searchOutcome';
 import type { Match } from './sortMatches';
+import { spellNumber } from './spellNumber';
 import { getSplitCost, splitSentence } from './splitSentence';
 
 export interface MatchList {
@@ -42,7 +43,7 @@ function parseQuery(index: SearchIndex, query: string, direction: SearchDirectio
   return {
     chineseText,
     symbols: parseChinese(index, chineseText),
-    words: direction === 'zh-en' || isHanzi(text) ? [] : parseEnglish(index, text),
+    words: direction === 'zh-en' || isHanzi(text) ? [] : parseEnglish(index, spellNumber(text)),
   };
 }
 
