@@ -105,6 +105,17 @@ describe('data that release 1.0.0 stored', () => {
 });
 
 test.each([
+  ['1.1.0', '{"lastSimpleCard":{"source":"list:list-1","entryId":"水:shui3"}}'],
+  ['1.2.0', '{"simpleEntryIdsBySource":{"list:list-1":"水:shui3"}}'],
+])('the Simple mode position that release %s stored is kept', async (_release, json) => {
+  AsyncStorage.getItem.mockResolvedValue(json);
+  await loadStudyPreferences();
+  expect(useStudyPreferences.getState().simpleEntryIdsBySource).toEqual({
+    'list:list-1': '水:shui3',
+  });
+});
+
+test.each([
   ['{"frontSide":"en","speed":"fast"}', { frontSide: 'en', speed: 1 }],
   ['{"frontSide":"e', { frontSide: 'zh', speed: 1 }],
   ['[]', { frontSide: 'zh', speed: 1 }],

@@ -3,7 +3,14 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { readCards, saveCard } from '@/src/features/flashcards/cardStorage';
 import { readListEntryIds } from '@/src/features/lists/listStorage';
 
-import { FOOD_IDS, openFoodList, pressLabel, pressText, renderApp } from '../support/renderApp';
+import {
+  FOOD_IDS,
+  openFoodList,
+  pressLabel,
+  pressText,
+  renderApp,
+  setAppState,
+} from '../support/renderApp';
 
 async function startFlashcards(mode, { storedBox, entryIds = FOOD_IDS } = {}) {
   const device = await openFoodList(entryIds);
@@ -53,6 +60,41 @@ describe('Flashcards', () => {
     await pressText('Flashcards');
     await pressText('Flashcards Simple');
     expect(await screen.findByText('2 of 3')).toBeVisible();
+  });
+
+  test('Simple mode keeps a position for each source', async () => {
+    await startFlashcards('Simple');
+    await pressText('Next');
+    for (const label of ['Close', 'Back']) await pressLabel(label);
+    for (const text of ['Study', 'Flashcards Simple', 'Start', 'Next', 'Next'])
+      await pressText(text);
+    await pressLabel('Close');
+    for (const text of ['Lists', 'Food', 'Flashcards', 'Flashcards Simple']) await pressText(text);
+    expect(await screen.findByText('2 of 3')).toBeVisible();
+  });
+
+  test('Start over returns to the first card once confirmed', async () => {
+    await startFlashcards('Simple');
+    await pressText('Next');
+    await pressLabel('Start over');
+    await pressText('Start over');
+    expect(await screen.findByText('1 of 3')).toBeVisible();
+  });
+
+  test('the front of a word with two readings names its part of speech', async () => {
+    await startFlashcards('Simple', { entryIds: ['好:hao3'] });
+    expect(await screen.findByText(/adjective/)).toBeVisible();
+  });
+
+  test('a summary left open offers the cards that have fallen due', async () => {
+    await startFlashcards('Leitner', { entryIds: ['水:shui3'] });
+    await answerCard('Knew it');
+    await setAppState('background');
+    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * 86_400_000);
+    await setAppState('active');
+    await pressText('Review cards');
+    expect(await screen.findByText('Box 2 · 1 left')).toBeVisible();
+    dateSpy.mockRestore();
   });
 
   test('locked entries are left out', async () => {
@@ -150,6 +192,14 @@ describe('Study and History', () => {
     await pressLabel('Close');
     await pressText('Learn more phrases');
     expect(await screen.findByText('New · 119 left')).toBeVisible();
+  });
+
+  test('stepping through Simple mode without a flip starts the streak', async () => {
+    await startFlashcards('Simple');
+    await pressText('Next');
+    for (const label of ['Close', 'Back']) await pressLabel(label);
+    await pressText('History');
+    expect(await screen.findByText("You've studied today.")).toBeVisible();
   });
 
   test('a flashcard session starts the streak', async () => {

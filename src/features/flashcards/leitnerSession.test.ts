@@ -33,6 +33,11 @@ test('a card that falls due during the session joins it', () => {
   expect(getQueueText(answerFirstCard(session, true))).toBe('a');
 });
 
+test('a card that falls due during the session precedes the new cards', () => {
+  const session = createLeitnerSession([...'abcd'], [createStoredCard('a', NOW)], NOW - 1);
+  expect(getQueueText(answerFirstCard(session, true))).toBe('acd');
+});
+
 test.each([
   ['abcdefg', 'bcdeafg'],
   ['ab', 'ba'],

@@ -34,15 +34,25 @@ export function createLeitnerSession(
   };
 }
 
+export function findNewlyDueCards(session: LeitnerSession, now: number): LeitnerCard[] {
+  return session.scheduledCards.filter((card) => isDue(card, now));
+}
+
 /** Replaces the first card of the queue with its reviewed state. */
 export function advanceSession(session: LeitnerSession, reviewedCard: LeitnerCard): LeitnerSession {
   const queue = session.queue.slice(1);
   if (reviewedCard.box > 1) {
     // Cards that fell due during the session join it. The review time is the current time.
     const now = reviewedCard.lastReviewedAt ?? 0;
+    const firstNewIndex = queue.findIndex(isNewCard);
+    queue.splice(
+      firstNewIndex < 0 ? queue.length : firstNewIndex,
+      0,
+      ...findNewlyDueCards(session, now),
+    );
     return {
       ...session,
-      queue: [...queue, ...session.scheduledCards.filter((card) => isDue(card, now))],
+      queue,
       scheduledCards: [...session.scheduledCards.filter((card) => !isDue(card, now)), reviewedCard],
       knownCount: session.knownCount + 1,
     };

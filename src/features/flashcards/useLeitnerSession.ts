@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Queryable } from '@/src/device/database/database';
+import { recordStudyDay } from '@/src/features/history/studyDays';
 import { useUserDataMutation } from '@/src/features/storage/useUserData';
 
 import { readCards, saveCard } from './cardStorage';
@@ -35,6 +36,7 @@ export function useLeitnerSession(initialSession: LeitnerSession) {
 
   function answerCard(card: LeitnerCard, isKnown: boolean): void {
     const reviewedCard = reviewCard(card, isKnown, Date.now());
+    recordStudyDay();
     commitCard(reviewedCard, {
       session: advanceSession(session, reviewedCard),
       previousSession: session,

@@ -25,7 +25,7 @@ export function getReviewEntryIds(
   listEntryIds: readonly string[],
 ): string[] {
   return entries.filterUnlockedIds([
-    ...new Set([...cards.map((card) => card.entryId), ...listEntryIds]),
+    ...new Set([...listEntryIds, ...cards.map((card) => card.entryId)]),
   ]);
 }
 

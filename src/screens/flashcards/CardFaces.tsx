@@ -20,11 +20,17 @@ const MAX_SENSE_COUNT = 4;
 /** The characters are left uncoloured, because the colours would give the tones away. */
 export function CardFront({ entry }: { entry: UnlockedEntry }) {
   const frontSide = useSettings((settings) => settings.frontSide);
-  const region = findPhraseRegion(useDictionary(), entry);
+  const dictionary = useDictionary();
+  const region = findPhraseRegion(dictionary, entry);
+  // 还 is hái as an adverb and huán as a verb.
+  const hasOtherReadings = dictionary.entries.findByHanzi(entry.hanzi).length > 1;
   return (
     <>
       {frontSide === 'zh' ? (
-        <HanziText hanzi={entry.hanzi} size={getHeadwordSize(entry.hanzi)} isCentered />
+        <>
+          {hasOtherReadings && <Overline isCentered>{entry.pos}</Overline>}
+          <HanziText hanzi={entry.hanzi} size={getHeadwordSize(entry.hanzi)} isCentered />
+        </>
       ) : (
         <>
           <Overline isCentered>{region ? REGION_NAMES[region] : entry.pos}</Overline>

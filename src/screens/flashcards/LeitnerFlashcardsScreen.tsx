@@ -10,10 +10,12 @@ import { StackScreen } from '@/src/components/StackScreen';
 import { isNewCard, type LeitnerCard } from '@/src/features/flashcards/leitner';
 import {
   countReviews,
+  findNewlyDueCards,
   isBreakDue,
   type LeitnerSession,
 } from '@/src/features/flashcards/leitnerSession';
 import { loadLeitnerSession, useLeitnerSession } from '@/src/features/flashcards/useLeitnerSession';
+import { useCurrentTime } from '@/src/features/study/useCurrentTime';
 import { useSourceName, useStudySession } from '@/src/features/study/useStudySource';
 import { layout } from '@/src/theme/layout';
 
@@ -42,6 +44,7 @@ function LeitnerReview({
   const title = useSourceName(route.params.source);
   const { session, canUndo, isSaving, answerCard, undoAnswer } = useLeitnerSession(initialSession);
   const [lastBreakReviewCount, setLastBreakReviewCount] = useState(0);
+  const now = useCurrentTime();
   const [card] = session.queue;
   const reviewCount = countReviews(session);
   const undoButton = canUndo && (
@@ -56,12 +59,18 @@ function LeitnerReview({
   if (!card && session.scheduledCards.length === 0) return <EmptySourceScreen title={title} />;
 
   if (!card || (isBreakDue(session) && reviewCount > lastBreakReviewCount)) {
+    const hasDueCards = findNewlyDueCards(session, now).length > 0;
     const footer = (
       <View style={layout.wrappingRow}>
         {!card && (
           <Button
-            label="Practise anyway"
-            onPress={() => navigation.replace('SimpleFlashcards', route.params)}
+            label={hasDueCards ? 'Review cards' : 'Practise anyway'}
+            onPress={() =>
+              navigation.replace(
+                hasDueCards ? 'LeitnerFlashcards' : 'SimpleFlashcards',
+                route.params,
+              )
+            }
             style={layout.grow}
           />
         )}
@@ -83,7 +92,7 @@ function LeitnerReview({
     );
     return (
       <StackScreen title={title} leaveButton="close" actions={undoButton} footer={footer}>
-        <SessionSummary session={session} />
+        <SessionSummary session={session} now={now} />
       </StackScreen>
     );
   }

@@ -6,26 +6,42 @@ import { formatNextReview } from '@/src/components/formatTime';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { StatTiles } from '@/src/components/StatTiles';
 import { findNextDueTime } from '@/src/features/flashcards/cardStatistics';
-import { countReviews, type LeitnerSession } from '@/src/features/flashcards/leitnerSession';
-import { useCurrentTime } from '@/src/features/study/useCurrentTime';
+import {
+  countReviews,
+  findNewlyDueCards,
+  type LeitnerSession,
+} from '@/src/features/flashcards/leitnerSession';
+
+function describeSession(session: LeitnerSession, now: number): { title: string; message: string } {
+  const nextDueTime = findNextDueTime(session.scheduledCards);
+  if (session.queue.length > 0 || nextDueTime === undefined) {
+    return {
+      title: 'Time for a break?',
+      message: `Your answers are saved. ${formatCount(session.queue.length, 'card')} to go.`,
+    };
+  }
+  const dueCount = findNewlyDueCards(session, now).length;
+  if (dueCount > 0) {
+    return { title: 'Time to review', message: `${formatCount(dueCount, 'card')} due now.` };
+  }
+  return {
+    title: 'All caught up',
+    message: `${formatNextReview(nextDueTime, now)}. Practising before then won't change the schedule.`,
+  };
+}
 
 /** Shown at a break, at the end of a session, and when nothing is due. */
-export function SessionSummary({ session }: { session: LeitnerSession }) {
-  const now = useCurrentTime();
+export function SessionSummary({ session, now }: { session: LeitnerSession; now: number }) {
   const { queue, scheduledCards, knownCount, missedCount } = session;
-  const nextDueTime = queue.length === 0 ? findNextDueTime(scheduledCards) : undefined;
+  const { title, message } = describeSession(session, now);
 
   return (
     <ScrollingContent tabIndex={0}>
       <Card>
         <AppText variant="title" role="heading" aria-level={2}>
-          {nextDueTime === undefined ? 'Time for a break?' : 'All caught up'}
+          {title}
         </AppText>
-        <AppText color="secondaryText">
-          {nextDueTime === undefined
-            ? `Your answers are saved. ${formatCount(queue.length, 'card')} to go.`
-            : `${formatNextReview(nextDueTime, now)}. Practising before then won't change the schedule.`}
-        </AppText>
+        <AppText color="secondaryText">{message}</AppText>
         {countReviews(session) > 0 && (
           <StatTiles
             statistics={[

@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
+import { Dialog } from '@/src/components/Dialog';
 import { EmptySourceScreen } from '@/src/components/EmptySourceScreen';
 import { formatPosition } from '@/src/components/formatCount';
 import { IconButton } from '@/src/components/IconButton';
 import { PlayButton } from '@/src/components/PlayButton';
+import { recordStudyDay } from '@/src/features/history/studyDays';
 import { updateStudyPreferences, useStudyPreferences } from '@/src/features/study/studyPreferences';
 import { useSourceName, useStudySession } from '@/src/features/study/useStudySource';
 import { layout } from '@/src/theme/layout';
@@ -16,9 +19,9 @@ export function SimpleFlashcardsScreen({ route, navigation }: ScreenProps<'Simpl
   const { source } = route.params;
   const title = useSourceName(source);
   const entryIds = useStudySession(source, (sourceIds) => sourceIds);
-  const lastCard = useStudyPreferences((preferences) => preferences.lastSimpleCard);
+  const entryIdsBySource = useStudyPreferences((preferences) => preferences.simpleEntryIdsBySource);
   if (!entryIds) return null;
-  const index = lastCard?.source === source ? Math.max(entryIds.indexOf(lastCard.entryId), 0) : 0;
+  const index = Math.max(entryIds.indexOf(entryIdsBySource[source] ?? ''), 0);
   const entryId = entryIds[index];
   if (entryId === undefined) return <EmptySourceScreen title={title} />;
   const isLastCard = index === entryIds.length - 1;
@@ -26,8 +29,9 @@ export function SimpleFlashcardsScreen({ route, navigation }: ScreenProps<'Simpl
   function showCard(nextEntryId: string | undefined) {
     if (nextEntryId === undefined) navigation.goBack();
     updateStudyPreferences({
-      lastSimpleCard: nextEntryId === undefined ? null : { source, entryId: nextEntryId },
+      simpleEntryIdsBySource: { ...entryIdsBySource, [source]: nextEntryId },
     });
+    recordStudyDay();
   }
 
   return (
@@ -35,11 +39,7 @@ export function SimpleFlashcardsScreen({ route, navigation }: ScreenProps<'Simpl
       title={title}
       entryId={entryId}
       cardKey={index}
-      actions={
-        index > 0 && (
-          <IconButton icon="refresh" label="Start over" onPress={() => showCard(entryIds[0])} />
-        )
-      }
+      actions={index > 0 && <StartOverButton onConfirm={() => showCard(entryIds[0])} />}
       progress={{
         fraction: (index + 1) / entryIds.length,
         label: formatPosition(index, entryIds.length),
@@ -62,5 +62,23 @@ export function SimpleFlashcardsScreen({ route, navigation }: ScreenProps<'Simpl
         </View>
       )}
     />
+  );
+}
+
+function StartOverButton({ onConfirm }: { onConfirm(): void }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton icon="refresh" label="Start over" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <Dialog
+          title="Start over?"
+          message="You'll go back to the first card."
+          confirmLabel="Start over"
+          onConfirm={onConfirm}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   );
 }
