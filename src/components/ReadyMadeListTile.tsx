@@ -4,7 +4,7 @@ import type { ReadyMadeList } from '@/src/features/lists/readyMadeLists';
 import { useAddListEntries } from '@/src/features/lists/useListEntries';
 import { useCreateLists, useLists } from '@/src/features/lists/useLists';
 
-import { formatEntryCount, formatNumber } from './formatCount';
+import { formatUnlockedCount } from './formatCount';
 import { NavigationTile } from './NavigationTile';
 
 /** Adds the list in one tap. Once added it opens it, or first fills in entries unlocked since. */
@@ -15,12 +15,7 @@ export function ReadyMadeListTile({ list }: { list: ReadyMadeList }) {
   const createLists = useCreateLists();
   const addEntries = useAddListEntries();
   const isComplete = addedList !== undefined && addedList.entryCount >= entryIds.length;
-  const total = formatEntryCount(totalCount);
-  const size =
-    entryIds.length === totalCount
-      ? total
-      : `${formatNumber(entryIds.length)} of ${total} unlocked`;
-
+  const size = formatUnlockedCount(entryIds.length, totalCount);
   const pendingDetail = addedList ? `Add the missing entries to “${addedList.name}”` : size;
 
   function handlePress() {

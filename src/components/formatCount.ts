@@ -15,3 +15,11 @@ export function formatEntryCount(count: number): string {
 export function formatPosition(index: number, totalCount: number): string {
   return `${formatNumber(index + 1)} of ${formatNumber(totalCount)}`;
 }
+
+/** "7 of 150 entries unlocked", or "150 entries" when none is locked. */
+export function formatUnlockedCount(unlockedCount: number, totalCount: number): string {
+  const total = formatEntryCount(totalCount);
+  return unlockedCount === totalCount
+    ? total
+    : `${formatNumber(unlockedCount)} of ${total} unlocked`;
+}

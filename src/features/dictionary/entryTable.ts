@@ -109,6 +109,11 @@ export class EntryTable {
     return isUnlockedLine(this.lines[rowIndex] ?? '');
   }
 
+  /** Decodes no line: the tier follows the phrase flag, the only boolean in it. */
+  isFullTier(id: string): boolean {
+    return /(?:true|false),"full",/.test(this.lines[findLowerBound(this.lines, `${id}\t`)] ?? '');
+  }
+
   getUnlockedIds(): ReadonlySet<string> {
     this.unlockedIds ??= new Set(extractUnlockedIds(this.lines));
     return this.unlockedIds;

@@ -1,31 +1,32 @@
 import { openDevPack } from '@/test/support/testPacks';
 
-import { createReadyMadeGroups, findNewlyUnlockedIds } from './readyMadeLists';
+import { findNewlyUnlockedIds, getReadyMadeEntryIds } from './readyMadeLists';
 
-const HSK_2 = 'hsk2:2';
-let freePack;
 let fullPack;
+let freeIds;
+let fullIds;
 
 beforeAll(async () => {
-  [freePack, fullPack] = await Promise.all([openDevPack('free'), openDevPack('full')]);
+  fullPack = await openDevPack('full');
+  freeIds = getReadyMadeEntryIds(await openDevPack('free'), 'hsk2:2');
+  fullIds = getReadyMadeEntryIds(fullPack, 'hsk2:2');
 });
 
-function listHsk2Ids(dictionary) {
-  return createReadyMadeGroups(dictionary)
-    .flatMap((group) => group.lists)
-    .find((list) => list.readyMadeId === HSK_2).entryIds;
-}
+const findOfferedIds = (listEntryIds) => findNewlyUnlockedIds(fullPack, fullIds, listEntryIds);
 
-test('a list added in the free edition lacks the rest after the upgrade', () => {
-  const freeIds = listHsk2Ids(freePack);
-  const completedIds = [...freeIds, ...findNewlyUnlockedIds(fullPack, HSK_2, freeIds)];
-  expect(completedIds.sort()).toEqual(listHsk2Ids(fullPack).sort());
+test('a list added in the free edition is offered the rest after the upgrade', () => {
+  expect(new Set([...freeIds, ...findOfferedIds(freeIds)])).toEqual(new Set(fullIds));
 });
 
 test('an entry removed in the free edition is not offered again', () => {
-  expect(findNewlyUnlockedIds(freePack, HSK_2, listHsk2Ids(freePack).slice(1))).toEqual([]);
+  expect(findOfferedIds(freeIds.slice(1))).not.toContain(freeIds[0]);
 });
 
 test('entries removed in the full edition are not offered again', () => {
-  expect(findNewlyUnlockedIds(fullPack, HSK_2, listHsk2Ids(fullPack).slice(100))).toEqual([]);
+  expect(findOfferedIds(fullIds.slice(100))).toEqual([]);
+});
+
+test('adding one of the missing entries by hand leaves the rest on offer', () => {
+  const [addedId, ...otherIds] = findOfferedIds(freeIds);
+  expect(findOfferedIds([...freeIds, addedId])).toEqual(otherIds);
 });

@@ -67,22 +67,26 @@ export function createReadyMadeGroups(dictionary: Dictionary): ReadyMadeGroup[] 
   ];
 }
 
-/**
- * Returns what a ready-made list that was added in the free edition lacks after the upgrade. Once
- * it holds a full edition entry, the missing ones are taken to have been removed on purpose.
- */
-export function findNewlyUnlockedIds(
+export function getReadyMadeEntryIds(
   dictionary: Dictionary,
   readyMadeId: string,
+): readonly string[] {
+  const lists = createReadyMadeGroups(dictionary).flatMap((group) => group.lists);
+  return lists.find((list) => list.readyMadeId === readyMadeId)?.entryIds ?? [];
+}
+
+/** A list that lacks less than this of its full edition entries was pruned on purpose. */
+const MIN_MISSING_SHARE = 0.8;
+
+/** Returns what a ready-made list that was added in the free edition lacks after the upgrade. */
+export function findNewlyUnlockedIds(
+  dictionary: Dictionary,
+  readyMadeEntryIds: readonly string[],
   listEntryIds: readonly string[],
 ): string[] {
-  const readyMadeIds =
-    createReadyMadeGroups(dictionary)
-      .flatMap((group) => group.lists)
-      .find((list) => list.readyMadeId === readyMadeId)?.entryIds ?? [];
-  const isFullTier = (id: string) => dictionary.entries.findById(id)?.tier === 'full';
   const heldIds = new Set(listEntryIds);
-  if (readyMadeIds.some((id) => heldIds.has(id) && isFullTier(id))) return [];
-  const missingIds = readyMadeIds.filter((id) => !heldIds.has(id));
-  return missingIds.some(isFullTier) ? missingIds : [];
+  if (readyMadeEntryIds.every((id) => heldIds.has(id))) return [];
+  const fullTierIds = readyMadeEntryIds.filter((id) => dictionary.entries.isFullTier(id));
+  const missingIds = fullTierIds.filter((id) => !heldIds.has(id));
+  return missingIds.length > MIN_MISSING_SHARE * fullTierIds.length ? missingIds : [];
 }

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatEntryCount } from '@/src/components/formatCount';
+import { formatEntryCount, formatUnlockedCount } from '@/src/components/formatCount';
 import { NavigationTile } from '@/src/components/NavigationTile';
 import { UpgradeOffer } from '@/src/components/UpgradeOffer';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { StudyList } from '@/src/features/lists/listStorage';
-import { findNewlyUnlockedIds } from '@/src/features/lists/readyMadeLists';
+import { findNewlyUnlockedIds, getReadyMadeEntryIds } from '@/src/features/lists/readyMadeLists';
 import { useAddListEntries } from '@/src/features/lists/useListEntries';
 import { spacing } from '@/src/theme/metrics';
 
@@ -15,22 +15,23 @@ interface EditionTileProps {
   unlockedCount: number;
 }
 
-/** Offers the upgrade for a wholly locked list, and afterwards the rest of a ready-made one. */
+/** Offers the upgrade for a mostly locked list, and afterwards the rest of a ready-made one. */
 export function EditionTile({ list, entryIds, unlockedCount }: EditionTileProps) {
   const dictionary = useDictionary();
   const { mutate: addEntries } = useAddListEntries();
+  const readyMadeEntryIds = list.readyMadeId
+    ? getReadyMadeEntryIds(dictionary, list.readyMadeId)
+    : [];
 
-  if (entryIds.length > 0 && unlockedCount === 0) {
+  if (unlockedCount < entryIds.length / 2) {
     return (
       <View style={styles.frame}>
-        <UpgradeOffer detail="Unlock this list to play and study it" />
+        <UpgradeOffer detail={formatUnlockedCount(unlockedCount, entryIds.length)} />
       </View>
     );
   }
 
-  const newIds = list.readyMadeId
-    ? findNewlyUnlockedIds(dictionary, list.readyMadeId, entryIds)
-    : [];
+  const newIds = findNewlyUnlockedIds(dictionary, readyMadeEntryIds, entryIds);
   if (newIds.length === 0) return null;
   return (
     <View style={styles.frame}>
