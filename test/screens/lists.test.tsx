@@ -51,9 +51,9 @@ describe('List Detail', () => {
     expect(await screen.findByText('Add words from any entry.')).toBeVisible();
   });
 
-  test('a wholly locked list offers the upgrade', async () => {
-    await openFoodList(['图书馆:tu2shu1guan3']);
-    expect(await screen.findByText('Get the full edition')).toBeVisible();
+  test('a mostly locked list says how much of it is unlocked', async () => {
+    await openFoodList(['图书馆:tu2shu1guan3', '西安:xi1an1', '水:shui3']);
+    expect(await screen.findByText('1 of 3 entries unlocked')).toBeVisible();
   });
 
   test('an entry can be moved without dragging', async () => {
@@ -89,6 +89,14 @@ describe('Player', () => {
     await openFoodList();
     await pressText('Play list');
     await pressLabel('Next');
+    expect(await screen.findByTestId('headword')).toHaveTextContent('茶');
+  });
+
+  test('Play list carries on with the list that is open', async () => {
+    await openFoodList();
+    await pressText('Play list');
+    for (const label of ['Next', 'Minimize', 'Pause list']) await pressLabel(label);
+    await pressText('Play list');
     expect(await screen.findByTestId('headword')).toHaveTextContent('茶');
   });
 

@@ -30,6 +30,7 @@ const MAX_SPEECH_SECONDS = 8;
 export interface PlayerStore {
   /** Null while the player is closed. */
   player: PlayerState | null;
+  /** A study list that is already open carries on from its current entry. */
   openPlaylist(playlist: Playlist): void;
   /** Applies an edit of the open playlist. An empty `playlist` closes the player. */
   updatePlaylist(playlist: Playlist): void;
@@ -69,9 +70,13 @@ export function createPlayerStore({
   let hasEnglishVoice = true;
 
   function openPlaylist(playlist: Playlist): void {
-    const modes = store.getState().player ?? { isRepeating: false, isShuffled: false };
-    const player = createPlayerState(playlist, modes, Math.random);
     hasEnglishVoice = true;
+    const current = store.getState().player;
+    if (playlist.listId !== undefined && playlist.listId === current?.playlist.listId) {
+      return sendEvent('play');
+    }
+    const modes = current ?? { isRepeating: false, isShuffled: false };
+    const player = createPlayerState(playlist, modes, Math.random);
     store.setState({ player });
     void playStep(player);
   }
