@@ -7,6 +7,7 @@ import {
   useRef,
 } from 'react';
 import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Inside a modal, the ref through which a nested host takes over the system's Back. */
@@ -38,7 +39,10 @@ export function ModalHost({ title, onRequestClose, children }: ModalHostProps) {
       aria-label={title}
       onRequestClose={() => (nestedHandlerRef.current ?? onRequestClose)()}
     >
-      <NestedCloseHandlerContext value={nestedHandlerRef}>{children}</NestedCloseHandlerContext>
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <NestedCloseHandlerContext value={nestedHandlerRef}>{children}</NestedCloseHandlerContext>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -30,7 +30,7 @@ export function Overlay({ onClose, style, children }: OverlayProps) {
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View style={[styles.column, style, { paddingTop: insets.top + spacing.xl }]}>
         {children}
-        <ToastHost />
+        <ToastHost isAtTop />
       </View>
       <DoubleTapGuard />
     </KeyboardAvoidingView>

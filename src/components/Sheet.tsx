@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -52,26 +52,23 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   return (
     <Overlay onClose={onClose} style={styles.overlay}>
       <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
-        {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-        <GestureHandlerRootView style={styles.gestureRoot}>
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false}>
-              <View style={styles.handle} />
-              <View style={[layout.row, styles.header]}>
-                <AppText
-                  variant="heading"
-                  role="heading"
-                  aria-level={2}
-                  numberOfLines={2}
-                  style={layout.fill}
-                >
-                  {title}
-                </AppText>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <View style={[layout.row, styles.header]}>
+              <AppText
+                variant="heading"
+                role="heading"
+                aria-level={2}
+                numberOfLines={2}
+                style={layout.fill}
+              >
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-          </GestureDetector>
-        </GestureHandlerRootView>
+          </View>
+        </GestureDetector>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -89,7 +86,6 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
   },
-  gestureRoot: { flexGrow: 0 },
   handle: {
     alignSelf: 'center',
     width: 38,

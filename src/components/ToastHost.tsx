@@ -19,7 +19,8 @@ const BOTTOM_OFFSET = 136;
 /** A native modal covers the root view, so each modal mounts a host and the newest one draws. */
 const useMountedHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-export function ToastHost() {
+/** `isAtTop` keeps the toast off a sheet's rows. */
+export function ToastHost({ isAtTop = false }: { isAtTop?: boolean }) {
   const hostId = useId();
   const isTopHost = useMountedHosts(({ ids }) => ids.at(-1) === hostId);
   const toast = useToastStore((state) => state.toast);
@@ -30,10 +31,10 @@ export function ToastHost() {
       useMountedHosts.setState(({ ids }) => ({ ids: ids.filter((id) => id !== hostId) }));
   }, [hostId]);
 
-  return isTopHost && toast ? <ToastView toast={toast} /> : null;
+  return isTopHost && toast ? <ToastView toast={toast} isAtTop={isAtTop} /> : null;
 }
 
-function ToastView({ toast }: { toast: Toast }) {
+function ToastView({ toast, isAtTop }: { toast: Toast; isAtTop: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, action } = toast;
@@ -50,7 +51,7 @@ function ToastView({ toast }: { toast: Toast }) {
       style={[
         styles.toast,
         !action && styles.nonInteractive,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
+        isAtTop ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + BOTTOM_OFFSET },
       ]}
     >
       <AppText variant="small" color="onAccent" style={styles.message}>

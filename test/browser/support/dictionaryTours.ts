@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import {
+  chooseOption,
   findButton,
   findText,
   nameList,
@@ -29,6 +30,10 @@ export const DICTIONARY_TOURS = {
       await typeQuery(page, query);
       await visit(name);
     }
+    await chooseOption(page, 'English→Chinese');
+    await typeQuery(page, '你好');
+    await expect(findText(page, /Only English is being searched/)).toBeVisible();
+    await visit('wrong-direction');
   },
 
   async entry(page, visit) {
@@ -44,6 +49,8 @@ export const DICTIONARY_TOURS = {
     await visit('name-too-long');
     await nameList(page, 'People 人');
     await visit('add-to-list');
+    await page.getByRole('checkbox').click();
+    await visit('removed-from-list');
     await openEntry(page, '图书馆:tu2shu1guan3');
     await expect(findButton(page, 'Upgrade')).toBeVisible();
     await visit('locked');

@@ -110,6 +110,10 @@ export const STUDY_TOURS = {
     await visit('summary');
     await pressButton(page, 'Practise anyway');
     await visit('simple');
+    await pressButton(page, 'Next');
+    await pressButton(page, 'Start over');
+    await visit('start-over');
+    await pressButton(page, 'Cancel');
     await pressButton(page, 'Close');
     await visit('study-caught-up');
   },
