@@ -44,3 +44,11 @@ test('a sound that the system pauses counts as interrupted', async () => {
   output.emitEvent('paused');
   expect(await result).toBe('interrupted');
 });
+
+test('a sound that the system resumes is released when it finishes', async () => {
+  const output = createFakeAudioOutput();
+  playSound(output, createRequest('first'));
+  await flushPromises();
+  for (const event of ['paused', 'resumed', 'finished']) output.emitEvent(event);
+  expect(output.isSounding).toBe(false);
+});

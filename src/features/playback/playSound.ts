@@ -41,6 +41,7 @@ export function playSound(output: AudioOutput, request: PlaybackRequest): Promis
       output.play(sound, request.rate, (event) => {
         if (event === 'finished' || event === 'failed') endPlayback(event);
         else if (event === 'paused') handleSystemPause();
+        else acquireAudioFocus(owner);
       });
     }
 
