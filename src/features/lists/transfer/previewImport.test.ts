@@ -83,6 +83,10 @@ test.each(['北京Běijīng', 'Beijing北京', '北京 N', '北京HSK1'])(
   },
 );
 
+test('the English word I is not part of the headword before it', async () => {
+  expect(await importIds('我I; me')).toEqual(['我:wo3']);
+});
+
 test('a pattern with ellipses gives its words', async () => {
   expect(await importIds('因为……所以……')).toEqual(await importIds('因为\n所以'));
 });

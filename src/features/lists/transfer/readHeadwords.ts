@@ -7,7 +7,7 @@ export interface HeadwordCandidate {
 const HANZI_RUN = String.raw`\p{Script=Han}[\p{Script=Han}\s，,、。？?！!…]*`;
 /** Letters that belong to the word, as in T恤, u盘 and 卡拉OK, unlike Pinyin or English beside it. */
 const LATIN_PREFIX = String.raw`(?<![\p{L}\p{M}])(?:[A-ZＡ-Ｚ]{1,3}|[a-z])`;
-const LATIN_SUFFIX = String.raw`(?<=\p{Script=Han})[A-ZＡ-Ｚ]{1,3}(?![\p{Script=Latin}\p{M}'’\d])\p{Script=Han}*`;
+const LATIN_SUFFIX = String.raw`(?<=\p{Script=Han})(?!I\b)[A-ZＡ-Ｚ]{1,3}(?![\p{Script=Latin}\p{M}'’\d])\p{Script=Han}*`;
 const BRACKETED_HANZI = String.raw`[\[(（][\p{Script=Han}-]*[\])）]`;
 
 /** The text before the headword, the headword, Pleco's `[traditional]`, and the text after. */
