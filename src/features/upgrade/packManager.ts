@@ -124,12 +124,14 @@ export function createPackManager(
     const failure = await downloadAndInstall().then(() => null, classifyFailure);
     await deleteTemporaryFiles(failure);
     hasUpdateFailed = failure !== null && getActiveDictionary().manifest.id === 'full';
-    if (hasUpdateFailed) {
-      showToast(failure === 'offline' ? PACK_FAILURE_MESSAGES.offline : UPDATE_FAILURE_MESSAGE);
-    }
     setStatus(
       failure && !hasUpdateFailed ? interruptPack(status, failure) : { state: 'installed' },
     );
+    if (hasUpdateFailed) {
+      showToast(
+        (await network.isOnline()) ? UPDATE_FAILURE_MESSAGE : PACK_FAILURE_MESSAGES.offline,
+      );
+    }
   }
 
   /** Resumes an unfinished download, or quietly looks for a newer pack. A failed one waits for Retry. */
