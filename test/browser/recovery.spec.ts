@@ -36,6 +36,12 @@ test('a second tab gets a plain message', async ({ page, context }) => {
   await expect(findText(secondPage, 'Try these')).toBeVisible();
 });
 
+test('a launch slower than the lock timeout is not taken for a second tab', async ({ page }) => {
+  await page.addInitScript(() => (AbortSignal.timeout = () => AbortSignal.abort()));
+  await page.goto('/');
+  await expect(findText(page, 'Try these')).toBeVisible();
+});
+
 test('with the storage full, a failed save is shown and the typed name is kept', async ({
   page,
   context,
