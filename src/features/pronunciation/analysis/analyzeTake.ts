@@ -11,7 +11,7 @@ import { predictProbabilities } from './network';
 import { estimateMiddlePitch, estimatePitchRange } from './pitchRange';
 import { summarizePitch, type PitchSummary } from './pitchSummary';
 import { segmentTake } from './segmentedTake';
-import { hasWrongSyllableCount } from './syllableCount';
+import { checkSyllableCount } from './syllableCount';
 import { extractSyllablePitches } from './syllablePitch';
 import { findSignalProblem, type TakeProblem } from './takeProblem';
 import { extractToneFeatures } from './toneFeatures';
@@ -70,9 +70,8 @@ export function* classifyTake(
     (features, index) =>
       features && allowForThirdTone(predictProbabilities(toneNetwork, features), pitches[index]!),
   );
-  if (yield* hasWrongSyllableCount(take, toneProbabilities, countNetwork)) {
-    return rejectTake('syllableCount');
-  }
+  const countCheck = yield* checkSyllableCount(take, toneProbabilities, countNetwork);
+  if (countCheck === 'wrong') return rejectTake('syllableCount');
   // The speech network is fitted only on prompts that get verdicts.
   const isJudged = syllables.length <= MAX_JUDGED_SYLLABLES;
   if (isJudged && isNonSpeech(take, speechNetwork)) return rejectTake('nonSpeech');
@@ -85,7 +84,12 @@ export function* classifyTake(
 
   const middlePitch = estimateMiddlePitch(range, pitchSummary);
   const contours = pitches.map((pitch) => createContour(pitch, middlePitch));
-  return { contours, toneProbabilities, problem: null, pitchSummary };
+  return {
+    contours,
+    toneProbabilities: countCheck === 'correct' ? toneProbabilities : syllables.map(() => null),
+    problem: null,
+    pitchSummary,
+  };
 }
 
 /** Measures a take's pitch contours and judges its tones, without blocking the event loop. */

@@ -5,6 +5,7 @@ import { getSyllablePhones } from './phoneClasses';
 import { scaleScore, type SegmentedTake } from './segmentedTake';
 import { alignSyllableCounts } from './segmentSyllables';
 import type { FrameSpan } from './syllablePitch';
+import { getEntryLength } from './toneModel';
 import { isVoiced } from './trackPitch';
 import { MAX_JUDGED_SYLLABLES } from './verdict';
 import { clamp, computeSum, interpolateAt } from '../signal/statistics';
@@ -12,10 +13,18 @@ import { clamp, computeSum, interpolateAt } from '../signal/statistics';
 /** The count network's outputs, in order. */
 export const COUNT_CLASSES = ['correct', 'tooFew', 'tooMany'] as const;
 
-/** Above one half, because a verdict on the wrong syllables is worse than asking for another take. */
-const MIN_CORRECT_PROBABILITY = 0.8;
-/** Lower, because a lone third tone with a glottal break resembles two syllables. */
-const MIN_CORRECT_PROBABILITY_IN_THIRD_TONE = 0.25;
+/** A `doubtful` take is drawn but not judged, and the learner is told of no problem. */
+type CountCheck = 'correct' | 'doubtful' | 'wrong';
+
+/** A count is wrong below the probability `refusal`, and correct only from `verdict` up. */
+const COUNT_THRESHOLDS = {
+  // High, because an extra syllable can merge with its neighbour inside a word.
+  longer: { refusal: 0.8, verdict: 0.8 },
+  // A high voice's long final n or i often raises doubt about a count that is right.
+  oneSyllable: { refusal: 0.5, verdict: 0.8 },
+  // Low, because a third tone with a glottal break resembles two syllables.
+  loneThirdTone: { refusal: 0.25, verdict: 0.25 },
+};
 const PITCH_POSITIONS = [0.05, 0.35, 0.65, 0.95];
 /** Fluent phrases run syllables together and get no verdicts, so only a gross error counts. */
 const MIN_PHRASE_COUNT_RATIO = 0.55;
@@ -86,18 +95,20 @@ function* hasWrongPhraseLength({ phoneScores, spellings }: SegmentedTake): Task<
 }
 
 /** `toneProbabilities` are those that the tone network gives each syllable of `take`. */
-export function* hasWrongSyllableCount(
+export function* checkSyllableCount(
   take: SegmentedTake,
   toneProbabilities: readonly (number[] | null)[],
   countNetwork: Network,
-): Task<boolean> {
-  if (take.spellings.length > MAX_JUDGED_SYLLABLES) return yield* hasWrongPhraseLength(take);
+): Task<CountCheck> {
+  if (take.spellings.length > MAX_JUDGED_SYLLABLES) {
+    return (yield* hasWrongPhraseLength(take)) ? 'wrong' : 'correct';
+  }
   const features = yield* extractCountFeatures(take);
   const [correctProbability = 0] = predictProbabilities(countNetwork, features);
   const [, , thirdToneProbability = 0] = toneProbabilities[0] ?? [];
   const isLoneThirdTone = take.spellings.length === 1 && thirdToneProbability > 0.5;
-  return (
-    correctProbability <
-    (isLoneThirdTone ? MIN_CORRECT_PROBABILITY_IN_THIRD_TONE : MIN_CORRECT_PROBABILITY)
-  );
+  const { refusal, verdict } =
+    COUNT_THRESHOLDS[isLoneThirdTone ? 'loneThirdTone' : getEntryLength(take.spellings.length)];
+  if (correctProbability < refusal) return 'wrong';
+  return correctProbability < verdict ? 'doubtful' : 'correct';
 }
