@@ -27,12 +27,13 @@ function advanceStep(
 ): void {
   let entryScore = step === 0 ? 0 : -Infinity;
   let entrySource = 0;
+  const offset = step * states.length;
   for (let index = 0; index < states.length; index++) {
     const { stepScores, skipCost } = states[index]!;
     const stayScore = scores[index]!;
     const isEntered = entryScore > stayScore;
     scores[index] = (isEntered ? entryScore : stayScore) + stepScores[step]!;
-    sources[index] = isEntered ? entrySource : index;
+    sources[offset + index] = isEntered ? entrySource : index;
     entryScore -= skipCost;
     if (stayScore >= entryScore) {
       entryScore = stayScore;
@@ -47,7 +48,7 @@ export function* alignStates(states: ChainState[], stepCount: number): Task<Alig
   const sources = new Int16Array(stepCount * states.length);
   for (let step = 0; step < stepCount; step++) {
     yield;
-    advanceStep(states, scores, sources.subarray(step * states.length), step);
+    advanceStep(states, scores, sources, step);
   }
 
   const prefixScores = new Float64Array(states.length + 1).fill(-Infinity);

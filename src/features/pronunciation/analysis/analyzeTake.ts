@@ -3,15 +3,14 @@ import type { Tone } from '@/src/pinyin/reading';
 import type { SpokenSyllable } from '@/src/pinyin/sandhi';
 
 import { allowForThirdTone } from './allowForThirdTone';
+import { checkTake } from './checkTake';
 import { classifyPhones } from './classifyPhones';
 import { createContour, createEmptyContour, type Contour } from './createContour';
-import { isNonSpeech } from './detectNonSpeech';
 import { measureFrames, type Frames } from './measureFrames';
 import { predictProbabilities } from './network';
 import { estimateMiddlePitch, estimatePitchRange } from './pitchRange';
 import { summarizePitch, type PitchSummary } from './pitchSummary';
 import { segmentTake } from './segmentedTake';
-import { checkSyllableCount } from './syllableCount';
 import { extractSyllablePitches } from './syllablePitch';
 import { findSignalProblem, type TakeProblem } from './takeProblem';
 import { extractToneFeatures } from './toneFeatures';
@@ -48,7 +47,7 @@ export interface TakeClassification extends Omit<TakeAnalysis, 'verdicts'> {
 export function* classifyTake(
   frames: Frames,
   { syllables, earlierTakes }: Omit<TakeInput, 'audio'>,
-  { phoneNetwork, speechNetwork, countNetwork, toneNetwork }: Omit<ToneModel, 'thresholds'>,
+  model: Omit<ToneModel, 'thresholds'>,
 ): Task<TakeClassification> {
   const rejectTake = (problem: TakeProblem): TakeClassification => ({
     contours: syllables.map(createEmptyContour),
@@ -58,23 +57,21 @@ export function* classifyTake(
   });
   const signalProblem = findSignalProblem(frames);
   if (signalProblem) return rejectTake(signalProblem);
-  const phoneScores = yield* classifyPhones(frames, phoneNetwork);
+  const phoneScores = yield* classifyPhones(frames, model.phoneNetwork);
   const spellings = syllables.map(({ letters }) => letters);
   const take = yield* segmentTake(frames, phoneScores, spellings);
   if (take.segmentation.score === -Infinity) return rejectTake('syllableCount');
 
   const pitches = extractSyllablePitches(frames.pitch, take.segmentation.finals);
   const range = estimatePitchRange(earlierTakes);
+  const toneNetwork = model.toneNetworks[getEntryLength(syllables.length)];
   yield;
   const toneProbabilities = extractToneFeatures(pitches, range).map(
     (features, index) =>
       features && allowForThirdTone(predictProbabilities(toneNetwork, features), pitches[index]!),
   );
-  const countCheck = yield* checkSyllableCount(take, toneProbabilities, countNetwork);
-  if (countCheck === 'wrong') return rejectTake('syllableCount');
-  // The speech network is fitted only on prompts that get verdicts.
-  const isJudged = syllables.length <= MAX_JUDGED_SYLLABLES;
-  if (isJudged && isNonSpeech(take, speechNetwork)) return rejectTake('nonSpeech');
+  const check = yield* checkTake(take, toneProbabilities, model);
+  if (check === 'syllableCount' || check === 'nonSpeech') return rejectTake(check);
 
   const spokenTones = syllables.map(({ tone }, index): Tone =>
     inferSpokenTone(toneProbabilities[index] ?? null, tone),
@@ -86,7 +83,7 @@ export function* classifyTake(
   const contours = pitches.map((pitch) => createContour(pitch, middlePitch));
   return {
     contours,
-    toneProbabilities: countCheck === 'correct' ? toneProbabilities : syllables.map(() => null),
+    toneProbabilities: check === 'passed' ? toneProbabilities : syllables.map(() => null),
     problem: null,
     pitchSummary,
   };

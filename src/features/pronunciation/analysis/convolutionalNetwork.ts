@@ -28,32 +28,6 @@ function addConvolution(sums: Sequence, layerOutputs: Sequence, dilation: number
   });
 }
 
-/**
- * Runs residual dilated convolutions over time, then an output layer. Returns each layer's input
- * and then the logits.
- */
-export function* computeSequenceActivations(
-  network: Network,
-  features: Sequence,
-  applyActivation: (sums: number[]) => number[],
-): Task<Sequence[]> {
-  const outputLayer = network[DILATIONS.length]!;
-  const sums = features.map(() => new Array<number>(outputLayer.weights.length).fill(0));
-  const activations = [features];
-  for (const [index, dilation] of DILATIONS.entries()) {
-    const layerOutputs: Sequence = [];
-    for (const inputs of activations[index]!) {
-      yield;
-      layerOutputs.push(applyLayer(network[index]!, inputs));
-    }
-    addConvolution(sums, layerOutputs, dilation);
-    activations.push(sums.map(applyActivation));
-  }
-  yield;
-  const logits = activations.at(-1)!.map((inputs) => applyLayer(outputLayer, inputs));
-  return [...activations, logits];
-}
-
 function quantizeValues(values: number[], scale: number): number[] {
   return values.map((value) => Math.round(value * scale) | 0);
 }
@@ -73,11 +47,25 @@ function applyFixedPointRelu(sums: number[]): number[] {
   return outputs;
 }
 
-/** Returns each step's class probabilities. `network` comes from `quantizeNetwork`. */
+/**
+ * Runs residual dilated convolutions over time, then an output layer, and returns each step's class
+ * probabilities. `network` comes from `quantizeNetwork`.
+ */
 export function* predictSequence(network: Network, features: Sequence): Task<Sequence> {
-  const inputs = features.map((values) => quantizeValues(values, ACTIVATION_SCALE));
-  const activations = yield* computeSequenceActivations(network, inputs, applyFixedPointRelu);
-  return activations
-    .at(-1)!
-    .map((logits) => applySoftmax(logits.map((logit) => logit / SUM_SCALE)));
+  const outputLayer = network[DILATIONS.length]!;
+  const sums = features.map(() => new Array<number>(outputLayer.weights.length).fill(0));
+  let activations = features.map((values) => quantizeValues(values, ACTIVATION_SCALE));
+  for (const [index, dilation] of DILATIONS.entries()) {
+    const layerOutputs: Sequence = [];
+    for (const inputs of activations) {
+      yield;
+      layerOutputs.push(applyLayer(network[index]!, inputs));
+    }
+    addConvolution(sums, layerOutputs, dilation);
+    activations = sums.map(applyFixedPointRelu);
+  }
+  yield;
+  return activations.map((inputs) =>
+    applySoftmax(applyLayer(outputLayer, inputs).map((logit) => logit / SUM_SCALE)),
+  );
 }

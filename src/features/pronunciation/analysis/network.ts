@@ -1,5 +1,3 @@
-import { computeSum } from '../signal/statistics';
-
 export interface Layer {
   /** One row of output weights for each input. */
   weights: number[][];
@@ -9,7 +7,7 @@ export interface Layer {
 export type Network = readonly Layer[];
 
 /** Adds `factors[index] * rows[index]` to `sums`, skipping zero factors, as most ReLU outputs are. */
-export function addWeightedRows(
+function addWeightedRows(
   sums: number[],
   rows: readonly number[][],
   factors: readonly number[],
@@ -57,35 +55,26 @@ export function applyLayer({ weights, biases }: Layer, inputs: readonly number[]
   return outputs;
 }
 
-export function applyRelu(values: readonly number[]): number[] {
-  const outputs = values.slice();
-  for (let index = 0; index < outputs.length; index++) {
-    if (outputs[index]! < 0) outputs[index] = 0;
+export function applySoftmax(logits: ArrayLike<number>): number[] {
+  let maximum = -Infinity;
+  for (let index = 0; index < logits.length; index++) {
+    if (logits[index]! > maximum) maximum = logits[index]!;
   }
-  return outputs;
-}
-
-export function applySoftmax(logits: readonly number[]): number[] {
-  const maximum = Math.max(...logits);
-  const outputs = logits.slice();
-  for (let index = 0; index < outputs.length; index++) {
-    outputs[index] = Math.exp(logits[index]! - maximum);
+  const outputs: number[] = [];
+  let sum = 0;
+  for (let index = 0; index < logits.length; index++) {
+    outputs.push(Math.exp(logits[index]! - maximum));
+    sum += outputs[index]!;
   }
-  const sum = computeSum(outputs);
   for (let index = 0; index < outputs.length; index++) outputs[index]! /= sum;
   return outputs;
 }
 
-/** Runs a multilayer perceptron. Returns each layer's input and then the class probabilities. */
-export function computeActivations(network: Network, features: number[]): number[][] {
-  const activations = [features];
-  network.forEach((layer, index) => {
-    const outputs = applyLayer(layer, activations[index]!);
-    activations.push(index < network.length - 1 ? applyRelu(outputs) : applySoftmax(outputs));
-  });
-  return activations;
-}
-
+/** Runs a multilayer perceptron with ReLU activations. */
 export function predictProbabilities(network: Network, features: number[]): number[] {
-  return computeActivations(network, features).at(-1)!;
+  let activations = features;
+  for (const layer of network.slice(0, -1)) {
+    activations = applyLayer(layer, activations).map((value) => Math.max(0, value));
+  }
+  return applySoftmax(applyLayer(network.at(-1)!, activations));
 }

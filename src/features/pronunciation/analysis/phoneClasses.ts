@@ -55,6 +55,11 @@ const FINAL_REWRITES: [RegExp, string][] = [
   [/(ng?)?r$/, 'e'],
 ];
 
+/** Tells whether `initial` is m, n, l or r, which are voiced. */
+export function isSonorant(initial?: PhoneClass | null): boolean {
+  return initial === 'nasal' || initial === 'liquid';
+}
+
 /** `letters` is one syllable of lower-case Pinyin, with `ü` and any erhua `r`. */
 export function getSyllablePhones(letters: string): SyllablePhones {
   const sounds = FINAL_REWRITES.reduce(

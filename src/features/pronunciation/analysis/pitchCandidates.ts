@@ -19,6 +19,9 @@ const MIN_CLARITY = 0.25;
 const MAX_CANDIDATE_COUNT = 5;
 /** Every multiple of a period is a period too, so a longer lag has to be clearer to win. */
 const COST_PER_OCTAVE = 0.05;
+/** A period this clear leaves nothing for a longer one to explain, so those cost more still. */
+const CONCLUSIVE_CLARITY = 0.985;
+const SUBHARMONIC_COST = 0.12;
 
 export interface PitchCandidate {
   semitones: number;
@@ -106,15 +109,14 @@ function measureSustainedClarity({ period, height }: Peak, peaks: Peak[]): numbe
 /** Returns the likeliest pitches of WINDOW_LENGTH samples at PITCH_SAMPLE_RATE, best first. */
 export function findPitchCandidates(window: Float32Array): PitchCandidate[] {
   const peaks = findPeaks(interpolateHalfSamples(computeNormalizedCorrelation(window)));
+  let subharmonicCost = 0;
   const candidates = peaks.map((peak) => {
     const clarity =
       (1 - SUSTAINED_WEIGHT) * peak.height +
       SUSTAINED_WEIGHT * measureSustainedClarity(peak, peaks);
-    return {
-      semitones: hertzToSemitones(LAGS_PER_SECOND / peak.period),
-      clarity,
-      score: clarity - COST_PER_OCTAVE * Math.log2(peak.period / MIN_LAG),
-    };
+    const score = clarity - COST_PER_OCTAVE * Math.log2(peak.period / MIN_LAG) - subharmonicCost;
+    if (clarity > CONCLUSIVE_CLARITY) subharmonicCost = SUBHARMONIC_COST;
+    return { semitones: hertzToSemitones(LAGS_PER_SECOND / peak.period), clarity, score };
   });
   return candidates.sort((a, b) => b.score - a.score).slice(0, MAX_CANDIDATE_COUNT);
 }

@@ -7,6 +7,9 @@ export interface PitchRange {
   low: number;
   middle: number;
   high: number;
+  /** The `lowHz` and `highHz` of each take. */
+  takeLows: number[];
+  takeHighs: number[];
   /** The mean distance of the takes' own middles from `middle`. Large when they disagree. */
   deviation: number;
   syllableCount: number;
@@ -22,11 +25,15 @@ export function estimatePitchRange(summaries: readonly PitchSummary[]): PitchRan
   const listSemitones = (key: 'lowHz' | 'middleHz' | 'highHz') =>
     recent.map((summary) => hertzToSemitones(summary[key]));
   const middles = listSemitones('middleHz');
+  const takeLows = listSemitones('lowHz');
+  const takeHighs = listSemitones('highHz');
   const middle = computeMedian(middles);
   return {
-    low: computeQuantile(listSemitones('lowHz'), 0.25),
+    low: computeQuantile(takeLows, 0.25),
     middle,
-    high: computeQuantile(listSemitones('highHz'), 0.75),
+    high: computeQuantile(takeHighs, 0.75),
+    takeLows,
+    takeHighs,
     deviation: computeMean(middles.map((value) => Math.abs(value - middle))),
     syllableCount: computeSum(recent.map(({ syllableCount }) => syllableCount)),
   };

@@ -11,6 +11,8 @@ export interface Segmentation {
   finals: FrameSpan[];
   /** The log probability of the alignment, or -Infinity when the audio is too short for one. */
   score: number;
+  /** Each step's part of `score`. */
+  stepScores: number[];
 }
 
 export interface CountAlignment {
@@ -38,6 +40,17 @@ function createSpellingChain(scores: PhoneScores, spellings: readonly string[]):
   return [...states, pause];
 }
 
+const getStateCount = (syllableCount: number) => syllableCount * SYLLABLE_STATES.length + 1;
+const getGroup = (stateIndex: number) => SYLLABLE_STATES[stateIndex % SYLLABLE_STATES.length]!;
+
+function createArbitraryChain(scores: PhoneScores, syllableCount: number): ChainState[] {
+  return Array.from({ length: getStateCount(syllableCount) }, (_, stateIndex) => {
+    const group = getGroup(stateIndex);
+    const isOptional = group === 'pause' || group === 'initial';
+    return { stepScores: scores[group], skipCost: isOptional ? 0 : Infinity };
+  });
+}
+
 /** Locates each syllable from its toneless Pinyin in `spellings` (forced alignment). */
 export function* segmentSyllables(
   scores: PhoneScores,
@@ -59,18 +72,25 @@ export function* segmentSyllables(
     initials: findSpans(INITIAL_STATE_OFFSET, FINAL_STATE_OFFSET),
     finals: findSpans(FINAL_STATE_OFFSET, SYLLABLE_STATES.length),
     score: prefixScores[states.length]!,
+    stepScores: path.map((stateIndex, step) => states[stateIndex]!.stepScores[step]!),
   };
+}
+
+/** Returns the log probability of `spellings` with one arbitrary syllable added on `side`. */
+export function* scoreExtraSyllable(
+  scores: PhoneScores,
+  spellings: readonly string[],
+  side: 'before' | 'after',
+): Task<number> {
+  const chains = [createArbitraryChain(scores, 1), createSpellingChain(scores, spellings)];
+  const states = (side === 'before' ? chains : chains.reverse()).flat();
+  const { prefixScores } = yield* alignStates(states, scores.pause.length);
+  return prefixScores[states.length]!;
 }
 
 /** Aligns the audio to every number of arbitrary syllables from 0 to `maxCount`. */
 export function* alignSyllableCounts(scores: PhoneScores, maxCount: number): Task<CountAlignment> {
-  const getStateCount = (count: number) => count * SYLLABLE_STATES.length + 1;
-  const getGroup = (stateIndex: number) => SYLLABLE_STATES[stateIndex % SYLLABLE_STATES.length]!;
-  const states = Array.from({ length: getStateCount(maxCount) }, (_, stateIndex) => {
-    const group = getGroup(stateIndex);
-    const isOptional = group === 'pause' || group === 'initial';
-    return { stepScores: scores[group], skipCost: isOptional ? 0 : Infinity };
-  });
+  const states = createArbitraryChain(scores, maxCount);
   const { prefixScores, tracePath } = yield* alignStates(states, scores.pause.length);
   return {
     countScores: Array.from(

@@ -5,7 +5,9 @@ import { addRoomNoise, synthesizeSpeech, TONE_SHAPES } from '@/bench/tones/synth
 import { concatenateAudio } from '@/content/src/audio/editAudio';
 
 import { analyzeTake } from './analyzeTake';
+import { filterAudio } from '../signal/filterAudio';
 import { normalizeLoudness } from '../signal/normalizeLoudness';
+import { clamp } from '../signal/statistics';
 import { trimSilence } from '../signal/trimSilence';
 
 const SAMPLE_RATE = 16_000;
@@ -77,6 +79,18 @@ describe('a wrong syllable count', () => {
     const speech = synthesizeSpeech([TONE_SHAPES[3]], { syllableSeconds: 0.55 });
     speech.samples.fill(0, 0.27 * SAMPLE_RATE, 0.33 * SAMPLE_RATE);
     expect((await analyzeAudio(prepareTake(addRoomNoise(speech)), 1)).problem).toBeNull();
+  });
+
+  test('is not one syllable with a long final n', async () => {
+    const speech = synthesizeSpeech([TONE_SHAPES[4]], { middleHz: 260, syllableSeconds: 0.7 });
+    const murmur = filterAudio(speech, 'lowPass', 350).samples;
+    const samples = speech.samples.map((vowel, index) => {
+      const nasalShare = clamp((index / SAMPLE_RATE - 0.3) / 0.05, 0, 1);
+      return (1 - nasalShare) * vowel + nasalShare * murmur[index];
+    });
+    const audio = prepareTake(addRoomNoise({ samples, sampleRate: SAMPLE_RATE }));
+    const syllables = [{ letters: 'man', tone: 4 }];
+    expect((await analyzeTake({ audio, syllables, earlierTakes: [] })).problem).toBeNull();
   });
 
   test('is not one syllable held for 0.9 s', async () => {

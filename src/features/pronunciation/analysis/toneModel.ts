@@ -8,7 +8,7 @@ export interface ToneModel {
   phoneNetwork: Network;
   speechNetwork: Network;
   countNetwork: Network;
-  toneNetwork: Network;
+  toneNetworks: Record<EntryLength, Network>;
   thresholds: Record<EntryLength, VerdictThresholds>;
 }
 

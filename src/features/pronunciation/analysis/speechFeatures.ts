@@ -1,16 +1,19 @@
 import type { Frames } from './measureFrames';
 import { HARMONIC_COUNT } from './measureHarmonics';
-import { predictProbabilities, type Network } from './network';
 import { getSyllablePhones, PHONE_GROUPS, type PhoneClass } from './phoneClasses';
 import { scaleScore, type SegmentedTake } from './segmentedTake';
-import { findLoudVoicedFrames } from './trackPitch';
+import { findLoudVoicedFrames, isVoiced } from './trackPitch';
 import { FRAMES_PER_STEP } from './units';
 import { computeMean, computeMedian, computeQuantile, computeSum } from '../signal/statistics';
 
 /** The speech network's outputs, in order. */
 export const SPEECH_CLASSES = ['speech', 'nonSpeech'] as const;
 
-const MIN_SPEECH_PROBABILITY = 0.6;
+const LOUD_RANGE_DB = 10;
+const LEVEL_FLOOR_DB = -45;
+const ONSET_FRAMES = 6;
+/** Indices into `bandLevels`: 280, 870, 1850 and 3050 Hz. */
+const ONSET_BANDS = [1, 5, 9, 12];
 const PITCH_CHANGE_FRAMES = 6;
 const OBSTRUENTS: PhoneClass[] = ['stop', 'aspirate', 'affricate', 'sibilant'];
 
@@ -47,6 +50,42 @@ function describeRegularity({ pitch }: Frames, loudFrames: number[]): number[] {
     3 * measureRoughness(levels),
     30 * (1 - computeQuantile(selectLoud(pitch.clarity), 0.75)),
   ].map(scaleVariation);
+}
+
+/** The loudest part of speech is a vowel: periodic, at a voice's pitch, and no sudden strike. */
+function describeVoicing({ pitch, levels }: Frames, loudFrames: number[]): number[] {
+  const isLoud = (_: number, frame: number) => levels[frame]! > -LOUD_RANGE_DB;
+  const pitches = pitch.semitones.filter(isLoud);
+  const peakFrame = levels.indexOf(Math.max(...levels));
+  return [
+    (computeMedian(loudFrames.map((frame) => pitch.semitones[frame]!)) || 0) / 10 - 1,
+    (2 * pitches.filter(isVoiced).length) / pitches.length - 1,
+    scaleVariation(10 * (1 - computeMedian(pitch.clarity.filter(isLoud)))),
+    computeMedian(pitch.levels.filter(isLoud)) / 10,
+    Math.log1p(loudFrames.filter((frame) => frame < peakFrame).length) - 2,
+  ];
+}
+
+/** Compares the first consonant, as aligned, with its vowel. Hum has one timbre from its start. */
+function describeOnset({ frames, segmentation }: SegmentedTake): number[] {
+  const { levels, bandLevels } = frames;
+  const { start, end } = segmentation.finals[0]!;
+  const onsetStart = Math.max(0, start - ONSET_FRAMES);
+  const measureBand = (band: number, startFrame: number, endFrame: number) =>
+    Math.max(
+      LEVEL_FLOOR_DB,
+      ...bandLevels[band]!.subarray(startFrame / FRAMES_PER_STEP, endFrame / FRAMES_PER_STEP),
+    );
+  const onsetLevel = Math.max(
+    LEVEL_FLOOR_DB,
+    ...levels.subarray(onsetStart, Math.max(0, start - FRAMES_PER_STEP)),
+  );
+  return [
+    1 + onsetLevel / 20,
+    ...ONSET_BANDS.map(
+      (band) => 1 + (measureBand(band, onsetStart, start) - measureBand(band, start, end)) / 20,
+    ),
+  ];
 }
 
 /** A machine repeats one waveform at any pitch, whereas a voice's harmonics change in balance. */
@@ -103,15 +142,12 @@ export function extractSpeechFeatures(take: SegmentedTake): number[] {
   return [
     scaleScore((10 * soundScore) / Math.max(1, soundStepCount)) + 1,
     Number(spellings.length === 1),
+    Math.log2((1 + loudFrames.length / spellings.length) / 16),
     ...describeRegularity(frames, loudFrames),
+    ...describeVoicing(frames, loudFrames),
+    ...describeOnset(take),
     ...describeHarmonics(frames),
     ...describeTimbre(frames, loudFrames),
     ...describePhones(take),
   ];
-}
-
-/** Tells whether `take` is hum, a beep, a buzz or humming rather than a spoken syllable or more. */
-export function isNonSpeech(take: SegmentedTake, speechNetwork: Network): boolean {
-  const [speechProbability = 0] = predictProbabilities(speechNetwork, extractSpeechFeatures(take));
-  return speechProbability < MIN_SPEECH_PROBABILITY;
 }
