@@ -30,6 +30,7 @@ test('a take that passes both checks is judged', () => {
 test.each([
   [{ countProbability: 0.1 }, 'syllableCount'],
   [{ speechProbability: 0.1 }, 'nonSpeech'],
+  [{ countProbability: 0.1, speechProbability: 0.1 }, 'nonSpeech'],
 ])('a take with %j is refused as %s', (probabilities, problem) => {
   expect(classifyWord(probabilities).problem).toBe(problem);
 });

@@ -41,8 +41,8 @@ function* hasWrongPhraseLength({ phoneScores, spellings }: SegmentedTake): Task<
 
 function decideTakeCheck({ kind, countProbability, speechProbability }: TakeEvidence): TakeCheck {
   const countThresholds = COUNT_THRESHOLDS[kind];
-  if (countProbability < countThresholds.refusal) return 'syllableCount';
   if (speechProbability < SPEECH_THRESHOLDS.refusal) return 'nonSpeech';
+  if (countProbability < countThresholds.refusal) return 'syllableCount';
   const isCertain =
     countProbability >= countThresholds.verdict && speechProbability >= SPEECH_THRESHOLDS.verdict;
   return isCertain ? 'passed' : 'doubtful';
