@@ -85,7 +85,6 @@ export function findNewlyUnlockedIds(
   listEntryIds: readonly string[],
 ): string[] {
   const heldIds = new Set(listEntryIds);
-  if (readyMadeEntryIds.every((id) => heldIds.has(id))) return [];
   const fullTierIds = readyMadeEntryIds.filter((id) => dictionary.entries.isFullTier(id));
   const missingIds = fullTierIds.filter((id) => !heldIds.has(id));
   return missingIds.length > MIN_MISSING_SHARE * fullTierIds.length ? missingIds : [];
