@@ -21,6 +21,7 @@ export function createFakeAudioOutput() {
       output.isSounding = false;
       listener = undefined;
     },
+    deleteScratchFiles: jest.fn(),
     getProgress: () => 0.5,
     setNowPlaying(nowPlaying) {
       output.nowPlaying = nowPlaying;

@@ -3,11 +3,19 @@ import { Platform } from 'react-native';
 
 import { createAudioOutput } from './audioOutput';
 
+const mockFileNames = new Set();
+
 jest.useFakeTimers();
 jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory, name) => ({ uri: `${directory}/${name}`, create() {}, write() {} })),
+  File: jest.fn((directory, name) => ({
+    uri: `${directory}/${name}`,
+    exists: mockFileNames.has(name),
+    create: () => mockFileNames.add(name),
+    delete: () => mockFileNames.delete(name),
+    write() {},
+  })),
 }));
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
@@ -30,6 +38,7 @@ let events;
 beforeEach(() => {
   jest.clearAllMocks();
   jest.clearAllTimers();
+  mockFileNames.clear();
   Platform.OS = 'ios';
   player = {
     ...LOADED,
@@ -56,6 +65,13 @@ function advancePlayer(statuses) {
     emitStatus(status);
   }
 }
+
+test('the scratch files of one format are deleted and the others kept', () => {
+  output.play({ ...SOUND, format: 'wav' }, 1, () => {});
+  output.play({ ...SOUND, format: 'wav' }, 1, () => {});
+  output.deleteScratchFiles('wav');
+  expect([...mockFileNames]).toEqual(['sound-0.mp3']);
+});
 
 test('audio plays with the mute switch on and with the screen locked', () => {
   expect(setAudioModeAsync.mock.lastCall[0]).toMatchObject({

@@ -7,6 +7,10 @@ import { applyPlaybackMode, cancelSessionRelease, scheduleSessionRelease } from 
 /** Scratch files rotate, so that a new sound never overwrites one that the player still has open. */
 const SCRATCH_FILE_COUNT = 4;
 
+function getScratchFile(index: number, format: Sound['format']): File {
+  return new File(Paths.cache, `sound-${index}.${format}`);
+}
+
 /**
  * Status events are queued and do not name their sound, so the previous sound's can arrive after
  * `replace()`. The properties of `player` always describe the current sound.
@@ -41,7 +45,7 @@ export function createAudioOutput(): AudioOutput {
   void applyPlaybackMode();
 
   function writeScratchFile({ bytes, format }: Sound): string {
-    const file = new File(Paths.cache, `sound-${soundCount++ % SCRATCH_FILE_COUNT}.${format}`);
+    const file = getScratchFile(soundCount++ % SCRATCH_FILE_COUNT, format);
     file.create({ overwrite: true });
     file.write(bytes);
     return file.uri;
@@ -72,6 +76,12 @@ export function createAudioOutput(): AudioOutput {
       player.pause();
       // A playlist has to keep the session, or its next clip cannot start in the background.
       if (!isOnLockScreen) scheduleSessionRelease();
+    },
+    deleteScratchFiles(format) {
+      for (let index = 0; index < SCRATCH_FILE_COUNT; index++) {
+        const file = getScratchFile(index, format);
+        if (file.exists) file.delete();
+      }
     },
     getProgress: () => (player.duration > 0 ? player.currentTime / player.duration : 0),
     setNowPlaying(nowPlaying) {

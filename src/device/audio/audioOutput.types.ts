@@ -18,6 +18,8 @@ export interface AudioOutput {
   pause(): void;
   /** Releases the current sound, finished or not. Its listener receives no further events. */
   stop(): void;
+  /** Deletes the temporary files that playing sounds of `format` has left. */
+  deleteScratchFiles(format: Sound['format']): void;
   /** Returns the played fraction of the current sound, from 0 to 1. */
   getProgress(): number;
   /** While set, playback shows on the lock screen and keeps the audio session between sounds. */

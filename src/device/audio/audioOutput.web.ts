@@ -40,6 +40,8 @@ export function createAudioOutput(): AudioOutput {
     },
     pause: () => currentElement?.pause(),
     stop,
+    // A browser plays from memory.
+    deleteScratchFiles() {},
     getProgress: () =>
       currentElement?.duration ? currentElement.currentTime / currentElement.duration : 0,
     setNowPlaying(nowPlaying) {

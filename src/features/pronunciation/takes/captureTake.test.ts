@@ -45,6 +45,17 @@ test.each([
   expect(microphone.isOpen).toBe(false);
 });
 
+test('a take is kept when closing the microphone fails', async () => {
+  const { openStream } = microphone;
+  microphone.openStream = async (listener) => {
+    await openStream(listener);
+    return { close: () => Promise.reject(new Error('The audio session is busy')) };
+  };
+  capture = captureTake(microphone, onChunk);
+  releaseAfter(createSyllable(1));
+  expect(await capture.result).toHaveProperty('audio');
+});
+
 test('a microphone that cannot be opened is reported', async () => {
   const { result } = captureTake({ openStream: () => Promise.reject(new Error('Busy')) }, onChunk);
   expect(await result).toEqual({ failure: 'microphoneUnavailable' });

@@ -69,7 +69,8 @@ export function captureTake(
     const stream = await microphone.openStream(appendChunk);
     restartStallTimer();
     await ended;
-    await stream.close();
+    // iOS can refuse to restore the playback mode when a call starts. The take is complete by then.
+    await stream.close().catch(() => undefined);
     return state === 'finished' && recorded ? prepareTake(recorded) : { failure: 'interrupted' };
   }
 

@@ -53,6 +53,11 @@ test('deleting all takes forgets the pitch range', async () => {
   expect(await readEarlierPitchSummaries(device.database, 'new')).toEqual([]);
 });
 
+test('deleting takes also deletes the copies that playback made', async () => {
+  await deleteTakes(device, {});
+  expect(device.audioOutput.deleteScratchFiles).toHaveBeenCalledWith('wav');
+});
+
 test('rows whose files a backup left out are deleted', async () => {
   await device.files.deletePath('recordings/b.wav');
   await deleteTakesWithoutFiles(device);

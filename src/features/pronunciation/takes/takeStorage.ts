@@ -99,13 +99,14 @@ export async function saveTake(
 
 /** Without `takeId`, deletes every take, and with them the learner's pitch range. */
 export async function deleteTakes(
-  device: TakeDevice,
+  device: TakeDevice & Pick<Device, 'audioOutput'>,
   { takeId }: { takeId?: string },
 ): Promise<void> {
   await device.database.transact((transaction) =>
     transaction.run('DELETE FROM recordings WHERE ?1 IS NULL OR id = ?1', [takeId ?? null]),
   );
   await deleteFilesWithoutRows(device);
+  device.audioOutput.deleteScratchFiles('wav');
 }
 
 /** A restored system backup has the rows but not the files. */
