@@ -28,6 +28,17 @@ function createAppRuntime(dependencies: AppDependencies) {
   const upgradeStore = createUpgradeStore(dependencies);
   const playerStore = createPlayerStore(dependencies.device);
 
+  async function loadSearchSource(): Promise<void> {
+    const query = createSearchSourceQuery(getActiveDictionary());
+    try {
+      await queryClient.fetchQuery(query);
+    } catch (error) {
+      // A new download of the same version has the same query key.
+      queryClient.removeQueries(query);
+      await upgradeStore.getState().fallBackToFreePack(error);
+    }
+  }
+
   async function openContent(): Promise<void> {
     if (!(await dependencies.device.acquireInstanceLock())) {
       throw new AlreadyOpenError('Another instance holds the storage lock');
@@ -36,7 +47,7 @@ function createAppRuntime(dependencies: AppDependencies) {
       upgradeStore.getState().initializeEdition(),
       prefetchLookups(queryClient, dependencies.device.database),
     ]);
-    await queryClient.prefetchQuery(createSearchSourceQuery(getActiveDictionary()));
+    await loadSearchSource();
   }
 
   async function loadAll(): Promise<void> {

@@ -16,7 +16,7 @@ export interface AppOptions extends EntitlementOptions, PackOptions {
   trustedProxyCount: number;
 }
 
-/** Allows 250 downloads of 80 range requests each from one address. */
+/** Allows about 1,000 downloads of 20 requests each from one address. */
 const REQUESTS_PER_MINUTE = 20_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 3_600;
 const EXPOSED_HEADERS = ['Content-Range', 'Accept-Ranges', 'Content-Length', 'ETag', 'Retry-After'];

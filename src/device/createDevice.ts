@@ -1,4 +1,3 @@
-import { reloadAppAsync } from 'expo';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { openDatabaseAsync } from 'expo-sqlite';
@@ -13,6 +12,7 @@ import { pickTextFile } from './files/pickTextFile';
 import { acquireInstanceLock } from './instanceLock';
 import { microphone } from './microphone/microphone';
 import { network } from './network';
+import { reloadApp } from './reloadApp';
 import { sharing } from './sharing/sharing';
 
 const HAPTICS = {
@@ -41,6 +41,6 @@ export function createDevice(freePackAssets: Record<string, number | string>): D
     playHaptic: (kind) => void HAPTICS[kind](),
     createUuid: randomUUID,
     computeSha256,
-    reloadApp: () => reloadAppAsync(),
+    reloadApp,
   };
 }

@@ -1,10 +1,18 @@
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { Platform } from 'react-native';
 
 export interface Network {
   isOnline(): Promise<boolean>;
-  isCellular(): Promise<boolean>;
+  isUnmetered(): Promise<boolean>;
   /** Returns a function that removes the listener. */
   addListener(listener: (isOnline: boolean) => void): () => void;
+}
+
+/** A VPN can hide that a phone is on mobile data. A browser reports no connection type at all. */
+async function isUnmetered(): Promise<boolean> {
+  const { type, isConnected } = await getNetworkStateAsync();
+  if (Platform.OS === 'web') return isConnected === true;
+  return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET;
 }
 
 /**
@@ -13,7 +21,7 @@ export interface Network {
  */
 export const network: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
-  isCellular: async () => (await getNetworkStateAsync()).type === NetworkStateType.CELLULAR,
+  isUnmetered,
   addListener(listener) {
     const subscription = addNetworkStateListener(({ isConnected }) =>
       listener(isConnected !== false),

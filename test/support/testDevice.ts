@@ -17,7 +17,7 @@ export function createTestDevice(overrides = {}) {
     microphone: createFakeMicrophone(),
     network: {
       isOnline: jest.fn(async () => true),
-      isCellular: jest.fn(async () => false),
+      isUnmetered: jest.fn(async () => true),
       addListener: () => () => {},
     },
     sharing: { shareText: jest.fn(async () => 'shared'), exportTextFile: jest.fn(async () => {}) },

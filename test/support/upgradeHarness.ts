@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { getActiveDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { isPackBusy } from '@/src/features/upgrade/packStatus';
 import { createUpgradeStore } from '@/src/features/upgrade/upgradeStore';
@@ -6,8 +8,13 @@ import { createFakeBilling, createTestDevice } from './testDevice';
 import { createSmallArchive } from './testPacks';
 import { createFakeBackend } from '../fakeBackend';
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
 /** A phone with the app's upgrade store running. `launchApp` starts the app again on its storage. */
 export async function createUpgradeHarness(archiveOptions?) {
+  await AsyncStorage.clear();
   let store;
   const harness = {
     device: createTestDevice(),

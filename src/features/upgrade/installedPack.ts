@@ -67,7 +67,3 @@ export async function installPack(
   );
   return dictionary;
 }
-
-export async function uninstallPack({ database }: PackDevice): Promise<void> {
-  await database.transact((transaction) => transaction.run('DELETE FROM installed_packs'));
-}

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { insertList, readListEntryIds } from '@/src/features/lists/listStorage';
+import { useToastStore } from '@/src/features/toast/toastStore';
 import { createSmallArchive } from '@/test/support/testPacks';
 import { createUpgradeHarness, describeActivePack } from '@/test/support/upgradeHarness';
 
@@ -77,6 +78,18 @@ test('a stall pauses the download after 15 s', async () => {
   const pack = phone.retryDownload();
   await jest.advanceTimersByTimeAsync(15_001);
   expect(await pack).toMatchObject({ state: 'paused' });
+});
+
+test('a request that stalled across a reconnection is repeated without Retry', async () => {
+  const phone = await createUpgradeHarness();
+  phone.backend.stallAtByte = 100;
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  await phone.getState().buy();
+  await jest.advanceTimersByTimeAsync(5000);
+  phone.backend.stallAtByte = Infinity;
+  await phone.getState().synchronizeEdition();
+  await jest.advanceTimersByTimeAsync(10_001);
+  expect(phone.backend.requestedOffsets).toEqual([0, 100]);
 });
 
 test('a 200 in answer to a range completes a partial download', async () => {
@@ -231,7 +244,7 @@ test('a newer version replaces the installed pack', async () => {
 
 test('a newer version is not downloaded over mobile data', async () => {
   const phone = await createUpgradeHarness();
-  phone.device.network.isCellular.mockResolvedValue(true);
+  phone.device.network.isUnmetered.mockResolvedValue(false);
   await phone.buyAndWait();
   await publishVersion2(phone);
   await phone.relaunchAndWait();
@@ -246,6 +259,43 @@ test('a failed update leaves the installed pack in use', async () => {
   await phone.launchApp();
   expect(describeActivePack()).toBe('full 1');
 });
+
+test('a corrupt update is not downloaded again at the next launch', async () => {
+  const phone = await createUpgradeHarness();
+  await phone.buyAndWait();
+  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
+  await phone.relaunchAndWait();
+  phone.backend.requestedOffsets = [];
+  await phone.relaunchAndWait();
+  expect(phone.backend.requestedOffsets).toEqual([]);
+});
+
+test('a corrupt update is installed once it is published again with other bytes', async () => {
+  const phone = await createUpgradeHarness();
+  await phone.buyAndWait();
+  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
+  await phone.relaunchAndWait();
+  await publishVersion2(phone);
+  await phone.relaunchAndWait();
+  expect(describeActivePack()).toBe('full 2');
+});
+
+test.each([
+  ['a full disk', /^Not enough storage/, ({ device }) => (device.files.capacityBytes = 0)],
+  ['a captive portal', /^You're offline/, ({ backend }) => (backend.captivePortalPath = '/packs')],
+])(
+  'downloading again with %s names the cause and offers Retry',
+  async (_name, message, causeFailure) => {
+    const phone = await createUpgradeHarness();
+    await phone.buyAndWait();
+    causeFailure(phone);
+    expect(await phone.retryDownload()).toEqual(INSTALLED);
+    expect(useToastStore.getState().toast).toMatchObject({
+      message: expect.stringMatching(message),
+      action: { label: 'Retry' },
+    });
+  },
+);
 
 test.each(['manifest.pack', 'entries.pack', 'audio-00.pack'])(
   'a damaged %s falls back to the free pack and offers a download',

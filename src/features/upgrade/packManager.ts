@@ -1,8 +1,7 @@
 import { type Backend, BackendUnreachableError, PackChangedError } from '@/src/api/backend';
 import type { PackInfo } from '@/src/api/schemas';
 import type { Device } from '@/src/device/device';
-import { waitForDelay } from '@/src/device/task';
-import { openDictionary } from '@/src/features/dictionary/dictionary';
+import { type Dictionary, openDictionary } from '@/src/features/dictionary/dictionary';
 import {
   getActiveDictionary,
   setActiveDictionary,
@@ -10,6 +9,7 @@ import {
 import { DamagedPackError } from '@/src/features/dictionary/packFormat';
 import { showToast } from '@/src/features/toast/toastStore';
 
+import { isUpdateCorrupt, markUpdateCorrupt } from './corruptUpdate';
 import { DOWNLOAD_DIRECTORY, downloadArchive } from './downloadArchive';
 import {
   deleteUnusedPacks,
@@ -26,9 +26,8 @@ import {
   type PackStatus,
 } from './packStatus';
 import { PACK_FAILURE_MESSAGES, UPDATE_FAILURE_MESSAGE } from './upgradeMessages';
+import { waitForPackInfo } from './waitForPackInfo';
 
-/** How long the server may answer "still preparing" before the download pauses. */
-const MAX_PREPARATION_WAIT_MS = 15 * 60_000;
 const PROGRESS_STEP_BYTES = 256 * 1024;
 
 export interface PackManagerDependencies {
@@ -40,26 +39,13 @@ function classifyFailure(error: unknown): PackFailure {
   if (error instanceof PackError) return error.failure;
   if (error instanceof BackendUnreachableError) return 'offline';
   if (error instanceof PackChangedError) return 'changed';
+  // The file system and SQLite report a full disk with untyped errors.
   return error instanceof DamagedPackError ? 'corrupt' : 'storage';
 }
 
 function isInstalled(packInfo: PackInfo): boolean {
   const { id, version } = getActiveDictionary().manifest;
   return id === 'full' && version >= packInfo.version;
-}
-
-async function waitForPackInfo(backend: Backend): Promise<PackInfo> {
-  let waitedMs = 0;
-  let response = await backend.getPackInfo();
-  while ('retryAfterMs' in response) {
-    const { retryAfterMs } = response;
-    waitedMs += retryAfterMs;
-    if (waitedMs > MAX_PREPARATION_WAIT_MS)
-      throw new PackError('offline', `No pack after ${waitedMs} ms`);
-    await waitForDelay(retryAfterMs);
-    response = await backend.getPackInfo();
-  }
-  return response;
 }
 
 /** Decides which pack is active, and moves the full pack through its states. */
@@ -71,6 +57,8 @@ export function createPackManager(
   let status: PackStatus = { state: 'absent' };
   /** A failed update is tried again at the next launch, not at every return to the app. */
   let hasUpdateFailed = false;
+  /** The connection changed, or the app returned to the foreground, after the last byte arrived. */
+  let isSyncPending = false;
 
   function setStatus(nextStatus: PackStatus): void {
     status = nextStatus;
@@ -78,6 +66,7 @@ export function createPackManager(
   }
 
   function reportProgress(bytesDone: number, bytesTotal: number): void {
+    isSyncPending = false;
     const isSmallStep =
       status.state === 'downloading' &&
       status.bytesTotal === bytesTotal &&
@@ -85,15 +74,21 @@ export function createPackManager(
     if (!isSmallStep) setStatus({ state: 'downloading', bytesDone, bytesTotal });
   }
 
-  /** Activates the installed full pack, or the free pack when there is none or it is damaged. */
-  async function activateBestPack(): Promise<void> {
-    const fullPack = await openInstalledPack(device).catch((error: unknown) => {
-      if (!(error instanceof DamagedPackError)) throw error;
-      setStatus({ state: 'failed', failure: 'damaged' });
-      return null;
-    });
+  /** Handles an error from reading the full pack. Rethrows anything but a `DamagedPackError`. */
+  async function fallBackToFreePack(error: unknown): Promise<void> {
+    if (!(error instanceof DamagedPackError)) throw error;
+    setActiveDictionary(await openDictionary(device.freePackFiles));
+    setStatus({ state: 'failed', failure: 'damaged' });
+  }
+
+  async function activatePack(fullPack: Dictionary | null): Promise<void> {
     setActiveDictionary(fullPack ?? (await openDictionary(device.freePackFiles)));
     if (fullPack) setStatus({ state: 'installed' });
+  }
+
+  /** Activates the installed full pack, or the free pack when there is none or it is damaged. */
+  function activateBestPack(): Promise<void> {
+    return openInstalledPack(device).then(activatePack, fallBackToFreePack);
   }
 
   async function downloadAndInstall(): Promise<void> {
@@ -108,42 +103,62 @@ export function createPackManager(
     showToast('The full edition is ready.');
   }
 
-  /** A partial archive is kept for Retry. A failed deletion is repeated at the next launch. */
-  async function deleteTemporaryFiles(failure: PackFailure | null): Promise<void> {
-    const keepsArchive = failure === 'offline' || failure === 'storage';
-    await Promise.allSettled([
-      deleteUnusedPacks(device),
-      keepsArchive || files.deletePath(DOWNLOAD_DIRECTORY),
-    ]);
+  /** A request that was open during a network change times out, although a new one would work. */
+  async function attemptDownload(): Promise<PackFailure | null> {
+    isSyncPending = false;
+    const failure = await downloadAndInstall().then(() => null, classifyFailure);
+    return failure === 'offline' && isSyncPending ? attemptDownload() : failure;
   }
 
-  /** Starts or resumes the download. Never rejects, and does nothing while one is running. */
-  async function downloadPack(): Promise<void> {
-    if (isPackBusy(status)) return;
+  /** A partial archive is kept for Retry. The next check for an update repeats a failed deletion. */
+  async function deleteTemporaryFiles(failure: PackFailure | null): Promise<void> {
+    const deletions = [deleteUnusedPacks(device)];
+    if (failure !== 'offline' && failure !== 'storage')
+      deletions.push(files.deletePath(DOWNLOAD_DIRECTORY));
+    await Promise.allSettled(deletions);
+  }
+
+  /** After a failure, a full pack that was in use stays `installed`. */
+  async function runDownload(): Promise<PackFailure | null> {
+    const wasInstalled = status.state === 'installed';
     setStatus({ state: 'downloading', ...getProgress(status) });
-    const failure = await downloadAndInstall().then(() => null, classifyFailure);
+    const failure = await attemptDownload();
     await deleteTemporaryFiles(failure);
-    hasUpdateFailed = failure !== null && getActiveDictionary().manifest.id === 'full';
-    setStatus(
-      failure && !hasUpdateFailed ? interruptPack(status, failure) : { state: 'installed' },
-    );
-    if (hasUpdateFailed) {
-      showToast(
-        (await network.isOnline()) ? UPDATE_FAILURE_MESSAGE : PACK_FAILURE_MESSAGES.offline,
-      );
-    }
+    hasUpdateFailed = failure !== null && wasInstalled;
+    setStatus(failure && !wasInstalled ? interruptPack(status, failure) : { state: 'installed' });
+    return failure;
+  }
+
+  function offerRetry(message: string): void {
+    showToast(message, { label: 'Retry', onPress: downloadPack });
+  }
+
+  /** Resolves to true once this call has installed the pack. Does nothing while a download runs. */
+  async function downloadPack(): Promise<boolean> {
+    if (isPackBusy(status)) return false;
+    const failure = await runDownload();
+    if (failure && hasUpdateFailed) offerRetry(PACK_FAILURE_MESSAGES[failure]);
+    return failure === null;
+  }
+
+  async function updatePack(): Promise<void> {
+    // The user did not ask for the update, and a traveller's mobile data may be roaming.
+    if (hasUpdateFailed || !(await network.isUnmetered())) return;
+    const packInfo = await backend.getPackInfo();
+    if ('retryAfterMs' in packInfo || (await isUpdateCorrupt(packInfo)) || isPackBusy(status))
+      return;
+    if (isInstalled(packInfo)) return deleteTemporaryFiles(null);
+    const failure = await runDownload();
+    if (failure) offerRetry(UPDATE_FAILURE_MESSAGE);
+    if (failure === 'corrupt') await markUpdateCorrupt(packInfo);
   }
 
   /** Resumes an unfinished download, or quietly looks for a newer pack. A failed one waits for Retry. */
   async function synchronizePack(): Promise<void> {
-    if (status.state === 'absent' || status.state === 'paused') return downloadPack();
-    if (status.state !== 'installed' || hasUpdateFailed || !(await network.isOnline())) return;
-    // The user did not ask for the update, and a traveller's mobile data may be roaming.
-    if (await network.isCellular()) return;
-    const response = await backend.getPackInfo().catch(() => null);
-    if (!response || 'retryAfterMs' in response || isPackBusy(status)) return;
-    await (isInstalled(response) ? deleteTemporaryFiles(null) : downloadPack());
+    if (isPackBusy(status)) isSyncPending = true;
+    else if (status.state === 'installed') await updatePack().catch(() => undefined);
+    else if (status.state !== 'failed') await downloadPack();
   }
 
-  return { activateBestPack, downloadPack, synchronizePack };
+  return { activateBestPack, fallBackToFreePack, downloadPack, synchronizePack };
 }

@@ -9,7 +9,7 @@ export type PurchaseOutcome =
 export const PURCHASE_MESSAGES: Record<Exclude<PurchaseOutcome, 'cancelled'>, string> = {
   owned: 'You own the full edition.',
   pending:
-    'Your purchase is waiting for approval. The full edition will download once it goes through.',
+    'Your purchase is waiting for approval. Once it goes through, the full edition downloads the next time you open Tingshuo.',
   notFound: 'No purchase found.',
   offline: OFFLINE_MESSAGE,
   storeFailed: "The store didn't respond. Please try again.",

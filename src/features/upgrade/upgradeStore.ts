@@ -25,7 +25,9 @@ export interface UpgradeStore {
   getPrice(): Promise<string>;
   buy(): Promise<PurchaseOutcome>;
   restore(): Promise<PurchaseOutcome>;
-  downloadPack(): Promise<void>;
+  /** Resolves to true once the pack is installed. Never rejects. */
+  downloadPack(): Promise<boolean>;
+  fallBackToFreePack(error: unknown): Promise<void>;
 }
 
 class EntitlementWriteError extends Error {}
@@ -51,6 +53,7 @@ export function createUpgradeStore(
     buy: () => runActivity('buying', buy),
     restore: () => runActivity('restoring', () => restore({ isUserInitiated: true })),
     downloadPack: packManager.downloadPack,
+    fallBackToFreePack: packManager.fallBackToFreePack,
   }));
 
   async function initializeEdition(): Promise<void> {

@@ -7,30 +7,26 @@ import { EmptyState } from '@/src/components/EmptyState';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { AlreadyOpenError, useDevice } from '@/src/device/device';
 import { DamagedPackError } from '@/src/features/dictionary/packFormat';
-import { showSaveFailure, showToast } from '@/src/features/toast/toastStore';
-import { uninstallPack } from '@/src/features/upgrade/installedPack';
-import { PACK_FAILURE_MESSAGES } from '@/src/features/upgrade/upgradeMessages';
 import { useIsOwner } from '@/src/features/upgrade/useUpgrade';
+
+import { DamagedPackActions } from './DamagedPackActions';
 
 const PROBLEMS = {
   alreadyOpen: {
     icon: 'copy-outline',
     title: 'Tingshuo is open in another tab',
     message: 'Close the other tab, then reload this one.',
-    actionLabel: 'Reload',
   },
   damagedPack: {
     icon: 'cloud-download-outline',
     title: 'The full edition is damaged',
     message: 'A new download will mend it. Your lists, progress and recordings are safe.',
-    actionLabel: 'Download again',
   },
   unexpected: {
     icon: 'alert-circle-outline',
     title: 'Something went wrong',
     message:
       'Your lists, progress and recordings are safe. If this keeps happening, check that the phone has some free storage.',
-    actionLabel: 'Restart Tingshuo',
   },
 } as const;
 
@@ -40,18 +36,8 @@ function identifyProblem(error: unknown, isOwner: boolean): keyof typeof PROBLEM
 }
 
 export function RecoveryScreen({ error }: { error: unknown }) {
-  const device = useDevice();
+  const { reloadApp } = useDevice();
   const problem = identifyProblem(error, useIsOwner());
-  const { actionLabel, ...description } = PROBLEMS[problem];
-
-  async function recoverApp() {
-    if (problem === 'damagedPack') {
-      if (!(await device.network.isOnline())) return showToast(PACK_FAILURE_MESSAGES.offline);
-      // An owner without an installed pack starts the download at launch.
-      await uninstallPack(device);
-    }
-    await device.reloadApp();
-  }
 
   return (
     <ScrollingContent contentContainerStyle={styles.content}>
@@ -59,13 +45,14 @@ export function RecoveryScreen({ error }: { error: unknown }) {
         Tingshuo
       </AppText>
       <Card>
-        <EmptyState {...description}>
-          <Button
-            label={actionLabel}
-            kind="primary"
-            onPress={() => recoverApp().catch(showSaveFailure)}
-          />
-          {problem === 'damagedPack' && <Button label="Not now" onPress={device.reloadApp} />}
+        <EmptyState {...PROBLEMS[problem]}>
+          {problem === 'alreadyOpen' && (
+            <Button label="Reload" kind="primary" onPress={reloadApp} />
+          )}
+          {problem === 'damagedPack' && <DamagedPackActions />}
+          {problem === 'unexpected' && (
+            <Button label="Restart Tingshuo" kind="primary" onPress={reloadApp} />
+          )}
         </EmptyState>
       </Card>
     </ScrollingContent>

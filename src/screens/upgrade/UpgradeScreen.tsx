@@ -36,6 +36,11 @@ function OfferScreen({ entryId }: { entryId: string | undefined }) {
     throwOnError: false,
   });
 
+  /** The offline notice is already shown, and must go when the connection returns. */
+  async function runIfOnline(runActivity: () => Promise<PurchaseOutcome>) {
+    if (isOnline) setOutcome(await runActivity());
+  }
+
   return (
     <StackScreen
       title="Upgrade"
@@ -48,13 +53,13 @@ function OfferScreen({ entryId }: { entryId: string | undefined }) {
             kind="primary"
             isBusy={activity === 'buying'}
             disabled={activity !== 'idle'}
-            onPress={() => isOnline && buy().then(setOutcome)}
+            onPress={() => runIfOnline(buy)}
           />
           <Button
             label="Restore purchases"
             isBusy={activity === 'restoring'}
             disabled={activity !== 'idle'}
-            onPress={() => isOnline && restore().then(setOutcome)}
+            onPress={() => runIfOnline(restore)}
           />
         </>
       }

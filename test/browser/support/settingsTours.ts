@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { findButton, findText, openEntry, pressButton } from './actions';
+import { damagePackFile } from './damagePackFile';
 
 export const SETTINGS_TOURS = {
   async upgrade(page, visit) {
@@ -34,6 +35,14 @@ export const SETTINGS_TOURS = {
     await pressButton(page, /^HSK 1/);
     await expect(findButton(page, /^Complete this list/)).toBeVisible();
     await visit('incomplete-list');
+
+    await damagePackFile(page, 'details.pack', 1);
+    await openEntry(page, '图书馆:tu2shu1guan3');
+    await expect(findButton(page, 'Not now')).toBeVisible();
+    await visit('damaged');
+    await page.route('**/*.zip', () => {});
+    await pressButton(page, 'Download again');
+    await visit('damaged-downloading');
   },
 
   async settings(page, visit) {
