@@ -33,6 +33,8 @@ export function Button({
       isAccent={kind === 'primary'}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
+      // Android names an unlabelled view "busy", and keeps that name afterwards.
+      aria-label={isBusy === undefined ? undefined : label}
       style={[styles.button, style]}
       {...pressableProps}
     >

@@ -8,11 +8,12 @@ interface FlatPressableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A row or an inline control that is not raised. It tints while pressed. */
-export function FlatPressable({ style, ...pressableProps }: FlatPressableProps) {
+export function FlatPressable({ disabled = false, style, ...pressableProps }: FlatPressableProps) {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
+      disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}
     />

@@ -15,6 +15,8 @@ export interface RaisedPressableProps extends Omit<PressableProps, 'style' | 'ch
 export function RaisedPressable({
   shape = 'button',
   isAccent,
+  // Android leaves a view disabled when the prop goes from true to undefined.
+  disabled = false,
   style,
   ...pressableProps
 }: RaisedPressableProps) {
@@ -22,11 +24,12 @@ export function RaisedPressable({
   return (
     <Pressable
       role="button"
+      disabled={disabled}
       style={({ pressed }) => [
         styles.surface,
         styles[shape],
         isAccent && styles.accent,
-        pressableProps.disabled && styles.disabled,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
       ]}
