@@ -100,6 +100,15 @@ describe('Android', () => {
     });
   });
 
+  test("returning through the launcher leaves Google Play's payment sheet open", () => {
+    expect(application.activity[0].$['android:launchMode']).toBe('singleTop');
+  });
+
+  test('the link scheme is kept, which Expo adds only to a singleTask activity', () => {
+    const filterData = application.activity[0]['intent-filter'].flatMap(({ data }) => data ?? []);
+    expect(filterData).toContainEqual({ $: { 'android:scheme': 'tingshuo' } });
+  });
+
   test('the layout is never mirrored', () => {
     expect(application.$['android:supportsRtl']).toBe('false');
   });
