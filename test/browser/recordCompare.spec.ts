@@ -56,7 +56,7 @@ test.describe('with the microphone granted', () => {
     await feedSpeech('老师');
     await openComparison(page, '十:shi2');
     await recordTake(page, 3);
-    await expect(findText(page, /didn't sound like one syllable/)).toBeVisible();
+    await expect(findText(page, /didn't sound like this one syllable/)).toBeVisible();
   });
 
   test('humming earns no verdict', async ({ page }) => {

@@ -115,3 +115,10 @@ test('"Delete my recordings" removes the files', async () => {
   await screen.findByText('Your recordings were deleted.');
   expect(device.files.listPaths('recordings')).toEqual([]);
 });
+
+test('Play is disabled while recording, so that it cannot discard the take', async () => {
+  await openComparison();
+  fireEvent(await screen.findByLabelText('Hold to record'), 'pressIn');
+  await screen.findByLabelText('Stop recording');
+  expect(screen.getByLabelText('Play native')).toBeDisabled();
+});

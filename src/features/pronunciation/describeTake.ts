@@ -14,7 +14,8 @@ export function describeTake(
   { problem, verdicts }: Pick<TakeAnalysis, 'problem' | 'verdicts'>,
 ): TakeFeedback[] {
   if (problem === 'syllableCount') {
-    const expected = syllables.length === 1 ? 'one syllable' : `${syllables.length} syllables`;
+    const expected =
+      syllables.length === 1 ? 'this one syllable' : `these ${syllables.length} syllables`;
     return [
       {
         kind: 'info',

@@ -51,6 +51,8 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
   // A failure stands in for the previous take's verdicts until a take is picked.
   const failure = state.phase === 'idle' && !selectedTakeId ? state.failure : undefined;
   const shownReport = state.phase === 'idle' ? report : undefined;
+  // Playing a sound would take the audio focus and discard the take.
+  const isRecording = state.phase === 'recording';
 
   function handleStart() {
     if (permission !== 'granted') return requestPermission();
@@ -90,8 +92,16 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
             details={details}
             take={take}
             takeWaveform={shownReport?.waveform}
+            isRecording={isRecording}
           />
-          {take && <TakePicker takes={takes} selectedTake={take} onSelect={setSelectedTakeId} />}
+          {take && (
+            <TakePicker
+              takes={takes}
+              selectedTake={take}
+              isRecording={isRecording}
+              onSelect={setSelectedTakeId}
+            />
+          )}
           <AppText variant="hint" color="caption" isCentered>
             This judges tones, not consonants or vowels. It learns your pitch range as you record,
             and your takes never leave this phone.

@@ -16,10 +16,11 @@ import { createStylesHook } from '@/src/theme/useColors';
 interface TakePickerProps {
   takes: readonly Take[];
   selectedTake: Take;
+  isRecording: boolean;
   onSelect(takeId: string): void;
 }
 
-export function TakePicker({ takes, selectedTake, onSelect }: TakePickerProps) {
+export function TakePicker({ takes, selectedTake, isRecording, onSelect }: TakePickerProps) {
   const styles = useStyles();
   const playTake = usePlayTake();
   const { mutate: deleteTakes, isPending } = useDeleteTakes();
@@ -35,6 +36,7 @@ export function TakePicker({ takes, selectedTake, onSelect }: TakePickerProps) {
         aria-checked={isSelected}
         aria-label={`Take ${index + 1}`}
         isAccent={isSelected}
+        disabled={isRecording}
         onPress={() => {
           onSelect(take.id);
           void playTake(take, 1);

@@ -23,9 +23,16 @@ interface WaveformsCardProps {
   details: EntryDetails;
   take: Take | undefined;
   takeWaveform: number[] | undefined;
+  isRecording: boolean;
 }
 
-export function WaveformsCard({ entry, details, take, takeWaveform }: WaveformsCardProps) {
+export function WaveformsCard({
+  entry,
+  details,
+  take,
+  takeWaveform,
+  isRecording,
+}: WaveformsCardProps) {
   const playEntry = usePlayEntry();
   const playTake = usePlayTake();
   const [isSlow, setIsSlow] = useState(false);
@@ -45,7 +52,7 @@ export function WaveformsCard({ entry, details, take, takeWaveform }: WaveformsC
         soundKey={entry.id}
         bars={waveform}
         color="tone1"
-        onPlay={() => playEntry(entry.id, rate)}
+        onPlay={isRecording ? undefined : () => playEntry(entry.id, rate)}
       />
       <WaveformRow
         title="You"
@@ -54,13 +61,13 @@ export function WaveformsCard({ entry, details, take, takeWaveform }: WaveformsC
         soundKey={take?.id ?? ''}
         bars={takeWaveform ?? waveform.map(() => 0)}
         color={takeWaveform ? 'text' : 'controlBorder'}
-        onPlay={take && (() => playTake(take, rate))}
+        onPlay={isRecording || !take ? undefined : () => playTake(take, rate)}
       />
       <View style={layout.wrappingRow}>
         <Button
           label="Play both"
           icon="swap-vertical"
-          disabled={!take}
+          disabled={isRecording || !take}
           onPress={playBoth}
           style={layout.grow}
         />
