@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { ReadyMadeList } from '@/src/features/lists/readyMadeLists';
-import { useAddListEntries } from '@/src/features/lists/useListEntries';
+import { useAddListEntries, useEntryIdsByList } from '@/src/features/lists/useListEntries';
 import { useCreateLists, useLists } from '@/src/features/lists/useLists';
 
 import { formatUnlockedCount } from './formatCount';
 import { NavigationTile } from './NavigationTile';
 
-/** Adds the list in one tap. Once added it opens it, or first fills in entries unlocked since. */
+/** Adds the list in one tap. Once added it opens it, or first adds the entries that it lacks. */
 export function ReadyMadeListTile({ list }: { list: ReadyMadeList }) {
   const navigation = useNavigation();
   const { name, entryIds, totalCount } = list;
   const addedList = useLists()?.find((candidate) => candidate.readyMadeId === list.readyMadeId);
   const createLists = useCreateLists();
   const addEntries = useAddListEntries();
-  const isComplete = addedList !== undefined && addedList.entryCount >= entryIds.length;
+  const entryIdsByList = useEntryIdsByList();
+  const heldIds = addedList && entryIdsByList && new Set(entryIdsByList[addedList.id]);
+  const isComplete =
+    addedList !== undefined && (!heldIds || entryIds.every((id) => heldIds.has(id)));
   const size = formatUnlockedCount(entryIds.length, totalCount);
   const pendingDetail = addedList ? `Add the missing entries to “${addedList.name}”` : size;
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { readListEntryIds } from '@/src/features/lists/listStorage';
+import { insertList, readListEntryIds } from '@/src/features/lists/listStorage';
 
 import {
   createDeviceWithList,
@@ -10,6 +10,7 @@ import {
   pressText,
   renderApp,
 } from '../support/renderApp';
+import { createTestDevice } from '../support/testDevice';
 
 describe('Lists', () => {
   test('a name is checked on save', async () => {
@@ -27,6 +28,22 @@ describe('Lists', () => {
     await pressText('First words');
     await screen.findByLabelText('Options for First words');
     expect(await readListEntryIds(device.database)).toHaveLength(30);
+  });
+
+  test('other entries in a ready-made list do not hide that its own are missing', async () => {
+    const device = createTestDevice();
+    const entryIds = Array.from({ length: 30 }, (_, index) => `词${index}:ci2`);
+    await device.database.transact((transaction) =>
+      insertList(
+        transaction,
+        { id: 'first', name: 'Mine', entryIds, readyMadeId: 'first-words' },
+        0,
+      ),
+    );
+    await renderApp({ device });
+    await pressText('Lists');
+    await pressText('Ready-made');
+    expect(await screen.findByText('Add the missing entries to “Mine”')).toBeVisible();
   });
 
   test('a file over 5 MB is refused without being read', async () => {

@@ -4,6 +4,7 @@ import { readCards, saveCard } from '@/src/features/flashcards/cardStorage';
 import { readListEntryIds } from '@/src/features/lists/listStorage';
 
 import {
+  createDeviceWithList,
   FOOD_IDS,
   openFoodList,
   pressLabel,
@@ -37,6 +38,13 @@ async function startQuiz(entryIds, questionType = 'Chinese→English') {
   await screen.findAllByTestId('quiz-choice');
   return device;
 }
+
+test('the Source sheet leaves locked entries out of the count of a list', async () => {
+  await renderApp({ device: await createDeviceWithList(['图书馆:tu2shu1guan3', '水:shui3']) });
+  await pressText('Study');
+  await pressText('All lists');
+  expect(await screen.findByRole('radio', { name: /^Food/ })).toHaveTextContent(/1 entry/);
+});
 
 describe('Flashcards', () => {
   test('the front gives neither Pinyin nor meaning away', async () => {

@@ -51,6 +51,17 @@ export async function readListEntryIds(database: Queryable, listId?: string): Pr
   return [...new Set(entryIds)];
 }
 
+/** Returns each list's entries, in no particular order. An empty list has no key. */
+export async function readEntryIdsByList(database: Queryable): Promise<Record<string, string[]>> {
+  const pairs = await queryJsonArray<[string, string[]]>(
+    database,
+    `SELECT json_group_array(json_array(list_id, json(entry_ids))) AS json FROM (
+       SELECT list_id, json_group_array(entry_id) AS entry_ids FROM list_items GROUP BY list_id
+     )`,
+  );
+  return Object.fromEntries(pairs);
+}
+
 /** Returns the lists that hold every one of `entryIds`. */
 export async function readListIdsContaining(
   database: Queryable,

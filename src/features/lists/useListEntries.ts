@@ -6,6 +6,7 @@ import { hideToast, showToast, useToastStore } from '@/src/features/toast/toastS
 
 import {
   addListEntries,
+  readEntryIdsByList,
   readListEntryIds,
   readListIdsContaining,
   removeListEntries,
@@ -13,11 +14,14 @@ import {
   restoreListItems,
 } from './listStorage';
 
-/** Without `listId`, returns the entries of all lists. */
-export function useListEntryIds(listId?: string) {
-  return useUserDataQuery(['lists', 'entries', listId ?? 'all'], (database) =>
+export function useListEntryIds(listId: string) {
+  return useUserDataQuery(['lists', 'entries', listId], (database) =>
     readListEntryIds(database, listId),
   );
+}
+
+export function useEntryIdsByList() {
+  return useUserDataQuery(['lists', 'entriesByList'], readEntryIdsByList);
 }
 
 export function useListIdsContaining(entryIds: readonly string[]) {

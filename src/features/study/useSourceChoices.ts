@@ -1,6 +1,5 @@
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
-import type { StudyList } from '@/src/features/lists/listStorage';
-import { useListEntryIds } from '@/src/features/lists/useListEntries';
+import { useEntryIdsByList } from '@/src/features/lists/useListEntries';
 import { useLists } from '@/src/features/lists/useLists';
 import { getUnlockedPhraseIds } from '@/src/features/phrasebook/phraseBook';
 
@@ -16,24 +15,24 @@ interface SourceChoice {
 export function useSourceChoices(selectedSource: string): SourceChoice[] {
   const dictionary = useDictionary();
   const lists = useLists();
-  const listEntryIds = useListEntryIds();
-  const selectedList = lists?.find((list) => selectedSource === `list:${list.id}`);
-  const selectedListEntryIds = useListEntryIds(selectedList?.id);
-  if (!lists || !listEntryIds) return [];
+  const entryIdsByList = useEntryIdsByList();
+  if (!lists || !entryIdsByList) return [];
 
-  const { entries } = dictionary;
-  // Only the selected list is read in full, to leave out its locked entries.
-  const countEntries = (list: StudyList) =>
-    list === selectedList && selectedListEntryIds
-      ? entries.filterUnlockedIds(selectedListEntryIds).length
-      : list.entryCount;
+  const countUnlocked = (entryIds: string[] = []) =>
+    dictionary.entries.filterUnlockedIds(entryIds).length;
   const entryCounts: [StudySource, number][] = [
-    ['all-lists', entries.filterUnlockedIds(listEntryIds).length],
+    ['all-lists', countUnlocked([...new Set(Object.values(entryIdsByList).flat())])],
     ['phrase-book', getUnlockedPhraseIds(dictionary).length],
-    ...lists.map((list): [StudySource, number] => [`list:${list.id}`, countEntries(list)]),
+    ...lists.map(({ id }): [StudySource, number] => [
+      `list:${id}`,
+      countUnlocked(entryIdsByList[id]),
+    ]),
   ];
   return entryCounts
-    .filter(([source, entryCount]) => entryCount > 0 || source === `list:${selectedList?.id}`)
+    .filter(
+      ([source, entryCount]) =>
+        entryCount > 0 || (source === selectedSource && source !== 'all-lists'),
+    )
     .map(([source, entryCount]) => ({
       source,
       name: getSourceName(dictionary, lists, source),

@@ -8,22 +8,21 @@ import { formatNextReview } from '@/src/components/formatTime';
 import { Overline } from '@/src/components/Section';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { findNextDueTime } from '@/src/features/flashcards/cardStatistics';
-import { isNewCard } from '@/src/features/flashcards/leitner';
+import { isNewCard, type LeitnerCard } from '@/src/features/flashcards/leitner';
 import { createLeitnerSession } from '@/src/features/flashcards/leitnerSession';
-import { useCards } from '@/src/features/flashcards/useCards';
-import { useListEntryIds } from '@/src/features/lists/useListEntries';
+import { useEntryIdsByList } from '@/src/features/lists/useListEntries';
 import { getUnlockedPhraseIds } from '@/src/features/phrasebook/phraseBook';
 import { getReviewEntryIds } from '@/src/features/study/studySource';
 import { useCurrentTime } from '@/src/features/study/useCurrentTime';
 
-export function ReviewCard() {
+export function ReviewCard({ cards }: { cards: readonly LeitnerCard[] }) {
   const navigation = useNavigation();
   const dictionary = useDictionary();
   const now = useCurrentTime();
-  const cards = useCards();
-  const listEntryIds = useListEntryIds();
-  if (!cards || !listEntryIds) return null;
+  const entryIdsByList = useEntryIdsByList();
+  if (!entryIdsByList) return null;
 
+  const listEntryIds = Object.values(entryIdsByList).flat();
   const reviewIds = getReviewEntryIds(dictionary.entries, cards, listEntryIds);
   const { queue } = createLeitnerSession(reviewIds, cards, now);
   const newCount = queue.filter(isNewCard).length;

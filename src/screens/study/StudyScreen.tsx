@@ -11,6 +11,7 @@ import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { Overline } from '@/src/components/Section';
 import { Sheet } from '@/src/components/Sheet';
 import { TabScreen } from '@/src/components/TabScreen';
+import { useCards } from '@/src/features/flashcards/useCards';
 import { STUDY_MODE_IDS, STUDY_MODES } from '@/src/features/study/studyModes';
 import { updateStudyPreferences, useStudyPreferences } from '@/src/features/study/studyPreferences';
 import { useSourceChoices } from '@/src/features/study/useSourceChoices';
@@ -20,15 +21,16 @@ import { ReviewCard } from './ReviewCard';
 export function StudyScreen() {
   const navigation = useNavigation();
   const preferences = useStudyPreferences();
+  const cards = useCards();
   const choices = useSourceChoices(preferences.source);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const selectedChoice = choices.find(({ source }) => source === preferences.source) ?? choices[0];
 
   return (
     <TabScreen title="Study">
-      {selectedChoice && (
+      {selectedChoice && cards && (
         <ScrollingContent>
-          <ReviewCard />
+          <ReviewCard cards={cards} />
           <Card title="Choose what to practise">
             <Overline>Source</Overline>
             <NavigationTile
