@@ -90,6 +90,22 @@ test('an entry is logged as a lookup only after 1 s', async ({ page }) => {
   expect(await readRowTexts(findRows(page))).toEqual(['茶']);
 });
 
+test('a reopened entry draws its card before its examples', async ({ page }) => {
+  await page.goto('/');
+  await pressButton(page, /^茶/);
+  await expect(findText(page, 'Examples')).toBeVisible();
+  await pressButton(page, 'Back');
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      if (document.querySelector('[data-testid="headword"]'))
+        window.firstCommitText ??= document.body.textContent;
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+  await pressButton(page, /^茶/);
+  await expect(findText(page, 'Examples')).toBeVisible();
+  expect(await page.evaluate('firstCommitText')).not.toContain('Examples');
+});
+
 test('the lookup history can be cleared', async ({ page }) => {
   await openEntry(page, '水:shui3');
   await expect(findText(page, 'Examples')).toBeVisible();

@@ -6,11 +6,15 @@ import type { UnlockedEntry } from './entry';
 import type { EntryDetails } from './entryDetails';
 
 /** Returns undefined while the details load. A damaged pack throws to the error boundary. */
-export function useEntryDetails(entry: UnlockedEntry): EntryDetails | undefined {
+export function useEntryDetails(
+  entry: UnlockedEntry,
+  { isEnabled = true } = {},
+): EntryDetails | undefined {
   const dictionary = useDictionary();
   const { id, version } = dictionary.manifest;
   return useQuery({
     queryKey: ['entryDetails', id, version, entry.id],
     queryFn: () => loadEntryDetails(dictionary, entry),
+    enabled: isEnabled,
   }).data;
 }

@@ -19,7 +19,7 @@ import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
 import { useFormatReading } from '@/src/features/settings/useFormatReading';
 import { getSpokenSyllables, toSpokenReading } from '@/src/pinyin/sandhi';
 import { layout } from '@/src/theme/layout';
-import { spacing } from '@/src/theme/metrics';
+import { sizes, spacing } from '@/src/theme/metrics';
 
 import { SenseList } from './SenseList';
 
@@ -57,9 +57,9 @@ export function EntryCard({
   return (
     <Card>
       <View>
-        <View style={layout.row}>
+        <View style={[layout.row, styles.header]}>
           <Overline style={layout.fill}>{entry.pos}</Overline>
-          <ToneGuideButton />
+          {details && <ToneGuideButton />}
         </View>
         <Headword entry={entry} isSelectable />
         {spokenReading !== entry.reading && (
@@ -106,6 +106,7 @@ export function EntryCard({
 }
 
 const styles = StyleSheet.create({
+  header: { minHeight: sizes.control },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   play: { flexGrow: 3 },
   credit: { minHeight: 17 },

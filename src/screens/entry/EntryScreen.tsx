@@ -25,15 +25,17 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>) {
 }
 
 function UnlockedEntryScreen({ entry }: { entry: UnlockedEntry }) {
-  // The details are rendered at low priority, so that they do not hold up the screen's first frame.
-  const details = useDeferredValue(useEntryDetails(entry), undefined);
+  // The details are read and rendered after the first frame, also when they are already cached.
+  const isMounted = useDeferredValue(true, false);
+  const loadedDetails = useEntryDetails(entry, { isEnabled: isMounted });
+  const details = useDeferredValue(isMounted ? loadedDetails : undefined);
   const shareEntry = useShareEntry(entry);
   const [isAddingToList, setIsAddingToList] = useState(false);
 
   return (
     <StackScreen
       title={entry.isPhrase ? 'Phrase' : 'Word'}
-      actions={<IconButton icon="share-outline" label="Share" onPress={shareEntry} />}
+      actions={isMounted && <IconButton icon="share-outline" label="Share" onPress={shareEntry} />}
       showsMiniPlayer
     >
       <ScrollingContent>
