@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { CHINESE_LANGUAGE_PROPS } from '@/src/device/chineseLanguage';
 import { useFontScaleLimit } from '@/src/device/fontScale';
 import type { ColorName } from '@/src/theme/colors';
 import {
@@ -9,10 +10,7 @@ import {
   type TextVariant,
   textVariants,
 } from '@/src/theme/typography';
-import { createStylesHook } from '@/src/theme/useColors';
-
-/** `accessibilityLanguage` selects VoiceOver's voice, and `lang` a browser screen reader's. */
-export const CHINESE_LANGUAGE_PROPS = { accessibilityLanguage: 'zh-CN', lang: 'zh-CN' };
+import { useTextColorStyles } from '@/src/theme/useColors';
 
 const HANZI_RUN_PATTERN = /(\p{Script=Han}[\p{Script=Han}，。？！、]*)/u;
 
@@ -46,7 +44,7 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps) {
-  const colorStyles = useColorStyles();
+  const colorStyles = useTextColorStyles();
   const { style: limitStyle, ...limitProps } = useFontScaleLimit(
     textVariants[variant],
     maxFontSizeMultiplier ?? getMaxFontScale(textVariants[variant].fontSize),
@@ -67,10 +65,6 @@ export function AppText({
     </Text>
   );
 }
-
-const useColorStyles = createStylesHook((colors) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
 
 const styles = StyleSheet.create({
   ...textVariants,

@@ -1,12 +1,11 @@
 import { Text, type TextProps } from 'react-native';
 
+import { CHINESE_LANGUAGE_PROPS } from '@/src/device/chineseLanguage';
 import { useFontScaleLimit } from '@/src/device/fontScale';
 import type { IndexRange } from '@/src/features/search/markMatch';
 import { isErhuaSuffix, isHanzi, parseReading, type Tone } from '@/src/pinyin/reading';
 import { fontFamilies, getMaxFontScale, HANZI_LINE_HEIGHT_RATIO } from '@/src/theme/typography';
 import { createStylesHook } from '@/src/theme/useColors';
-
-import { CHINESE_LANGUAGE_PROPS } from './AppText';
 
 interface HanziTextProps extends Omit<TextProps, 'allowFontScaling'> {
   hanzi: string;

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text } from 'react-native';
 
 import type { ColorName } from '@/src/theme/colors';
 import { sizes } from '@/src/theme/metrics';
-import { useColors } from '@/src/theme/useColors';
+import { useTextColorStyles } from '@/src/theme/useColors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -12,8 +13,23 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Icons are decorative: the control around one carries the label. */
+/**
+ * Icons are decorative: the control around one carries the label. The font is loaded at launch, so
+ * one `Text` does the work of the three nested components of `<Ionicons>`.
+ */
 export function Icon({ name, size = sizes.icon, color = 'text' }: IconProps) {
-  const colors = useColors();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  const colorStyles = useTextColorStyles();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, colorStyles[color], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

@@ -1,5 +1,7 @@
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return NUMBER_FORMAT.format(value);
 }
 
 /** Returns "1 card" or "1,200 cards". */

@@ -20,3 +20,7 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
     return useColors() === darkColors ? darkStyles : lightStyles;
   };
 }
+
+export const useTextColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -58,13 +58,13 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   let connectionPromise: Promise<SqlConnection> | undefined;
   let queueTail: Promise<unknown> = Promise.resolve();
 
-  function open(): Promise<SqlConnection> {
+  function getConnection(): Promise<SqlConnection> {
     connectionPromise ??= openConnection().then(applyMigrations);
     return connectionPromise;
   }
 
   function enqueueTask<Result>(task: (connection: SqlConnection) => Promise<Result>) {
-    const result = queueTail.then(open).then(task);
+    const result = queueTail.then(getConnection).then(task);
     queueTail = result.catch(() => undefined);
     return result;
   }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, CHINESE_LANGUAGE_PROPS } from '@/src/components/AppText';
+import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { HanziText } from '@/src/components/HanziText';
 import { IconButton } from '@/src/components/IconButton';
@@ -8,6 +8,7 @@ import { PinyinText } from '@/src/components/PinyinText';
 import { StackScreen } from '@/src/components/StackScreen';
 import { UnlockedEntryGate } from '@/src/components/UnlockedEntryGate';
 import { useLayoutSize } from '@/src/components/useLayoutSize';
+import { CHINESE_LANGUAGE_PROPS } from '@/src/device/chineseLanguage';
 import { useKeepAwake } from '@/src/device/useKeepAwake';
 import type { Entry } from '@/src/features/dictionary/entry';
 import { SLOW_RATE } from '@/src/features/playback/playSound';
