@@ -11,16 +11,20 @@ import { IconButton } from './IconButton';
 
 interface TabScreenProps {
   title: string;
+  /** The header then gives way to the keyboard. */
+  hasSearchField?: boolean;
   children: ReactNode;
 }
 
-/** The frame of a tab: a large title and the gear, which give way to the keyboard. */
-export function TabScreen({ title, children }: TabScreenProps) {
+/** The frame of a tab: a large title and the gear. */
+export function TabScreen({ title, hasSearchField, children }: TabScreenProps) {
   const navigation = useNavigation();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.screen}>
-      <View style={[layout.row, styles.header, isKeyboardVisible && styles.hidden]}>
+      <View
+        style={[layout.row, styles.header, hasSearchField && isKeyboardVisible && styles.hidden]}
+      >
         <AppText variant="title" role="heading" aria-level={1} style={layout.fill}>
           {title}
         </AppText>

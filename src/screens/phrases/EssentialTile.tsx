@@ -32,7 +32,6 @@ export function EssentialTile({ label, entry }: { label: string; entry: Entry })
           hanzi={entry.hanzi}
           reading={entry.reading}
           size={hanziSizes.caption}
-          numberOfLines={1}
           style={layout.fill}
         />
       </View>

@@ -5,7 +5,7 @@ import { PhraseBookContents } from './PhraseBookContents';
 
 export function PhrasesScreen() {
   return (
-    <TabScreen title="Phrases">
+    <TabScreen title="Phrases" hasSearchField>
       <SearchPanel
         label="Search phrases"
         placeholder="Search phrases"

@@ -52,7 +52,7 @@ export function SearchScreen() {
   );
 
   return (
-    <TabScreen title="Search">
+    <TabScreen title="Search" hasSearchField>
       <SearchPanel
         label="Search the dictionary"
         placeholder="汉字, Pinyin or English"

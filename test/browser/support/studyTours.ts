@@ -116,6 +116,16 @@ export const STUDY_TOURS = {
     await pressButton(page, 'Cancel');
     await pressButton(page, 'Close');
     await visit('study-caught-up');
+    await page.clock.install();
+    await openNewList(page, 'Readings', ['好']);
+    await pressButton(page, 'Flashcards');
+    await pressButton(page, /^Flashcards Leitner/);
+    await visit('front-with-part-of-speech');
+    await answerCard(page, 'Knew it');
+    await expect(findText(page, 'All caught up')).toBeVisible();
+    await page.clock.fastForward(2 * DAY_MS);
+    await expect(findText(page, 'Time to review')).toBeVisible();
+    await visit('summary-due-again');
   },
 
   async quiz(page, visit) {
@@ -146,6 +156,9 @@ export const STUDY_TOURS = {
       page,
       async (questionIndex, phase) => questionIndex === 0 && visit(`phrase-${phase}`),
     );
+    await page.goto('/phrases/transport');
+    await pressButton(page, /^Add all/);
+    await visit('add-all');
   },
 
   async history(page, visit) {
