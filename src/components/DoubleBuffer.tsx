@@ -5,6 +5,9 @@ import { createStore, useStore } from 'zustand';
 import { INVISIBLE_STYLE } from '@/src/device/invisibleStyle';
 import { layout } from '@/src/theme/layout';
 
+/** A commit reaches the screen a frame later at the earliest. */
+const DISPLAY_LATENCY_MS = 16;
+
 interface DoubleBufferProps {
   value: string;
   /** Fills the back buffer before its first use, so that its views exist and only need updating. */
@@ -33,7 +36,7 @@ export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: Dou
       store.setState({ bufferValues: nextValues });
       // When rendering has used up the delay, the swap joins the same frame.
       queueMicrotask(() => {
-        if (performance.now() >= swapTime) swapBuffers();
+        if (performance.now() + DISPLAY_LATENCY_MS >= swapTime) swapBuffers();
       });
     };
     // A task of its own, so that the input which changed `value` is handled first.
