@@ -33,6 +33,7 @@ function createAppRuntime(dependencies: AppDependencies) {
     try {
       await queryClient.fetchQuery(query);
     } catch (error) {
+      if (getActiveDictionary().manifest.id === 'free') throw error;
       // A new download of the same version has the same query key.
       queryClient.removeQueries(query);
       await upgradeStore.getState().fallBackToFreePack(error);

@@ -67,9 +67,9 @@ test('replaces the warm-up value before the first swap', () => {
   expect(screen.getByTestId('content')).toHaveTextContent('second');
 });
 
-test('swaps without waiting for a timer when rendering takes longer than the delay', async () => {
+test('swaps without waiting for a timer when rendering leaves less than a frame of the delay', async () => {
   screen.rerender(createBuffer('second'));
-  jest.spyOn(performance, 'now').mockReturnValue(performance.now() + DELAY_MS);
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now() + DELAY_MS - 10);
   await act(() => jest.advanceTimersByTimeAsync(1));
   expect(screen.getByTestId('content')).toHaveTextContent('second');
 });

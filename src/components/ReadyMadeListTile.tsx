@@ -15,9 +15,10 @@ export function ReadyMadeListTile({ list }: { list: ReadyMadeList }) {
   const createLists = useCreateLists();
   const addEntries = useAddListEntries();
   const entryIdsByList = useEntryIdsByList();
-  const heldIds = addedList && entryIdsByList && new Set(entryIdsByList[addedList.id]);
+  const isLoading = !entryIdsByList || createLists.isPending;
+  const existingEntryIds = new Set(addedList && entryIdsByList?.[addedList.id]);
   const isComplete =
-    addedList !== undefined && (!heldIds || entryIds.every((id) => heldIds.has(id)));
+    addedList !== undefined && (isLoading || entryIds.every((id) => existingEntryIds.has(id)));
   const size = formatUnlockedCount(entryIds.length, totalCount);
   const pendingDetail = addedList ? `Add the missing entries to “${addedList.name}”` : size;
 

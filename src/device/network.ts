@@ -3,13 +3,13 @@ import { Platform } from 'react-native';
 
 export interface Network {
   isOnline(): Promise<boolean>;
-  isUnmetered(): Promise<boolean>;
+  isWifiOrEthernet(): Promise<boolean>;
   /** Returns a function that removes the listener. */
   addListener(listener: (isOnline: boolean) => void): () => void;
 }
 
 /** A VPN can hide that a phone is on mobile data. A browser reports no connection type at all. */
-async function isUnmetered(): Promise<boolean> {
+async function isWifiOrEthernet(): Promise<boolean> {
   const { type, isConnected } = await getNetworkStateAsync();
   if (Platform.OS === 'web') return isConnected === true;
   return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET;
@@ -21,7 +21,7 @@ async function isUnmetered(): Promise<boolean> {
  */
 export const network: Network = {
   isOnline: async () => (await getNetworkStateAsync()).isConnected !== false,
-  isUnmetered,
+  isWifiOrEthernet,
   addListener(listener) {
     const subscription = addNetworkStateListener(({ isConnected }) =>
       listener(isConnected !== false),

@@ -78,6 +78,16 @@ test.describe('the recovery screen of a garbled entry', () => {
     await expect(findText(page, FULL_SEARCH_COUNT)).toBeVisible();
   });
 
+  test('closes after a successful Retry', async ({ page, context }) => {
+    await expect(findText(page, 'The full edition is damaged')).toBeVisible();
+    await context.setOffline(true);
+    await pressButton(page, 'Download again');
+    await expect(findText(page, /^You're offline/)).toBeVisible();
+    await context.setOffline(false);
+    await pressButton(page, 'Retry');
+    await expect(findText(page, FULL_SEARCH_COUNT)).toBeVisible({ timeout: 120_000 });
+  });
+
   test('replaces the pack', async ({ page }) => {
     await pressButton(page, 'Download again');
     await expect(findText(page, FULL_SEARCH_COUNT)).toBeVisible({ timeout: 120_000 });

@@ -116,9 +116,11 @@ test('"Delete my recordings" removes the files', async () => {
   expect(device.files.listPaths('recordings')).toEqual([]);
 });
 
-test('Play is disabled while recording, so that it cannot discard the take', async () => {
-  await openComparison();
+test('playback is disabled while recording, so that it cannot discard the take', async () => {
+  await recordTake(await openComparison(), createSyllable(2));
   fireEvent(await screen.findByLabelText('Hold to record'), 'pressIn');
   await screen.findByLabelText('Stop recording');
-  expect(screen.getByLabelText('Play native')).toBeDisabled();
+  for (const label of ['Play native', 'Play mine', 'Take 1'])
+    expect(screen.getByLabelText(label)).toBeDisabled();
+  expect(screen.getByText('Play both')).toBeDisabled();
 });

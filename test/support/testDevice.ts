@@ -17,7 +17,7 @@ export function createTestDevice(overrides = {}) {
     microphone: createFakeMicrophone(),
     network: {
       isOnline: jest.fn(async () => true),
-      isUnmetered: jest.fn(async () => true),
+      isWifiOrEthernet: jest.fn(async () => true),
       addListener: () => () => {},
     },
     sharing: { shareText: jest.fn(async () => 'shared'), exportTextFile: jest.fn(async () => {}) },

@@ -53,3 +53,10 @@ export function describeActivePack() {
   const { id, version } = getActiveDictionary().manifest;
   return id === 'free' ? id : `${id} ${version}`;
 }
+
+export async function publishVersion2(phone, options = {}) {
+  Object.assign(phone.backend, {
+    version: 2,
+    archive: await createSmallArchive({ version: 2, ...options }),
+  });
+}

@@ -21,3 +21,8 @@ export function getActiveDictionary(): Dictionary {
 export function useDictionary(): Dictionary {
   return useDictionaryStore(selectDictionary);
 }
+
+/** Unlike `useDictionary`, this may be called before a pack has been opened. */
+export function useIsFullPackActive(): boolean {
+  return useDictionaryStore(({ dictionary }) => dictionary?.manifest.id === 'full');
+}

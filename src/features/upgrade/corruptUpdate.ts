@@ -1,15 +1,22 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { PackInfo } from '@/src/api/schemas';
 import { readStoredValue, writeStoredValue } from '@/src/device/storedValue';
 
-const STORAGE_KEY = 'corruptUpdateSha256';
+const STORAGE_KEY = 'corruptUpdate';
 
-/** Stored, because a badly published pack would otherwise be downloaded at every launch. */
-export function markUpdateCorrupt({ sha256 }: PackInfo): Promise<void> {
-  return writeStoredValue(STORAGE_KEY, sha256);
+const corruptUpdateSchema = z
+  .object({ sha256: z.string(), retryAt: z.number() })
+  .nullable()
+  .catch(null);
+
+/** A badly published pack would otherwise be downloaded at every launch. */
+export function postponeCorruptUpdate({ sha256 }: PackInfo, now: number): Promise<void> {
+  return writeStoredValue(STORAGE_KEY, { sha256, retryAt: now + millisecondsInWeek });
 }
 
-export async function isUpdateCorrupt({ sha256 }: PackInfo): Promise<boolean> {
-  return sha256 === (await readStoredValue(STORAGE_KEY, z.string().catch('')));
+export async function isUpdatePostponed({ sha256 }: PackInfo, now: number): Promise<boolean> {
+  const corruptUpdate = await readStoredValue(STORAGE_KEY, corruptUpdateSchema);
+  return corruptUpdate?.sha256 === sha256 && now < corruptUpdate.retryAt;
 }

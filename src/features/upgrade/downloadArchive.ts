@@ -21,6 +21,15 @@ function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
+function getArchivePath({ sha256 }: PackInfo): string {
+  return `${DOWNLOAD_DIRECTORY}/${sha256}.zip`;
+}
+
+export async function hasPartialArchive(files: FileStore, packInfo: PackInfo): Promise<boolean> {
+  const byteCount = await files.getSize(getArchivePath(packInfo));
+  return byteCount > 0 && byteCount < packInfo.bytesTotal;
+}
+
 /**
  * Downloads the bytes that are missing and returns the archive's path. The file is named after its
  * checksum and its size is the progress, so a download resumes after a kill and never mixes versions.
@@ -30,8 +39,8 @@ export async function downloadArchive(
   packInfo: PackInfo,
   onProgress: (bytesDone: number) => void,
 ): Promise<string> {
-  const { sha256, bytesTotal } = packInfo;
-  const archivePath = `${DOWNLOAD_DIRECTORY}/${sha256}.zip`;
+  const { bytesTotal } = packInfo;
+  const archivePath = getArchivePath(packInfo);
   await deleteOtherFiles(files, DOWNLOAD_DIRECTORY, [archivePath]);
   let bytesDone = await files.getSize(archivePath);
   onProgress(bytesDone);

@@ -1,22 +1,18 @@
 import fc from 'fast-check';
 
 import { insertList, readListEntryIds } from '@/src/features/lists/listStorage';
-import { useToastStore } from '@/src/features/toast/toastStore';
 import { createSmallArchive } from '@/test/support/testPacks';
-import { createUpgradeHarness, describeActivePack } from '@/test/support/upgradeHarness';
+import {
+  createUpgradeHarness,
+  describeActivePack,
+  publishVersion2,
+} from '@/test/support/upgradeHarness';
 
 const RANGE_BYTES = 4 * 1024 * 1024;
 const TWO_RANGES = { audioByteCount: RANGE_BYTES + 1000 };
 const INSTALLED = { state: 'installed' };
 
 afterEach(() => jest.useRealTimers());
-
-async function publishVersion2(phone, options = {}) {
-  Object.assign(phone.backend, {
-    version: 2,
-    archive: await createSmallArchive({ version: 2, ...options }),
-  });
-}
 
 /** Makes one call of `method` hang, as if the app died there, and resolves at that call. */
 function killAt(target, method, callNumber = 1) {
@@ -230,84 +226,5 @@ test.each([
     expect(await phone.relaunchAndWait()).toEqual(INSTALLED);
     expect(phone.backend.requestedOffsets).toEqual([0, RANGE_BYTES]);
     expect(phone.device.files.contents.size).toBe(4);
-  },
-);
-
-test('a newer version replaces the installed pack', async () => {
-  const phone = await createUpgradeHarness();
-  await phone.buyAndWait();
-  await publishVersion2(phone);
-  await phone.relaunchAndWait();
-  expect(describeActivePack()).toBe('full 2');
-  expect(await phone.device.files.listDirectory('packs')).toHaveLength(1);
-});
-
-test('a newer version is not downloaded over mobile data', async () => {
-  const phone = await createUpgradeHarness();
-  phone.device.network.isUnmetered.mockResolvedValue(false);
-  await phone.buyAndWait();
-  await publishVersion2(phone);
-  await phone.relaunchAndWait();
-  expect(describeActivePack()).toBe('full 1');
-});
-
-test('a failed update leaves the installed pack in use', async () => {
-  const phone = await createUpgradeHarness();
-  await phone.buyAndWait();
-  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
-  expect(await phone.relaunchAndWait()).toEqual(INSTALLED);
-  await phone.launchApp();
-  expect(describeActivePack()).toBe('full 1');
-});
-
-test('a corrupt update is not downloaded again at the next launch', async () => {
-  const phone = await createUpgradeHarness();
-  await phone.buyAndWait();
-  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
-  await phone.relaunchAndWait();
-  phone.backend.requestedOffsets = [];
-  await phone.relaunchAndWait();
-  expect(phone.backend.requestedOffsets).toEqual([]);
-});
-
-test('a corrupt update is installed once it is published again with other bytes', async () => {
-  const phone = await createUpgradeHarness();
-  await phone.buyAndWait();
-  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
-  await phone.relaunchAndWait();
-  await publishVersion2(phone);
-  await phone.relaunchAndWait();
-  expect(describeActivePack()).toBe('full 2');
-});
-
-test.each([
-  ['a full disk', /^Not enough storage/, ({ device }) => (device.files.capacityBytes = 0)],
-  ['a captive portal', /^You're offline/, ({ backend }) => (backend.captivePortalPath = '/packs')],
-])(
-  'downloading again with %s names the cause and offers Retry',
-  async (_name, message, causeFailure) => {
-    const phone = await createUpgradeHarness();
-    await phone.buyAndWait();
-    causeFailure(phone);
-    expect(await phone.retryDownload()).toEqual(INSTALLED);
-    expect(useToastStore.getState().toast).toMatchObject({
-      message: expect.stringMatching(message),
-      action: { label: 'Retry' },
-    });
-  },
-);
-
-test.each(['manifest.pack', 'entries.pack', 'audio-00.pack'])(
-  'a damaged %s falls back to the free pack and offers a download',
-  async (fileName) => {
-    const phone = await createUpgradeHarness();
-    await phone.buyAndWait();
-    await phone.device.files.writeBytes(
-      phone.device.files.listPaths('packs').find((path) => path.endsWith(fileName)),
-      Buffer.from('x'),
-    );
-    expect(await phone.relaunchAndWait()).toEqual({ state: 'failed', failure: 'damaged' });
-    expect(describeActivePack()).toBe('free');
-    expect(await phone.retryDownload()).toEqual(INSTALLED);
   },
 );

@@ -9,8 +9,8 @@ import {
 import { DamagedPackError } from '@/src/features/dictionary/packFormat';
 import { showToast } from '@/src/features/toast/toastStore';
 
-import { isUpdateCorrupt, markUpdateCorrupt } from './corruptUpdate';
-import { DOWNLOAD_DIRECTORY, downloadArchive } from './downloadArchive';
+import { isUpdatePostponed, postponeCorruptUpdate } from './corruptUpdate';
+import { DOWNLOAD_DIRECTORY, downloadArchive, hasPartialArchive } from './downloadArchive';
 import {
   deleteUnusedPacks,
   installPack,
@@ -103,13 +103,6 @@ export function createPackManager(
     showToast('The full edition is ready.');
   }
 
-  /** A request that was open during a network change times out, although a new one would work. */
-  async function attemptDownload(): Promise<PackFailure | null> {
-    isSyncPending = false;
-    const failure = await downloadAndInstall().then(() => null, classifyFailure);
-    return failure === 'offline' && isSyncPending ? attemptDownload() : failure;
-  }
-
   /** A partial archive is kept for Retry. The next check for an update repeats a failed deletion. */
   async function deleteTemporaryFiles(failure: PackFailure | null): Promise<void> {
     const deletions = [deleteUnusedPacks(device)];
@@ -121,36 +114,41 @@ export function createPackManager(
   /** After a failure, a full pack that was in use stays `installed`. */
   async function runDownload(): Promise<PackFailure | null> {
     const wasInstalled = status.state === 'installed';
+    isSyncPending = false;
     setStatus({ state: 'downloading', ...getProgress(status) });
-    const failure = await attemptDownload();
+    const failure = await downloadAndInstall().then(() => null, classifyFailure);
     await deleteTemporaryFiles(failure);
-    hasUpdateFailed = failure !== null && wasInstalled;
     setStatus(failure && !wasInstalled ? interruptPack(status, failure) : { state: 'installed' });
-    return failure;
+    // A request that was open during a network change times out, although a new one would work.
+    return status.state === 'paused' && isSyncPending ? runDownload() : failure;
   }
 
-  function offerRetry(message: string): void {
+  /** The banner shows no failure while a full pack is installed, so a toast does. */
+  function reportUpdateFailure(message: string): void {
+    hasUpdateFailed = true;
     showToast(message, { label: 'Retry', onPress: downloadPack });
   }
 
-  /** Resolves to true once this call has installed the pack. Does nothing while a download runs. */
-  async function downloadPack(): Promise<boolean> {
-    if (isPackBusy(status)) return false;
+  /** Starts or resumes the download. Never rejects, and does nothing while one is running. */
+  async function downloadPack(): Promise<void> {
+    if (isPackBusy(status)) return;
     const failure = await runDownload();
-    if (failure && hasUpdateFailed) offerRetry(PACK_FAILURE_MESSAGES[failure]);
-    return failure === null;
+    if (failure && status.state === 'installed')
+      reportUpdateFailure(PACK_FAILURE_MESSAGES[failure]);
   }
 
+  /** Downloads a newer pack, or finishes an interrupted "Download again". */
   async function updatePack(): Promise<void> {
-    // The user did not ask for the update, and a traveller's mobile data may be roaming.
-    if (hasUpdateFailed || !(await network.isUnmetered())) return;
+    // The user did not ask for it now, and a traveller's mobile data may be roaming.
+    if (hasUpdateFailed || !(await network.isWifiOrEthernet())) return;
     const packInfo = await backend.getPackInfo();
-    if ('retryAfterMs' in packInfo || (await isUpdateCorrupt(packInfo)) || isPackBusy(status))
-      return;
-    if (isInstalled(packInfo)) return deleteTemporaryFiles(null);
+    if ('retryAfterMs' in packInfo || (await isUpdatePostponed(packInfo, Date.now()))) return;
+    const isUpToDate = isInstalled(packInfo) && !(await hasPartialArchive(files, packInfo));
+    if (isPackBusy(status)) return;
+    if (isUpToDate) return deleteTemporaryFiles(null);
     const failure = await runDownload();
-    if (failure) offerRetry(UPDATE_FAILURE_MESSAGE);
-    if (failure === 'corrupt') await markUpdateCorrupt(packInfo);
+    if (failure) reportUpdateFailure(UPDATE_FAILURE_MESSAGE);
+    if (failure === 'corrupt') await postponeCorruptUpdate(packInfo, Date.now());
   }
 
   /** Resumes an unfinished download, or quietly looks for a newer pack. A failed one waits for Retry. */

@@ -25,8 +25,7 @@ export interface UpgradeStore {
   getPrice(): Promise<string>;
   buy(): Promise<PurchaseOutcome>;
   restore(): Promise<PurchaseOutcome>;
-  /** Resolves to true once the pack is installed. Never rejects. */
-  downloadPack(): Promise<boolean>;
+  downloadPack(): Promise<void>;
   fallBackToFreePack(error: unknown): Promise<void>;
 }
 

@@ -26,16 +26,18 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>) {
 
 function UnlockedEntryScreen({ entry }: { entry: UnlockedEntry }) {
   // The details are read and rendered after the first frame, also when they are already cached.
-  const isMounted = useDeferredValue(true, false);
-  const loadedDetails = useEntryDetails(entry, { isEnabled: isMounted });
-  const details = useDeferredValue(isMounted ? loadedDetails : undefined);
+  const isFirstRenderDone = useDeferredValue(true, false);
+  const loadedDetails = useEntryDetails(entry, { isEnabled: isFirstRenderDone });
+  const details = useDeferredValue(isFirstRenderDone ? loadedDetails : undefined);
   const shareEntry = useShareEntry(entry);
   const [isAddingToList, setIsAddingToList] = useState(false);
 
   return (
     <StackScreen
       title={entry.isPhrase ? 'Phrase' : 'Word'}
-      actions={isMounted && <IconButton icon="share-outline" label="Share" onPress={shareEntry} />}
+      actions={
+        isFirstRenderDone && <IconButton icon="share-outline" label="Share" onPress={shareEntry} />
+      }
       showsMiniPlayer
     >
       <ScrollingContent>

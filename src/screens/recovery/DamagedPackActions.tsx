@@ -1,6 +1,9 @@
+import { useEffect, useState } from 'react';
+
 import { Button } from '@/src/components/Button';
 import { PackProgress } from '@/src/components/PackProgress';
 import { useDevice } from '@/src/device/device';
+import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { isPackBusy } from '@/src/features/upgrade/packStatus';
 import { useUpgrade } from '@/src/features/upgrade/useUpgrade';
 
@@ -9,17 +12,19 @@ export function DamagedPackActions() {
   const { reloadApp } = useDevice();
   const downloadPack = useUpgrade((state) => state.downloadPack);
   const isDownloading = useUpgrade((state) => isPackBusy(state.pack));
+  const dictionary = useDictionary();
+  const [damagedDictionary] = useState(dictionary);
 
-  async function replacePack() {
-    if (await downloadPack()) await reloadApp();
-  }
+  useEffect(() => {
+    if (dictionary !== damagedDictionary) void reloadApp();
+  }, [dictionary, damagedDictionary, reloadApp]);
 
   return (
     <>
       {isDownloading ? (
         <PackProgress />
       ) : (
-        <Button label="Download again" kind="primary" onPress={replacePack} />
+        <Button label="Download again" kind="primary" onPress={downloadPack} />
       )}
       <Button label="Not now" onPress={reloadApp} />
     </>

@@ -6,8 +6,8 @@ import { Card } from '@/src/components/Card';
 import { EmptyState } from '@/src/components/EmptyState';
 import { ScrollingContent } from '@/src/components/ScrollingContent';
 import { AlreadyOpenError, useDevice } from '@/src/device/device';
+import { useIsFullPackActive } from '@/src/features/dictionary/dictionaryStore';
 import { DamagedPackError } from '@/src/features/dictionary/packFormat';
-import { useIsOwner } from '@/src/features/upgrade/useUpgrade';
 
 import { DamagedPackActions } from './DamagedPackActions';
 
@@ -30,14 +30,14 @@ const PROBLEMS = {
   },
 } as const;
 
-function identifyProblem(error: unknown, isOwner: boolean): keyof typeof PROBLEMS {
+function identifyProblem(error: unknown, isFullPackActive: boolean): keyof typeof PROBLEMS {
   if (error instanceof AlreadyOpenError) return 'alreadyOpen';
-  return error instanceof DamagedPackError && isOwner ? 'damagedPack' : 'unexpected';
+  return error instanceof DamagedPackError && isFullPackActive ? 'damagedPack' : 'unexpected';
 }
 
 export function RecoveryScreen({ error }: { error: unknown }) {
   const { reloadApp } = useDevice();
-  const problem = identifyProblem(error, useIsOwner());
+  const problem = identifyProblem(error, useIsFullPackActive());
 
   return (
     <ScrollingContent contentContainerStyle={styles.content}>
