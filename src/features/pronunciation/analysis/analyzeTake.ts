@@ -15,7 +15,13 @@ import { extractSyllablePitches } from './syllablePitch';
 import { findSignalProblem, type TakeProblem } from './takeProblem';
 import { extractToneFeatures } from './toneFeatures';
 import { FITTED_TONE_MODEL, getEntryLength, type ToneModel } from './toneModel';
-import { decideVerdict, inferSpokenTone, MAX_JUDGED_SYLLABLES, type ToneVerdict } from './verdict';
+import {
+  decideVerdicts,
+  inferSpokenTone,
+  MAX_JUDGED_SYLLABLES,
+  type ToneEvidence,
+  type ToneVerdict,
+} from './verdict';
 import type { PcmAudio } from '../signal/pcmAudio';
 
 export { MAX_JUDGED_SYLLABLES, type TakeProblem };
@@ -39,10 +45,7 @@ export interface TakeAnalysis {
 }
 
 /** An analysis before thresholds turn it into verdicts. */
-export interface TakeClassification extends Omit<TakeAnalysis, 'verdicts'> {
-  /** For each syllable, the input of `decideVerdict`. It does not depend on the expected tones. */
-  toneProbabilities: (number[] | null)[];
-}
+export type TakeClassification = Omit<TakeAnalysis, 'verdicts'> & ToneEvidence;
 
 export function* classifyTake(
   frames: Frames,
@@ -52,6 +55,7 @@ export function* classifyTake(
   const rejectTake = (problem: TakeProblem): TakeClassification => ({
     contours: syllables.map(createEmptyContour),
     toneProbabilities: syllables.map(() => null),
+    isCertain: false,
     problem,
     pitchSummary: null,
   });
@@ -83,7 +87,8 @@ export function* classifyTake(
   const contours = pitches.map((pitch) => createContour(pitch, middlePitch));
   return {
     contours,
-    toneProbabilities: check === 'passed' ? toneProbabilities : syllables.map(() => null),
+    toneProbabilities: check === 'doubtful' ? syllables.map(() => null) : toneProbabilities,
+    isCertain: check === 'certain',
     problem: null,
     pitchSummary,
   };
@@ -92,13 +97,12 @@ export function* classifyTake(
 /** Measures a take's pitch contours and judges its tones, without blocking the event loop. */
 export async function analyzeTake(input: TakeInput): Promise<TakeAnalysis> {
   const frames = await runTaskInSlices(measureFrames(input.audio));
-  const { toneProbabilities, ...analysis } = await runTaskInSlices(
+  const { toneProbabilities, isCertain, ...analysis } = await runTaskInSlices(
     classifyTake(frames, input, FITTED_TONE_MODEL),
   );
   if (input.syllables.length > MAX_JUDGED_SYLLABLES) return { ...analysis, verdicts: null };
   const thresholds = FITTED_TONE_MODEL.thresholds[getEntryLength(input.syllables.length)];
-  const verdicts = input.syllables.map(({ tone }, index) =>
-    decideVerdict(toneProbabilities[index] ?? null, tone, thresholds),
-  );
+  const expectedTones = input.syllables.map(({ tone }) => tone);
+  const verdicts = decideVerdicts({ toneProbabilities, isCertain }, expectedTones, thresholds);
   return { ...analysis, verdicts };
 }

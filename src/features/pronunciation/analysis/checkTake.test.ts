@@ -35,6 +35,23 @@ test.each([
   expect(classifyWord(probabilities).problem).toBe(problem);
 });
 
+test('a take that passes both checks by a wide margin is certain', () => {
+  expect(classifyWord({}).isCertain).toBe(true);
+});
+
+describe.each([{ countProbability: 0.9 }, { speechProbability: 0.8 }])(
+  'a probable take with %j',
+  (probabilities) => {
+    test('keeps its tone probabilities', () => {
+      expect(classifyWord(probabilities).toneProbabilities).not.toContain(null);
+    });
+
+    test('is not certain', () => {
+      expect(classifyWord(probabilities).isCertain).toBe(false);
+    });
+  },
+);
+
 describe.each([{ countProbability: 0.6 }, { speechProbability: 0.5 }])(
   'a doubtful take with %j',
   (probabilities) => {

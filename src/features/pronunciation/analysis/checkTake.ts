@@ -8,18 +8,21 @@ import { extractSpeechFeatures } from './speechFeatures';
 import { getEntryLength, type ToneModel } from './toneModel';
 import { MAX_JUDGED_SYLLABLES } from './verdict';
 
-/** A `doubtful` take is drawn but not judged, and the learner is told of no problem. */
-export type TakeCheck = 'passed' | 'doubtful' | 'syllableCount' | 'nonSpeech';
+/**
+ * A `probable` take is judged unless a tone differs (see `decideVerdicts`). A `doubtful` take
+ * is drawn but not judged, and the learner is told of no problem.
+ */
+export type TakeCheck = 'certain' | 'probable' | 'doubtful' | 'syllableCount' | 'nonSpeech';
 
-/** A take is refused below the probability `refusal`, and judged only from `verdict` up. */
+/** The lowest probability of each `TakeCheck`. A take below `doubtful` is refused. */
 const COUNT_THRESHOLDS = {
   // High, because an extra syllable can merge with its neighbour inside a word.
-  longer: { refusal: 0.55, verdict: 0.7 },
-  oneSyllable: { refusal: 0.4, verdict: 0.55 },
+  longer: { doubtful: 0.55, probable: 0.7, certain: 0.97 },
+  oneSyllable: { doubtful: 0.4, probable: 0.55, certain: 0.95 },
   // Low, because a third tone with a glottal break resembles two syllables.
-  loneThirdTone: { refusal: 0.1, verdict: 0.2 },
+  loneThirdTone: { doubtful: 0.1, probable: 0.2, certain: 0.8 },
 };
-const SPEECH_THRESHOLDS = { refusal: 0.4, verdict: 0.6 };
+const SPEECH_THRESHOLDS = { doubtful: 0.4, probable: 0.6, certain: 0.9 };
 
 interface TakeEvidence {
   kind: keyof typeof COUNT_THRESHOLDS;
@@ -41,11 +44,12 @@ function* hasWrongPhraseLength({ phoneScores, spellings }: SegmentedTake): Task<
 
 function decideTakeCheck({ kind, countProbability, speechProbability }: TakeEvidence): TakeCheck {
   const countThresholds = COUNT_THRESHOLDS[kind];
-  if (speechProbability < SPEECH_THRESHOLDS.refusal) return 'nonSpeech';
-  if (countProbability < countThresholds.refusal) return 'syllableCount';
-  const isCertain =
-    countProbability >= countThresholds.verdict && speechProbability >= SPEECH_THRESHOLDS.verdict;
-  return isCertain ? 'passed' : 'doubtful';
+  if (speechProbability < SPEECH_THRESHOLDS.doubtful) return 'nonSpeech';
+  if (countProbability < countThresholds.doubtful) return 'syllableCount';
+  const meetsThresholds = (check: 'certain' | 'probable') =>
+    countProbability >= countThresholds[check] && speechProbability >= SPEECH_THRESHOLDS[check];
+  if (meetsThresholds('certain')) return 'certain';
+  return meetsThresholds('probable') ? 'probable' : 'doubtful';
 }
 
 /**
@@ -59,7 +63,7 @@ export function* checkTake(
 ): Task<TakeCheck> {
   // Both networks are fitted only on entries that get verdicts.
   if (take.spellings.length > MAX_JUDGED_SYLLABLES) {
-    return (yield* hasWrongPhraseLength(take)) ? 'syllableCount' : 'passed';
+    return (yield* hasWrongPhraseLength(take)) ? 'syllableCount' : 'certain';
   }
   const countFeatures = yield* extractCountFeatures(take);
   const [countProbability = 0] = predictProbabilities(countNetwork, countFeatures);

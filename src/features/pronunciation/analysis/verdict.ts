@@ -20,6 +20,14 @@ export interface VerdictThresholds {
   maxRejectedProbability: number;
 }
 
+/** The networks' output for a take. It does not depend on the expected tones. */
+export interface ToneEvidence {
+  /** For each syllable, the probability of each of FULL_TONES, or null if it cannot be judged. */
+  toneProbabilities: (number[] | null)[];
+  /** Whether the count and speech probabilities both reach their `certain` thresholds. */
+  isCertain: boolean;
+}
+
 /** `probabilities` has one value for each of FULL_TONES, or is null for an unvoiced syllable. */
 export function decideVerdict(
   probabilities: readonly number[] | null,
@@ -34,6 +42,22 @@ export function decideVerdict(
   if (heardTone === expectedTone) return { kind: 'match' };
   const isRejected = probabilities[expectedTone - 1]! < thresholds.maxRejectedProbability;
   return heardTone && isRejected ? { kind: 'differentTone', heardTone } : { kind: 'unsure' };
+}
+
+/**
+ * Returns one verdict for each of `expectedTones`. A take that may be another sound or have another
+ * syllable count is not judged if a tone differs from the entry's too, since that adds to the doubt.
+ */
+export function decideVerdicts(
+  { toneProbabilities, isCertain }: ToneEvidence,
+  expectedTones: readonly Tone[],
+  thresholds: VerdictThresholds,
+): ToneVerdict[] {
+  const verdicts = expectedTones.map((tone, index) =>
+    decideVerdict(toneProbabilities[index] ?? null, tone, thresholds),
+  );
+  if (isCertain || verdicts.every(({ kind }) => kind !== 'differentTone')) return verdicts;
+  return expectedTones.map((tone) => decideVerdict(null, tone, thresholds));
 }
 
 /** The prior odds that a learner says the expected tone rather than any one other. */
