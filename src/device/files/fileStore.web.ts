@@ -37,12 +37,22 @@ function returnIfNotFound<Value>(value: Value) {
 
 /** Stores files in the browser's origin private file system. */
 export function createFileStore(): FileStore {
+  /** Opening a file takes a round trip for each directory in its path. */
+  const filesByPath = new Map<string, Promise<File>>();
+  const clearCache = () => filesByPath.clear();
+
+  function getFile(path: string): Promise<File> {
+    const file = filesByPath.get(path) ?? readFile(path);
+    filesByPath.set(path, file);
+    return file;
+  }
+
   return {
-    readText: async (path) => (await readFile(path)).text(),
-    readBytes: async (path, range) => readBlobBytes(await readFile(path), range),
-    writeBytes: (path, bytes) => writeFile(path, bytes, false),
-    appendBytes: (path, bytes) => writeFile(path, bytes, true),
-    getSize: (path) => readFile(path).then((file) => file.size, returnIfNotFound(0)),
+    readText: async (path) => (await getFile(path)).text(),
+    readBytes: async (path, range) => readBlobBytes(await getFile(path), range),
+    writeBytes: (path, bytes) => writeFile(path, bytes, false).finally(clearCache),
+    appendBytes: (path, bytes) => writeFile(path, bytes, true).finally(clearCache),
+    getSize: (path) => getFile(path).then((file) => file.size, returnIfNotFound(0)),
     listDirectory: (path) =>
       openDirectory(path.split('/')).then(
         (directory) => Array.fromAsync(directory.keys()),
@@ -51,7 +61,8 @@ export function createFileStore(): FileStore {
     deletePath: (path) =>
       openParentDirectory(path)
         .then(({ directory, name }) => directory.removeEntry(name, { recursive: true }))
-        .catch(returnIfNotFound(undefined)),
+        .catch(returnIfNotFound(undefined))
+        .finally(clearCache),
     async getFreeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
       return quota - usage;
