@@ -28,6 +28,7 @@ export function useSourceChoices(selectedSource: string): SourceChoice[] {
       countUnlocked(entryIdsByList[id]),
     ]),
   ];
+  // A selected list stays a choice when it is empty.
   return entryCounts
     .filter(
       ([source, entryCount]) =>

@@ -9,6 +9,15 @@ const INSTALLED = { state: 'installed' };
 
 afterEach(() => jest.useRealTimers());
 
+async function createPhoneAfterCorruptUpdate() {
+  const phone = await createUpgradeHarness();
+  await phone.buyAndWait();
+  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
+  await phone.relaunchAndWait();
+  phone.backend.requestedOffsets = [];
+  return phone;
+}
+
 test('a newer version replaces the installed pack', async () => {
   const phone = await createUpgradeHarness();
   await phone.buyAndWait();
@@ -28,30 +37,20 @@ test('a newer version is not downloaded over mobile data', async () => {
 });
 
 test('a failed update leaves the installed pack in use', async () => {
-  const phone = await createUpgradeHarness();
-  await phone.buyAndWait();
-  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
-  expect(await phone.relaunchAndWait()).toEqual(INSTALLED);
+  const phone = await createPhoneAfterCorruptUpdate();
+  expect(phone.getState().pack).toEqual(INSTALLED);
   await phone.launchApp();
   expect(describeActivePack()).toBe('full 1');
 });
 
 test('a corrupt update is not downloaded again at the next launch', async () => {
-  const phone = await createUpgradeHarness();
-  await phone.buyAndWait();
-  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
-  await phone.relaunchAndWait();
-  phone.backend.requestedOffsets = [];
+  const phone = await createPhoneAfterCorruptUpdate();
   await phone.relaunchAndWait();
   expect(phone.backend.requestedOffsets).toEqual([]);
 });
 
 test('a corrupt update is tried again after a week', async () => {
-  const phone = await createUpgradeHarness();
-  await phone.buyAndWait();
-  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
-  await phone.relaunchAndWait();
-  phone.backend.requestedOffsets = [];
+  const phone = await createPhoneAfterCorruptUpdate();
   jest.useFakeTimers({ now: Date.now() + 8 * 86_400_000, advanceTimers: true });
   await phone.relaunchAndWait();
   expect(phone.backend.requestedOffsets).toEqual([0]);
@@ -81,10 +80,7 @@ test('downloading again resumes at the next launch after a cut', async () => {
 });
 
 test('a corrupt update is installed once it is published again with other bytes', async () => {
-  const phone = await createUpgradeHarness();
-  await phone.buyAndWait();
-  await publishVersion2(phone, { replacedFiles: { 'entries.pack': null } });
-  await phone.relaunchAndWait();
+  const phone = await createPhoneAfterCorruptUpdate();
   await publishVersion2(phone);
   await phone.relaunchAndWait();
   expect(describeActivePack()).toBe('full 2');
