@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { listNameSchema } from '@/src/features/lists/listName';
+import { useColors } from '@/src/theme/useColors';
 
 import { Dialog } from './Dialog';
 import { TextField } from './TextField';
@@ -22,6 +23,10 @@ export function ListNameDialog({
 }: ListNameDialogProps) {
   const [text, setText] = useState(initialName);
   const [error, setError] = useState<string>();
+  const colors = useColors();
+  // React Native writes `defaultValue` into the field again whenever the text colour changes.
+  const [themeSnapshot, setThemeSnapshot] = useState({ colors, text });
+  if (themeSnapshot.colors !== colors) setThemeSnapshot({ colors, text });
 
   function saveName() {
     const result = listNameSchema.safeParse(text);
@@ -39,7 +44,7 @@ export function ListNameDialog({
       <TextField
         label="List name"
         placeholder="List name"
-        defaultValue={initialName}
+        defaultValue={themeSnapshot.text}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
