@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openEntry, pressLabel, pressText, renderApp } from '../support/renderApp';
+import { createTestDevice } from '../support/testDevice';
 
 describe('Search', () => {
   test('the field is uncontrolled and unlimited, so a Pinyin keyboard can compose', async () => {
@@ -9,6 +10,16 @@ describe('Search', () => {
     await screen.findByText('How are you?');
     const { value, maxLength } = screen.getByLabelText('Search the dictionary').props;
     expect([value, maxLength]).toEqual([undefined, undefined]);
+  });
+
+  test('a damaged row is left off the first screen, so that the app still opens', async () => {
+    const device = createTestDevice();
+    const { readText } = device.freePackFiles;
+    device.freePackFiles.readText = async (fileName) =>
+      (await readText(fileName)).replace('\n你好:ni3hao3\t[', '\n你好:ni3hao3\t?');
+    await renderApp({ device });
+    expect(screen.getByLabelText('Play 谢谢')).toBeVisible();
+    expect(screen.queryByLabelText('Play 你好')).toBeNull();
   });
 
   test.each([
