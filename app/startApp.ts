@@ -7,6 +7,7 @@ import { AlreadyOpenError, type Device } from '@/src/device/device';
 import { getActiveDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { loadStudyDays } from '@/src/features/history/studyDays';
 import { prefetchLookups } from '@/src/features/history/useLookups';
+import { loadPlayerPositions } from '@/src/features/player/playerPositions';
 import { createPlayerStore } from '@/src/features/player/playerStore';
 import { deleteTakesWithoutFiles } from '@/src/features/pronunciation/takes/takeStorage';
 import { createSearchSourceQuery } from '@/src/features/search/useSearchSource';
@@ -58,6 +59,7 @@ function createAppRuntime(dependencies: AppDependencies) {
       loadSettings(),
       loadStudyPreferences(),
       loadStudyDays(),
+      loadPlayerPositions(),
     ]);
     // A failure leaves takes that say "Audio unavailable" until the next launch.
     deleteTakesWithoutFiles(dependencies.device).catch(() => undefined);

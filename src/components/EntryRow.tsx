@@ -21,8 +21,8 @@ import { useOpenEntry } from './useOpenEntry';
 interface EntryRowProps {
   entry: Entry;
   marks?: MatchMarks;
-  /** `englishFirst` suits browsing phrases. `compact` keeps to two lines. */
-  arrangement?: 'chineseFirst' | 'englishFirst' | 'compact';
+  /** `englishFirst` suits browsing phrases. */
+  arrangement?: 'chineseFirst' | 'englishFirst';
   isDisabled?: boolean;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -40,9 +40,7 @@ export function EntryRow({
   const styles = useStyles();
   const openEntry = useOpenEntry();
   const region = findPhraseRegion(useDictionary(), entry);
-  const isCompact = arrangement === 'compact';
   const isEnglishFirst = arrangement === 'englishFirst';
-  const lineLimit = isCompact ? 1 : undefined;
 
   const sense = !entry.isLocked && (
     <MarkedText
@@ -50,7 +48,6 @@ export function EntryRow({
       markedRanges={marks?.sense?.ranges}
       variant={isEnglishFirst ? 'strong' : 'small'}
       color={isEnglishFirst ? 'text' : 'secondaryText'}
-      numberOfLines={lineLimit}
     />
   );
 
@@ -62,13 +59,12 @@ export function EntryRow({
         style={[styles.summary, entry.isLocked && styles.lockedSummary]}
       >
         {isEnglishFirst && sense}
-        <View style={!isEnglishFirst && [styles.headword, !isCompact && styles.wrapping]}>
+        <View style={!isEnglishFirst && styles.headword}>
           <HanziText
             hanzi={entry.hanzi}
             reading={entry.reading}
             size={entry.hanzi.length > 4 || isEnglishFirst ? hanziSizes.small : hanziSizes.row}
             markedRange={marks?.hanzi}
-            numberOfLines={lineLimit}
             style={styles.hanzi}
           />
           <PinyinText
@@ -76,12 +72,11 @@ export function EntryRow({
             markedSyllables={marks?.syllables}
             variant={isEnglishFirst ? 'small' : 'body'}
             color={isEnglishFirst ? 'secondaryText' : 'text'}
-            numberOfLines={lineLimit}
             style={styles.pinyin}
           />
         </View>
         {!isEnglishFirst && sense}
-        {region && !isCompact && <Tag label={REGION_NAMES[region]} />}
+        {region && <Tag label={REGION_NAMES[region]} />}
         {entry.isLocked && (
           <View collapsable={false} role="img" aria-label="Locked" style={styles.lock}>
             <Icon name="lock-closed" size={18} color="caption" />
@@ -109,8 +104,12 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: spacing.sm,
     paddingVertical: spacing.control,
   },
-  headword: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.control },
-  wrapping: { flexWrap: 'wrap' },
+  headword: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.control,
+  },
   hanzi: { flexShrink: 0, maxWidth: '100%' },
   pinyin: { flexShrink: 1 },
   lockedSummary: { paddingRight: sizes.control },

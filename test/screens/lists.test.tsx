@@ -83,6 +83,15 @@ describe('List Detail', () => {
     );
   });
 
+  test('an entry can be moved to the top', async () => {
+    const { database } = await openFoodList();
+    await pressLabel('Move 米饭');
+    await pressText('To top');
+    await waitFor(async () =>
+      expect(await readListEntryIds(database)).toEqual(['米饭:mi3fan4', '水:shui3', '茶:cha2']),
+    );
+  });
+
   test('Undo brings a removed entry back', async () => {
     const { database } = await openFoodList();
     await pressLabel('Move 茶');
@@ -102,6 +111,12 @@ describe('List Detail', () => {
 });
 
 describe('Player', () => {
+  async function playAndMinimize(audioOutput) {
+    await pressText('Play list');
+    await waitFor(() => expect(audioOutput.isSounding).toBe(true));
+    await pressLabel('Minimize');
+  }
+
   test('Next shows the following entry', async () => {
     await openFoodList();
     await pressText('Play list');
@@ -117,6 +132,34 @@ describe('Player', () => {
     expect(await screen.findByTestId('headword')).toHaveTextContent('茶');
   });
 
+  test.each([
+    ['a paused list carries on', 'Pause list', '茶'],
+    ['a stopped list starts again', 'Stop list', '水'],
+  ])('after a relaunch, %s', async (_, buttonLabel, expectedHanzi) => {
+    const device = await openFoodList();
+    await pressText('Play list');
+    for (const label of ['Next', 'Minimize', buttonLabel]) await pressLabel(label);
+    screen.unmount();
+    await renderApp({ device: { ...device } });
+    for (const text of ['Lists', 'Food', 'Play list']) await pressText(text);
+    expect(await screen.findByTestId('headword')).toHaveTextContent(expectedHanzi);
+  });
+
+  test('"Play from here" starts at that entry', async () => {
+    await openFoodList();
+    await pressLabel('Move 米饭');
+    await pressText('Play from here');
+    expect(await screen.findByTestId('headword')).toHaveTextContent('米饭');
+  });
+
+  test('starting a study session pauses the list', async () => {
+    const { audioOutput } = await openFoodList();
+    await playAndMinimize(audioOutput);
+    await pressText('Flashcards');
+    await pressText('Flashcards Simple');
+    expect(audioOutput.isSounding).toBe(false);
+  });
+
   test('an entry that is removed from the list leaves the playlist', async () => {
     await openFoodList();
     await pressText('Play list');
@@ -128,9 +171,7 @@ describe('Player', () => {
 
   test('deleting the list stops it', async () => {
     const { audioOutput } = await openFoodList();
-    await pressText('Play list');
-    await waitFor(() => expect(audioOutput.isSounding).toBe(true));
-    await pressLabel('Minimize');
+    await playAndMinimize(audioOutput);
     await pressLabel('List options');
     await pressText('Delete list');
     await pressText('Delete');
@@ -139,9 +180,7 @@ describe('Player', () => {
 
   test('the mini player keeps control after the Player is left', async () => {
     const { audioOutput } = await openFoodList();
-    await pressText('Play list');
-    await waitFor(() => expect(audioOutput.isSounding).toBe(true));
-    await pressLabel('Minimize');
+    await playAndMinimize(audioOutput);
     await pressLabel('Pause list');
     expect(audioOutput.isSounding).toBe(false);
   });

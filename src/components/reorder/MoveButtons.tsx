@@ -16,26 +16,29 @@ interface MoveButtonsProps {
 export function MoveButtons({ index, rowCount, onMove }: MoveButtonsProps) {
   const positionText = `Position ${formatPosition(index, rowCount)}`;
   useAnnouncement(positionText);
+  const lastIndex = rowCount - 1;
+  const moves = [
+    { label: 'Move up', icon: 'arrow-up', toIndex: Math.max(index - 1, 0) },
+    { label: 'Move down', icon: 'arrow-down', toIndex: Math.min(index + 1, lastIndex) },
+    { label: 'To top', icon: 'arrow-up-circle-outline', toIndex: 0 },
+    { label: 'To bottom', icon: 'arrow-down-circle-outline', toIndex: lastIndex },
+  ] as const;
   return (
     <>
       <AppText variant="small" color="secondaryText" role="status">
         {positionText}
       </AppText>
       <View style={layout.wrappingRow}>
-        <Button
-          label="Move up"
-          icon="arrow-up"
-          disabled={index === 0}
-          onPress={() => onMove(index, index - 1)}
-          style={layout.grow}
-        />
-        <Button
-          label="Move down"
-          icon="arrow-down"
-          disabled={index === rowCount - 1}
-          onPress={() => onMove(index, index + 1)}
-          style={layout.grow}
-        />
+        {moves.map(({ label, icon, toIndex }) => (
+          <Button
+            key={label}
+            label={label}
+            icon={icon}
+            disabled={toIndex === index}
+            onPress={() => onMove(index, toIndex)}
+            style={layout.halfWidth}
+          />
+        ))}
       </View>
     </>
   );

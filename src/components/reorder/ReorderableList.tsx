@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
@@ -14,21 +14,18 @@ import { VirtualList } from '../VirtualList';
 interface ReorderableListProps<Item> {
   items: readonly Item[];
   getKey(item: Item): string;
-  /** The row has to fit two lines and end in a `DragHandle`. */
+  /** The row has to end in a `DragHandle`. */
   renderRow(item: Item): ReactNode;
   onMove(fromIndex: number, toIndex: number): void;
 }
 
-/** The padding plus two lines of text, which grow with the system text size. */
-function getRowHeight(fontScale: number): number {
-  return Math.round(32 + 44 * Math.min(fontScale, 2));
-}
+const EMPTY_LAYOUT = { y: 0, height: 0 };
 
-/** Returns by how many rows the row at `index` moves to make room for the dragged one. */
+/** Returns the distance that the row at `index` moves to make room for the dragged one. */
 function getRowShift(index: number, drag: Drag | null): number {
   if (!drag) return 0;
-  if (index > drag.fromIndex && index <= drag.toIndex) return -1;
-  return index < drag.fromIndex && index >= drag.toIndex ? 1 : 0;
+  if (index > drag.fromIndex && index <= drag.toIndex) return -drag.rowHeight;
+  return index < drag.fromIndex && index >= drag.toIndex ? drag.rowHeight : 0;
 }
 
 export function ReorderableList<Item>({
@@ -39,11 +36,10 @@ export function ReorderableList<Item>({
 }: ReorderableListProps<Item>) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const rowHeight = getRowHeight(useWindowDimensions().fontScale);
   const listRef = useRef<FlashListRef<Item>>(null);
   const { gesture, drag, rowTop, setScrollOffset, setViewportHeight } = useDragReorder({
     rowCount: items.length,
-    rowHeight,
+    getRowLayout: (index) => listRef.current?.getLayout(index) ?? EMPTY_LAYOUT,
     scrollToOffset: (offset) => listRef.current?.scrollToOffset({ offset, animated: false }),
     onMove,
   });
@@ -67,9 +63,8 @@ export function ReorderableList<Item>({
           renderItem={({ item, index }) => (
             <Animated.View
               style={{
-                height: rowHeight,
                 opacity: index === drag?.fromIndex ? 0 : 1,
-                transform: [{ translateY: getRowShift(index, drag) * rowHeight }],
+                transform: [{ translateY: getRowShift(index, drag) }],
                 transitionProperty: 'transform',
                 transitionDuration: drag && !isMotionReduced ? 150 : 0,
               }}
@@ -79,10 +74,7 @@ export function ReorderableList<Item>({
           )}
         />
         {draggedItem !== undefined && (
-          <Animated.View
-            aria-hidden
-            style={[styles.draggedRow, { height: rowHeight }, draggedRowPosition]}
-          >
+          <Animated.View aria-hidden style={[styles.draggedRow, draggedRowPosition]}>
             {renderRow(draggedItem)}
           </Animated.View>
         )}

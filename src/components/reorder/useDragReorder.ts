@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { useDevice } from '@/src/device/device';
 
-import { createDragTracker, type Drag } from './dragTracker';
+import { createDragTracker, type Drag, type RowLayout } from './dragTracker';
 
 export const DRAG_HANDLE_WIDTH = 48;
 export const MIN_DRAG_DISTANCE = 3;
@@ -12,7 +12,7 @@ const SCROLL_INTERVAL_MS = 16;
 
 interface DragReorderOptions {
   rowCount: number;
-  rowHeight: number;
+  getRowLayout(index: number): RowLayout;
   scrollToOffset(offset: number): void;
   onMove(fromIndex: number, toIndex: number): void;
 }
@@ -23,7 +23,7 @@ interface DragReorderOptions {
  */
 export function useDragReorder({
   rowCount,
-  rowHeight,
+  getRowLayout,
   scrollToOffset,
   onMove,
 }: DragReorderOptions) {
@@ -32,7 +32,7 @@ export function useDragReorder({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [tracker] = useState(createDragTracker);
   const rowTop = useSharedValue(0);
-  const geometry = { rowCount, rowHeight, viewportHeight };
+  const geometry = { rowCount, viewportHeight, getRowLayout };
 
   function updateDrag(): void {
     const nextDrag = tracker.getDrag(geometry);

@@ -140,3 +140,14 @@ describe('an edit of the list', () => {
     expect(editList([], 'dabc', { isShuffled: true }).order).toEqual([...order, 'd']);
   });
 });
+
+test('a shuffled round that starts at a chosen entry still plays every entry', () => {
+  const { order, entryIndex } = createPlayerState(
+    { title: 'Food', entryIds: [...'abcdef'] },
+    { isRepeating: false, isShuffled: true },
+    createSeededRandom(1),
+    'd',
+  );
+  const [firstId, ...otherIds] = order.slice(entryIndex);
+  expect([firstId, ...otherIds.sort()].join('')).toBe('dabcef');
+});

@@ -54,11 +54,15 @@ export function createPlayerState(
   playlist: Playlist,
   { isRepeating, isShuffled }: PlayerModes,
   random: Random,
+  startEntryId?: string,
 ): PlayerState {
+  const order = createOrder(playlist.entryIds, isShuffled, random);
+  const startIndex = Math.max(order.indexOf(startEntryId ?? ''), 0);
   return {
     playlist,
-    order: createOrder(playlist.entryIds, isShuffled, random),
-    entryIndex: 0,
+    // A shuffled round is rotated, so that it still plays every entry.
+    order: isShuffled ? [...order.slice(startIndex), ...order.slice(0, startIndex)] : order,
+    entryIndex: isShuffled ? 0 : startIndex,
     step: 'chinese',
     stepSerial: 0,
     status: 'playing',

@@ -23,6 +23,7 @@ import {
   reducePlayer,
   replacePlaylist,
 } from './playerMachine';
+import { getPlayerPosition, savePlayerPosition } from './playerPositions';
 
 const SILENCE_SAMPLE_RATE = 8000;
 const MAX_SPEECH_SECONDS = 8;
@@ -30,8 +31,8 @@ const MAX_SPEECH_SECONDS = 8;
 export interface PlayerStore {
   /** Null while the player is closed. */
   player: PlayerState | null;
-  /** A study list that is already open carries on from its current entry. */
-  openPlaylist(playlist: Playlist): void;
+  /** Without `startEntryId`, an unfinished study list carries on from its current entry. */
+  openPlaylist(playlist: Playlist, startEntryId?: string): void;
   /** Applies an edit of the open playlist. An empty `playlist` closes the player. */
   updatePlaylist(playlist: Playlist): void;
   sendEvent(event: PlayerEvent): void;
@@ -69,16 +70,26 @@ export function createPlayerStore({
   let stepController = new AbortController();
   let hasEnglishVoice = true;
 
-  function openPlaylist(playlist: Playlist): void {
+  function openPlaylist(playlist: Playlist, startEntryId?: string): void {
     hasEnglishVoice = true;
     const current = store.getState().player;
-    if (playlist.listId !== undefined && playlist.listId === current?.playlist.listId) {
-      return sendEvent('play');
-    }
+    const isOpen = playlist.listId !== undefined && playlist.listId === current?.playlist.listId;
+    if (isOpen && startEntryId === undefined) return sendEvent('play');
     const modes = current ?? { isRepeating: false, isShuffled: false };
-    const player = createPlayerState(playlist, modes, Math.random);
-    store.setState({ player });
+    const player = createPlayerState(
+      playlist,
+      modes,
+      Math.random,
+      startEntryId ?? getPlayerPosition(playlist),
+    );
+    setPlayer(player);
     void playStep(player);
+  }
+
+  function setPlayer(player: PlayerState): void {
+    const { playlist, order, entryIndex, status, isShuffled } = player;
+    store.setState({ player });
+    savePlayerPosition(playlist, status === 'ended' || isShuffled ? undefined : order[entryIndex]);
   }
 
   function updatePlaylist(playlist: Playlist): void {
@@ -87,6 +98,8 @@ export function createPlayerStore({
   }
 
   function closePlayer(): void {
+    const { player } = store.getState();
+    if (player) savePlayerPosition(player.playlist, undefined);
     releaseOutput();
     store.setState({ player: null });
   }
@@ -102,7 +115,7 @@ export function createPlayerStore({
     const previous = store.getState().player;
     if (!previous) return;
     const player = getNextState(previous);
-    store.setState({ player });
+    setPlayer(player);
     if (player.stepSerial !== previous.stepSerial) {
       void playStep(player);
     } else if (player.status === 'ended') {

@@ -16,7 +16,8 @@ export function createPreferenceStore<Values extends object>(
   const useStore = create<Values>(() => defaults);
   return {
     useStore,
-    load: async () => useStore.setState(await readStoredValue(storageKey, schema.catch(defaults))),
+    load: async () =>
+      useStore.setState(await readStoredValue(storageKey, schema.catch(defaults)), true),
     update: (changes: Partial<Values>) => {
       useStore.setState(changes);
       writeStoredValue(storageKey, useStore.getState()).catch(showSaveFailure);

@@ -33,6 +33,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
   if (!list || !entryIds) return <StackScreen title={list?.name ?? 'List'} />;
   const unlockedIds = entries.filterUnlockedIds(entryIds);
   const source = `list:${listId}` as const;
+  const playlist = { listId, title: list.name, entryIds: unlockedIds };
 
   return (
     <StackScreen
@@ -52,7 +53,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
             {
               label: 'Play list',
               icon: 'play',
-              onPress: () => openPlaylist({ listId, title: list.name, entryIds: unlockedIds }),
+              onPress: () => openPlaylist(playlist),
             },
             { label: 'Flashcards', icon: 'albums-outline', onPress: () => setSheet('flashcards') },
             {
@@ -64,7 +65,11 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
         />
       )}
       <EditionTile list={list} entryIds={entryIds} unlockedCount={unlockedIds.length} />
-      <ListEntries listId={listId} entryIds={entryIds}>
+      <ListEntries
+        listId={listId}
+        entryIds={entryIds}
+        onPlayFrom={(entryId) => openPlaylist(playlist, entryId)}
+      >
         <ScrollingContent>
           <Card>
             <EmptyState

@@ -13,7 +13,6 @@ import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { Entry } from '@/src/features/dictionary/entry';
 import { moveItem } from '@/src/features/lists/moveItem';
 import { useRemoveListEntries, useReorderListEntries } from '@/src/features/lists/useListEntries';
-import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
 import { SwipeToRemove } from './SwipeToRemove';
@@ -21,11 +20,12 @@ import { SwipeToRemove } from './SwipeToRemove';
 interface ListEntriesProps {
   listId: string;
   entryIds: string[];
+  onPlayFrom(entryId: string): void;
   /** Shown while the list is empty. */
   children: ReactNode;
 }
 
-export function ListEntries({ listId, entryIds, children }: ListEntriesProps) {
+export function ListEntries({ listId, entryIds, onPlayFrom, children }: ListEntriesProps) {
   const { entries } = useDictionary();
   const reorderEntries = useReorderListEntries(listId);
   const removeEntries = useRemoveListEntries();
@@ -40,6 +40,11 @@ export function ListEntries({ listId, entryIds, children }: ListEntriesProps) {
     removeEntries(listId, [entry.id], `Removed ${entry.hanzi}`);
   }
 
+  function playFromEntry(entry: Entry) {
+    setOptionsEntry(undefined);
+    onPlayFrom(entry.id);
+  }
+
   function renderRow(entryId: string) {
     const entry = entries.findByIdOrPlaceholder(entryId);
     return (
@@ -47,10 +52,8 @@ export function ListEntries({ listId, entryIds, children }: ListEntriesProps) {
         {(isSwiping) => (
           <EntryRow
             entry={entry}
-            arrangement="compact"
             isDisabled={isSwiping}
             trailing={<DragHandle rowName={entry.hanzi} onPress={() => setOptionsEntry(entry)} />}
-            style={layout.fill}
           />
         )}
       </SwipeToRemove>
@@ -75,6 +78,13 @@ export function ListEntries({ listId, entryIds, children }: ListEntriesProps) {
             rowCount={entryIds.length}
             onMove={moveEntry}
           />
+          {!optionsEntry.isLocked && (
+            <Button
+              label="Play from here"
+              icon="play-outline"
+              onPress={() => playFromEntry(optionsEntry)}
+            />
+          )}
           <Button
             label="Remove from list"
             icon="trash-outline"

@@ -54,7 +54,7 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={layout.fill}>
+      <View collapsable={false}>
         {isSwiping && (
           <View aria-hidden style={[layout.row, styles.action]}>
             <Icon name="trash-outline" color="onAccent" />
@@ -63,7 +63,7 @@ export function SwipeToRemove({ itemKey, onRemove, children }: SwipeToRemoveProp
             </AppText>
           </View>
         )}
-        <Animated.View style={[layout.fill, isSwiping && styles.swipedRow, rowPosition]}>
+        <Animated.View style={[isSwiping && styles.swipedRow, rowPosition]}>
           {children(isSwiping)}
         </Animated.View>
       </View>

@@ -39,10 +39,8 @@ export function ListRow({ list, onOpenOptions }: { list: StudyList; onOpenOption
           )}
         </View>
         <View style={layout.fill}>
-          <AppText variant="strong" numberOfLines={1}>
-            {list.name}
-          </AppText>
-          <AppText variant="small" color="secondaryText" numberOfLines={1}>
+          <AppText variant="strong">{list.name}</AppText>
+          <AppText variant="small" color="secondaryText">
             {formatEntryCount(list.entryCount)}
           </AppText>
         </View>
@@ -60,13 +58,14 @@ export function ListRow({ list, onOpenOptions }: { list: StudyList; onOpenOption
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flex: 1, flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
   summary: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.gutter,
+    paddingVertical: spacing.gutter,
   },
   cover: {
     width: sizes.control,

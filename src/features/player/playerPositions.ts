@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { createPreferenceStore } from '@/src/features/storage/createPreferenceStore';
+
+import type { Playlist } from './playerMachine';
+
+const entryIdsByListId = createPreferenceStore(
+  'playerPositions',
+  z.record(z.string(), z.string().optional().catch(undefined)),
+);
+
+export const loadPlayerPositions = entryIdsByListId.load;
+
+/** Returns the entry at which a study list was left unfinished, also in an earlier launch. */
+export function getPlayerPosition({ listId }: Playlist): string | undefined {
+  return listId && entryIdsByListId.useStore.getState()[listId];
+}
+
+export function savePlayerPosition(playlist: Playlist, entryId: string | undefined): void {
+  if (playlist.listId === undefined || entryId === getPlayerPosition(playlist)) return;
+  entryIdsByListId.update({ [playlist.listId]: entryId });
+}
