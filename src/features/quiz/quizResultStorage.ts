@@ -10,6 +10,11 @@ export interface QuizScore {
   takenAt: number;
 }
 
+export interface ChartedQuizScore extends QuizScore {
+  /** True for a quiz on the questions that an earlier quiz missed. */
+  isRetry: boolean;
+}
+
 export interface QuizResult extends QuizScore {
   /** A `StudySource`. */
   source: string;
@@ -27,11 +32,12 @@ export function getScorePercent({
 }
 
 /** Oldest first. */
-export function readQuizScores(database: Queryable): Promise<QuizScore[]> {
+export function readQuizScores(database: Queryable): Promise<ChartedQuizScore[]> {
   return queryJsonArray(
     database,
     `SELECT json_group_array(json_object(
-       'id', id, 'questionCount', question_count, 'correct', correct, 'takenAt', taken_at
+       'id', id, 'questionCount', question_count, 'correct', correct, 'takenAt', taken_at,
+       'isRetry', json(iif(source LIKE 'missed:%', 'true', 'false'))
      ) ORDER BY taken_at) AS json FROM quiz_results`,
   );
 }

@@ -46,7 +46,7 @@ export function FlashcardStatistics({ now }: { now: number }) {
       <Card title="Cards per box">
         <BoxCounts cards={cards} />
       </Card>
-      <Card title="Due in the coming week">
+      <Card title="Reviews in the coming week">
         <View style={styles.forecast}>
           {forecast.map(({ day, cardCount }, index) => {
             const dayName = index === 0 ? 'Today' : format(day, 'EEE');

@@ -5,6 +5,7 @@ import { Card } from '@/src/components/Card';
 import { EmptyState } from '@/src/components/EmptyState';
 import { formatCount } from '@/src/components/formatCount';
 import { useLayoutSize } from '@/src/components/useLayoutSize';
+import { computeMean } from '@/src/features/pronunciation/signal/statistics';
 import { getScorePercent, readQuizScores } from '@/src/features/quiz/quizResultStorage';
 import { useUserDataQuery } from '@/src/features/storage/useUserData';
 import { sizes } from '@/src/theme/metrics';
@@ -30,17 +31,17 @@ export function QuizScoresCard() {
   }
 
   const percents = scores.map(getScorePercent);
-  const averagePercent = Math.round(
-    percents.reduce((total, percent) => total + percent) / percents.length,
-  );
+  // A retry repeats questions whose answers were just shown, so it would inflate the average.
+  const firstAttempts = scores.filter(({ isRetry }) => !isRetry);
+  const averagePercent = Math.round(computeMean(firstAttempts.map(getScorePercent)));
   const visibleCount = Math.min(scores.length, Math.floor(width / sizes.control));
   const columnWidth = Math.floor(width / visibleCount);
 
   return (
     <Card title="Quiz scores">
       <AppText variant="small" color="secondaryText">
-        {formatCount(scores.length, 'quiz', 'quizzes')} · {averagePercent}% on average. Tap a point
-        to open its result.
+        {formatCount(firstAttempts.length, 'quiz', 'quizzes')} · {averagePercent}% on average. Tap a
+        point to open its result.
       </AppText>
       <View onLayout={onLayout}>
         {visibleCount > 0 && (

@@ -4,7 +4,7 @@ import Svg, { Circle, Line, Polygon, Polyline, Text as SvgText } from 'react-nat
 
 import { AppText } from '@/src/components/AppText';
 import { FlatPressable } from '@/src/components/FlatPressable';
-import { getScorePercent, type QuizScore } from '@/src/features/quiz/quizResultStorage';
+import { type ChartedQuizScore, getScorePercent } from '@/src/features/quiz/quizResultStorage';
 import { textVariants } from '@/src/theme/typography';
 import { useColors } from '@/src/theme/useColors';
 
@@ -18,7 +18,7 @@ function getY(percent: number): number {
 }
 
 interface ScoreColumnProps {
-  score: QuizScore;
+  score: ChartedQuizScore;
   previousPercent: number | undefined;
   nextPercent: number | undefined;
   width: number;
@@ -40,7 +40,7 @@ export function ScoreColumn({ score, previousPercent, nextPercent, width }: Scor
 
   return (
     <FlatPressable
-      aria-label={`${percent}% on ${format(score.takenAt, 'PP')}`}
+      aria-label={`${score.isRetry ? 'Retry, ' : ''}${percent}% on ${format(score.takenAt, 'PP')}`}
       onPress={() => navigation.navigate('QuizResult', { resultId: score.id })}
       style={{ width }}
     >
@@ -70,8 +70,8 @@ export function ScoreColumn({ score, previousPercent, nextPercent, width }: Scor
           cx={centerX}
           cy={getY(percent)}
           r={6}
-          fill={colors.accent}
-          stroke={colors.card}
+          fill={score.isRetry ? colors.card : colors.accent}
+          stroke={score.isRetry ? colors.accent : colors.card}
           strokeWidth={2}
         />
         <SvgText
@@ -86,7 +86,7 @@ export function ScoreColumn({ score, previousPercent, nextPercent, width }: Scor
         </SvgText>
       </Svg>
       <AppText variant="tab" color="caption" isCentered maxFontSizeMultiplier={1.1}>
-        {format(score.takenAt, 'MMM d')}
+        {score.isRetry ? 'Retry' : format(score.takenAt, 'MMM d')}
       </AppText>
     </FlatPressable>
   );

@@ -31,8 +31,8 @@ interface ChoiceButtonProps {
 
 export function ChoiceButton({ entry, showsChinese, mark, onPress }: ChoiceButtonProps) {
   const styles = useStyles();
-  const isShortScreen = useIsShortScreen();
-  const phraseSize = isShortScreen ? hanziSizes.compact : hanziSizes.small;
+  const isCompact = useIsShortScreen() && entry.isPhrase;
+  const phraseSize = isCompact ? hanziSizes.compact : hanziSizes.small;
   const icon = mark === 'right' || mark === 'wrong' ? MARK_ICONS[mark] : undefined;
   return (
     <RaisedPressable
@@ -53,8 +53,7 @@ export function ChoiceButton({ entry, showsChinese, mark, onPress }: ChoiceButto
             />
             <PinyinText
               reading={entry.reading}
-              numberOfLines={isShortScreen && mark === 'open' ? 1 : undefined}
-              variant="small"
+              variant={isCompact ? 'hint' : 'small'}
               color="secondaryText"
               style={layout.shrink}
             />
@@ -65,7 +64,7 @@ export function ChoiceButton({ entry, showsChinese, mark, onPress }: ChoiceButto
           </AppText>
         )}
       </View>
-      <View style={styles.iconSlot}>
+      <View style={!isCompact && styles.iconSlot}>
         {icon && (
           <View collapsable={false} role="img" aria-label={icon.label}>
             <Icon name={icon.name} size={24} color={icon.color} />

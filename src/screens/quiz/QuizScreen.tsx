@@ -40,17 +40,16 @@ function Quiz({ questions, route, navigation }: ScreenProps<'Quiz'> & { question
   const isComplete = isQuizComplete(session);
   if (!question) return <EmptySourceScreen title="Quiz" />;
 
+  // A retry returns to the result screen below it. Without one, `popTo` replaces this screen.
+  const showResult = (resultId: string) => navigation.popTo('QuizResult', { resultId });
+
   return (
     <StackScreen
       title={`Question ${formatPosition(session.questionIndex, questions.length)}`}
       leaveButton="close"
       footer={
         isComplete ? (
-          <Button
-            label="See result"
-            kind="primary"
-            onPress={() => finishQuiz((resultId) => navigation.replace('QuizResult', { resultId }))}
-          />
+          <Button label="See result" kind="primary" onPress={() => finishQuiz(showResult)} />
         ) : (
           (response || !isShortScreen) && (
             <Button label="Next" kind="primary" disabled={!response} onPress={showNextQuestion} />

@@ -39,7 +39,7 @@ export function QuizResultScreen({ route, navigation }: ScreenProps<'QuizResult'
   const { missedEntryIds, secondsPerQuestion, type: questionType } = result;
 
   function retryMissed() {
-    navigation.replace('Quiz', {
+    navigation.navigate('Quiz', {
       source: `missed:${resultId}`,
       questionCount: missedEntryIds.length,
       secondsPerQuestion,
