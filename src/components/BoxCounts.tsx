@@ -5,6 +5,7 @@ import {
   type Box,
   BOX_INTERVAL_DAYS,
   BOXES,
+  isNewCard,
   type LeitnerCard,
 } from '@/src/features/flashcards/leitner';
 import { layout } from '@/src/theme/layout';
@@ -20,6 +21,11 @@ export function formatBoxInterval(box: Box): string {
 
 export function BoxCounts({ cards }: { cards: readonly LeitnerCard[] }) {
   const counts = countCardsPerBox(cards);
+  const newCount = cards.filter(isNewCard).length;
+  const firstBoxLabel =
+    newCount > 0
+      ? `${formatNumber(counts[1] - newCount)} still learning · ${formatNumber(newCount)} new`
+      : 'still learning';
   return BOXES.map((box) => (
     <View
       key={box}
@@ -31,7 +37,7 @@ export function BoxCounts({ cards }: { cards: readonly LeitnerCard[] }) {
       <View style={layout.row}>
         <AppText variant="label">Box {box}</AppText>
         <AppText variant="hint" color="caption" style={layout.fill}>
-          {box === 1 ? 'still learning' : `back after ${formatBoxInterval(box)}`}
+          {box === 1 ? firstBoxLabel : `back after ${formatBoxInterval(box)}`}
         </AppText>
         <AppText variant="label">{formatNumber(counts[box])}</AppText>
       </View>

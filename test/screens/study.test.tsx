@@ -53,6 +53,13 @@ describe('Flashcards', () => {
     expect(screen.queryByText(/shuǐ|water/)).toBeNull();
   });
 
+  test('the back of a card opens its entry', async () => {
+    await startFlashcards('Leitner');
+    await pressText('Show answer');
+    await pressText('Open entry');
+    expect(await screen.findByText('Record & Compare')).toBeVisible();
+  });
+
   test('Simple mode keeps no schedule', async () => {
     const { database } = await startFlashcards('Simple');
     await pressText('Tap to flip');
@@ -142,6 +149,16 @@ describe('Flashcards', () => {
 });
 
 describe('Quiz', () => {
+  async function failQuiz() {
+    const device = await startQuiz(['水:shui3']);
+    const choices = screen.getAllByTestId('quiz-choice');
+    await act(async () =>
+      fireEvent.press(choices.find((choice) => !within(choice).queryByText('water'))),
+    );
+    await pressText('See result');
+    return device;
+  }
+
   test('a double tap counts once', async () => {
     const { playHaptic } = await startQuiz(['水:shui3']);
     const rightChoice = screen.getByText('water');
@@ -165,16 +182,30 @@ describe('Quiz', () => {
   });
 
   test('"Add missed to list" never removes them from a list that has them', async () => {
-    const { database } = await startQuiz(['水:shui3']);
-    const choices = screen.getAllByTestId('quiz-choice');
-    await act(async () =>
-      fireEvent.press(choices.find((choice) => !within(choice).queryByText('water'))),
-    );
-    await pressText('See result');
+    const { database } = await failQuiz();
     await pressText('Add missed to list');
     await screen.findByRole('checkbox', { checked: true });
     await pressText('Food');
     expect(await readListEntryIds(database)).toEqual(['水:shui3']);
+  });
+
+  test('leaving a retry returns to the first result', async () => {
+    await failQuiz();
+    await pressText('Retry missed');
+    await screen.findByText('Question 1 of 1');
+    await pressLabel('Close');
+    await pressText('Leave');
+    expect(await screen.findByText('Add missed to list')).toBeVisible();
+  });
+
+  test('a retry is left out of the average score', async () => {
+    await failQuiz();
+    await pressText('Retry missed');
+    await screen.findByText('Question 1 of 1');
+    for (const text of ['water', 'See result', 'Done']) await pressText(text);
+    await pressLabel('Back');
+    await pressText('History');
+    expect(await screen.findByText(/^1 quiz · 0% on average/)).toBeVisible();
   });
 
   test('leaving asks first', async () => {
@@ -190,6 +221,15 @@ describe('Study and History', () => {
     await pressText('Study');
     await pressText('Start');
     expect(await screen.findByText('New · 120 left')).toBeVisible();
+  });
+
+  test('a learner who has finished a list is offered the phrases', async () => {
+    await renderApp({ device: await createDeviceWithList(['水:shui3']) });
+    await pressText('Study');
+    await pressText('Review cards');
+    await answerCard('Knew it');
+    await pressText('Done');
+    expect(await screen.findByText('Learn more phrases')).toBeVisible();
   });
 
   test('a learner with no lists is offered the phrases not yet seen', async () => {

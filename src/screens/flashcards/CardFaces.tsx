@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Divider } from '@/src/components/Divider';
 import { ExampleSentence } from '@/src/components/ExampleSentence';
+import { FlatPressable } from '@/src/components/FlatPressable';
 import { HanziText } from '@/src/components/HanziText';
 import { Headword } from '@/src/components/Headword';
 import { Overline } from '@/src/components/Section';
+import { useOpenEntry } from '@/src/components/useOpenEntry';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { UnlockedEntry } from '@/src/features/dictionary/entry';
 import { useEntryDetails } from '@/src/features/dictionary/useEntryDetails';
@@ -65,6 +67,20 @@ export function CardBack({ entry }: { entry: UnlockedEntry }) {
       </View>
       {example && <Divider />}
       {example && <ExampleSentence example={example} isCentered />}
+    </>
+  );
+}
+
+export function EntryLink({ entryId, isDisabled }: { entryId: string; isDisabled: boolean }) {
+  const openEntry = useOpenEntry();
+  return (
+    <>
+      <Divider />
+      <FlatPressable disabled={isDisabled} onPress={() => openEntry(entryId)}>
+        <AppText variant="button" color="secondaryText" isCentered>
+          Open entry
+        </AppText>
+      </FlatPressable>
     </>
   );
 }

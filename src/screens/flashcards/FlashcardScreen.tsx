@@ -11,7 +11,7 @@ import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
 import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
-import { CardBack, CardFront } from './CardFaces';
+import { CardBack, CardFront, EntryLink } from './CardFaces';
 import { FlipCard } from './FlipCard';
 
 interface FlashcardScreenProps {
@@ -65,11 +65,11 @@ export function FlashcardScreen({
               </AppText>
             </View>
             <FlipCard
-              key={cardKey}
               isFlipped={isFlipped}
               onFlip={flipCard}
               front={<CardFront entry={entry} />}
               back={wasRevealed && <CardBack entry={entry} />}
+              backFooter={<EntryLink entryId={entry.id} isDisabled={!isFlipped} />}
             />
           </View>
         </StackScreen>

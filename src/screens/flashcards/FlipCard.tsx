@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -15,15 +15,21 @@ interface FlipCardProps {
   isFlipped: boolean;
   onFlip(): void;
   front: ReactNode;
-  /** Leave it out until the first flip, so that a screen reader cannot reach the answer. */
+  /**
+   * Leave it out until the first flip, so that a screen reader cannot reach the answer. Without it
+   * the front is shown at once, as for the next card.
+   */
   back: ReactNode;
+  /** Shown below `back`, outside the area that flips the card. */
+  backFooter: ReactNode;
 }
 
-export function FlipCard({ isFlipped, onFlip, front, back }: FlipCardProps) {
+export function FlipCard({ isFlipped, onFlip, front, back, backFooter }: FlipCardProps) {
   const degrees = useSharedValue(0);
-  useEffect(
-    () => degrees.set(withTiming(isFlipped ? 180 : 0, { duration: 320 })),
-    [degrees, isFlipped],
+  const hasBack = Boolean(back);
+  useLayoutEffect(
+    () => degrees.set(hasBack ? withTiming(isFlipped ? 180 : 0, { duration: 320 }) : 0),
+    [degrees, isFlipped, hasBack],
   );
 
   return (
@@ -31,8 +37,14 @@ export function FlipCard({ isFlipped, onFlip, front, back }: FlipCardProps) {
       <CardFace degrees={degrees} offsetDegrees={0} isHidden={isFlipped} onPress={onFlip}>
         {front}
       </CardFace>
-      {back && (
-        <CardFace degrees={degrees} offsetDegrees={-180} isHidden={!isFlipped} onPress={onFlip}>
+      {hasBack && (
+        <CardFace
+          degrees={degrees}
+          offsetDegrees={-180}
+          isHidden={!isFlipped}
+          onPress={onFlip}
+          footer={backFooter}
+        >
           {back}
         </CardFace>
       )}
@@ -45,10 +57,11 @@ interface CardFaceProps {
   offsetDegrees: number;
   isHidden: boolean;
   onPress(): void;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-function CardFace({ degrees, offsetDegrees, isHidden, onPress, children }: CardFaceProps) {
+function CardFace({ degrees, offsetDegrees, isHidden, onPress, footer, children }: CardFaceProps) {
   const rotationStyle = useAnimatedStyle(() => {
     const faceDegrees = degrees.get() + offsetDegrees;
     return {
@@ -73,6 +86,7 @@ function CardFace({ degrees, offsetDegrees, isHidden, onPress, children }: CardF
           >
             {children}
           </Pressable>
+          {footer}
         </ScrollView>
       </Card>
     </Animated.View>

@@ -56,14 +56,13 @@ export function ReviewCard({ cards }: { cards: readonly LeitnerCard[] }) {
           Words that you add to a list come up here for review.
         </AppText>
         <Button label="Learn your first phrases" kind="primary" onPress={learnPhrases} />
+        <Button label="Hear the four tones" onPress={() => navigation.navigate('ToneGuide')} />
       </Card>
     );
   }
 
-  // Without a list, the phrase book is the only source of new cards.
   const studiedIds = new Set(reviewIds);
-  const offersPhrases =
-    listEntryIds.length === 0 && getUnlockedPhraseIds(dictionary).some((id) => !studiedIds.has(id));
+  const offersPhrases = getUnlockedPhraseIds(dictionary).some((id) => !studiedIds.has(id));
 
   return (
     <Card>
