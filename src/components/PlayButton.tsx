@@ -4,7 +4,7 @@ import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
 
 import { IconButton } from './IconButton';
 
-export function PlayButton({ entry }: { entry: UnlockedEntry }) {
+export function PlayButton({ entry, isDisabled }: { entry: UnlockedEntry; isDisabled?: boolean }) {
   const playEntry = usePlayEntry();
   const isPlaying = useIsPlaying(entry.id);
   return (
@@ -12,6 +12,7 @@ export function PlayButton({ entry }: { entry: UnlockedEntry }) {
       icon={isPlaying ? 'volume-high' : 'volume-medium-outline'}
       label={`Play ${entry.hanzi}`}
       isAccent={isPlaying}
+      disabled={isDisabled}
       onPress={() => playEntry(entry.id)}
     />
   );

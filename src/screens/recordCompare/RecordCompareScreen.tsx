@@ -86,6 +86,7 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
             entry={entry}
             nativeProfile={details.nativeProfile}
             report={failure ? undefined : shownReport}
+            isRecording={isRecording}
           />
           <WaveformsCard
             entry={entry}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
 import { Notice } from '@/src/components/Notice';
+import { PlayButton } from '@/src/components/PlayButton';
 import type { UnlockedEntry } from '@/src/features/dictionary/entry';
 import type { NativeProfile } from '@/src/features/pronunciation/analysis/nativeProfile';
 import { describeTake } from '@/src/features/pronunciation/describeTake';
@@ -22,9 +23,10 @@ interface TonesCardProps {
   entry: UnlockedEntry;
   nativeProfile: NativeProfile;
   report: TakeReport | undefined;
+  isRecording: boolean;
 }
 
-export function TonesCard({ entry, nativeProfile, report }: TonesCardProps) {
+export function TonesCard({ entry, nativeProfile, report, isRecording }: TonesCardProps) {
   const styles = useStyles();
   const syllables = getSpokenSyllables(entry.hanzi, entry.reading);
   const columns = syllables.map((syllable, index) => ({
@@ -39,20 +41,21 @@ export function TonesCard({ entry, nativeProfile, report }: TonesCardProps) {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <AppText variant="strong" style={layout.shrink}>
-          {entry.senses[0]}
-        </AppText>
-        <View aria-hidden style={styles.legend}>
-          <View style={styles.nativeSwatch} />
-          <AppText variant="hint" color="secondaryText">
-            Native
-          </AppText>
-          <View style={styles.takeSwatch} />
-          <AppText variant="hint" color="secondaryText">
-            You
-          </AppText>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <AppText variant="strong">{entry.senses[0]}</AppText>
+          <View aria-hidden style={styles.legend}>
+            <View style={styles.nativeSwatch} />
+            <AppText variant="hint" color="secondaryText">
+              Native
+            </AppText>
+            <View style={styles.takeSwatch} />
+            <AppText variant="hint" color="secondaryText">
+              You
+            </AppText>
+          </View>
         </View>
+        <PlayButton entry={entry} isDisabled={isRecording} />
       </View>
       {Array.from({ length: lineCount }, (_, lineIndex) => (
         <PitchChart
@@ -70,13 +73,6 @@ export function TonesCard({ entry, nativeProfile, report }: TonesCardProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   nativeSwatch: {
     width: 20,
