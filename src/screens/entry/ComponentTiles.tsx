@@ -32,7 +32,6 @@ export function ComponentTiles({
             onPress={() => entryId && openEntry(entryId)}
             style={[
               styles.tile,
-              components.length <= TILES_PER_ROW && layout.grow,
               components.length === TILES_PER_ROW + 1 && layout.halfWidth,
               entryId === undefined && styles.unlinked,
             ]}
@@ -50,6 +49,6 @@ export function ComponentTiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: '31%' },
+  tile: { flexGrow: 1, minWidth: '30%' },
   unlinked: { opacity: 1, boxShadow: 'none' },
 });

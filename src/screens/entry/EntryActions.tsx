@@ -11,12 +11,6 @@ export function EntryActions({ entryId, onAddToList }: { entryId: string; onAddT
   const isInList = Boolean(useListIdsContaining([entryId])?.length);
   return (
     <View style={layout.stack}>
-      <NavigationTile
-        icon="mic"
-        title="Record & Compare"
-        detail="See your tones against the speaker's"
-        onPress={() => navigation.navigate('RecordCompare', { entryId })}
-      />
       <View style={layout.wrappingRow}>
         <Button
           label="Add to list"
@@ -31,6 +25,12 @@ export function EntryActions({ entryId, onAddToList }: { entryId: string; onAddT
           style={layout.halfWidth}
         />
       </View>
+      <NavigationTile
+        icon="mic"
+        title="Record & Compare"
+        detail="See your tones against the speaker's"
+        onPress={() => navigation.navigate('RecordCompare', { entryId })}
+      />
     </View>
   );
 }

@@ -13,11 +13,11 @@ import { ToneTile } from './ToneTile';
 
 const TONE_CHANGES = [
   { hanzi: '你好', reading: 'ni3hao3', rule: 'A third tone rises before another third tone.' },
-  { hanzi: '不是', reading: 'bu4 shi4', rule: '不 rises before a fourth tone.' },
+  { hanzi: '不是', reading: 'bu4 shi4', rule: 'The word 不 (not) rises before a fourth tone.' },
   {
     hanzi: '一起',
     reading: 'yi1qi3',
-    rule: '一 rises before a fourth tone and falls before the others.',
+    rule: 'The word 一 (one) rises before a fourth tone and falls before the others.',
   },
 ];
 
