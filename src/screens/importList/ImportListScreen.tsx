@@ -21,7 +21,7 @@ import type { ScreenProps } from '../routes';
 
 export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
   const [text, setText] = useState('');
-  const { state, previewText, previewFile, discardPreview } = useImportPreview();
+  const { state, previewText, previewFile, acceptEntry, discardPreview } = useImportPreview();
   const { mutate: createLists, isPending: isSaving, data: savedListIds } = useCreateLists();
   const isSaved = savedListIds !== undefined;
   const preview = state.phase === 'previewing' ? state.preview : undefined;
@@ -57,7 +57,7 @@ export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
         )
       }
     >
-      {preview && <ImportPreviewList preview={preview} />}
+      {preview && <ImportPreviewList preview={preview} onAcceptEntry={acceptEntry} />}
       {/* The form stays mounted behind the preview, so that the field keeps its text. */}
       <ScrollingContent style={preview && styles.hidden}>
         {state.phase === 'editing' && state.error !== undefined && (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Card } from '@/src/components/Card';
@@ -9,41 +9,46 @@ import { ListSectionHeader } from '@/src/components/Section';
 import { StatTiles } from '@/src/components/StatTiles';
 import { VirtualList } from '@/src/components/VirtualList';
 import type { Entry } from '@/src/features/dictionary/entry';
-import type {
-  ImportPreview,
-  SkippedRow,
-  SkipReason,
-} from '@/src/features/lists/transfer/previewImport';
+import type { ImportPreview, SkippedRow } from '@/src/features/lists/transfer/importResults';
 import { spacing } from '@/src/theme/metrics';
 
-const SKIP_EXPLANATIONS: Record<SkipReason, string> = {
-  heading: 'A title or column names',
-  noHeadword: 'No Chinese characters',
-  unknownWord: 'Not in the dictionary',
-  unknownReading: 'In the dictionary, but not with this Pinyin',
-  duplicate: 'Already in this list',
-};
+import { SkippedRowItem } from './SkippedRowItem';
 
-function renderItem({ item }: { item: string | SkippedRow | Entry }) {
-  if (typeof item === 'string') return <ListSectionHeader title={item} />;
-  if ('id' in item) return <EntryRow entry={item} />;
-  return (
-    <View style={styles.skippedRow}>
-      <AppText numberOfLines={1}>{item.text.slice(0, 80)}</AppText>
-      <AppText variant="small" color="error">
-        Row {item.rowNumber}: {SKIP_EXPLANATIONS[item.reason]}
-      </AppText>
-    </View>
-  );
+interface ImportPreviewListProps {
+  preview: ImportPreview;
+  onAcceptEntry: (row: SkippedRow, entry: Entry) => void;
 }
 
-export function ImportPreviewList({ preview: { lists, skippedRows } }: { preview: ImportPreview }) {
+function explainEmptyImport(skippedRows: SkippedRow[]): string {
+  const reasons = new Set(skippedRows.map((row) => row.reason));
+  if (reasons.has('unknownReading')) {
+    return "The Pinyin doesn't match the dictionary's. Choose a reading below.";
+  }
+  if (reasons.has('unknownWord')) {
+    return 'None of these words is in the dictionary. Check the characters.';
+  }
+  if (reasons.has('heading') && !reasons.has('noHeadword')) {
+    return 'Only headings were found. Add the words below them.';
+  }
+  return 'No words were found. Each row needs Chinese characters.';
+}
+
+export function ImportPreviewList({
+  preview: { lists, skippedRows },
+  onAcceptEntry,
+}: ImportPreviewListProps) {
   const entries = lists.flatMap((list) => list.entries);
   const lockedCount = entries.filter((entry) => entry.isLocked).length;
   const items = [
     ...(skippedRows.length > 0 ? ['Skipped', ...skippedRows] : []),
     ...lists.flatMap((list) => [`New list: ${list.name}`, ...list.entries]),
   ];
+
+  function renderItem({ item }: { item: string | SkippedRow | Entry }) {
+    if (typeof item === 'string') return <ListSectionHeader title={item} />;
+    if ('id' in item) return <EntryRow entry={item} />;
+    return <SkippedRowItem row={item} onAcceptEntry={(entry) => onAcceptEntry(item, entry)} />;
+  }
 
   return (
     <VirtualList
@@ -66,10 +71,7 @@ export function ImportPreviewList({ preview: { lists, skippedRows } }: { preview
             ]}
           />
           {entries.length === 0 && (
-            <Notice
-              kind="error"
-              message="No words were found. Each row needs Chinese characters."
-            />
+            <Notice kind="error" message={explainEmptyImport(skippedRows)} />
           )}
           {lockedCount > 0 && (
             <AppText variant="small" color="secondaryText">
@@ -84,5 +86,4 @@ export function ImportPreviewList({ preview: { lists, skippedRows } }: { preview
 
 const styles = StyleSheet.create({
   summary: { marginHorizontal: spacing.gutter, marginTop: spacing.xs },
-  skippedRow: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
 });

@@ -11,7 +11,8 @@ import type { HeadwordCandidate } from './readHeadwords';
 
 export type HeadwordMatch =
   | { entry: Entry; hasMatchingPinyin?: true }
-  | { text: string; reason: 'unknownWord' | 'unknownReading' };
+  | { text: string; reason: 'unknownWord' }
+  | { text: string; reason: 'unknownReading'; suggestedEntries: Entry[] };
 
 /** No headword or reading is longer, so longer texts are not worth matching. */
 const MAX_TEXT_LENGTH = 120;
@@ -65,7 +66,7 @@ function matchReading(
   // Dictionaries disagree on the tones of some words (知道 zhīdao, zhīdào). For one character,
   // another tone is another word.
   const entry = syllableCount > 1 ? findByReading(letters) : undefined;
-  return entry ? { entry } : { text: hanzi, reason: 'unknownReading' };
+  return entry ? { entry } : { text: hanzi, reason: 'unknownReading', suggestedEntries: entries };
 }
 
 /** The search index is needed only for traditional characters, punctuation and several readings. */
@@ -81,7 +82,10 @@ function matchCandidate(source: SearchSource, candidate: HeadwordCandidate): Hea
   const words = candidate.hanzi.split(/[\s，,、…]+/).filter(Boolean);
   checkRowCount(words.length);
   if (words.length < 2) return [{ text: candidate.hanzi, reason: 'unknownWord' }];
-  return words.flatMap((hanzi) => matchCandidate(source, { hanzi, otherTexts: [] }));
+  // The row's Pinyin applies only if `words` are one word in both scripts: 长 長 zhǎng.
+  const isOneWord = new Set(words.map((hanzi) => findEntries(source, hanzi)[0]?.hanzi)).size === 1;
+  const otherTexts = isOneWord ? candidate.otherTexts : [];
+  return words.flatMap((hanzi) => matchCandidate(source, { hanzi, otherTexts }));
 }
 
 /**

@@ -2,71 +2,53 @@ import { runTaskInSlices, type Task } from '@/src/device/task';
 import type { Entry } from '@/src/features/dictionary/entry';
 import type { SearchSource } from '@/src/features/search/searchEntries';
 
+import { findHeadingRows, removeLessonLabels } from './headings';
 import { checkImportText } from './importLimits';
+import {
+  createPreview,
+  DEFAULT_IMPORT_NAME,
+  type ImportPreview,
+  type RowResult,
+} from './importResults';
 import { matchHeadword } from './matchHeadword';
 import { readHeadwords } from './readHeadwords';
 import { readTable, type TableRow } from './readTable';
-import { truncateListName } from '../listName';
-import { countHeadingRows } from './countHeadingRows';
-
-export type SkipReason = 'heading' | 'noHeadword' | 'unknownWord' | 'unknownReading' | 'duplicate';
-
-export interface SkippedRow {
-  rowNumber: number;
-  text: string;
-  reason: SkipReason;
-}
-
-export interface ImportPreview {
-  /** Entries may be locked: they are saved too, and unlock with the full edition. */
-  lists: { name: string; entries: Entry[] }[];
-  skippedRows: SkippedRow[];
-}
-
-const DEFAULT_IMPORT_NAME = 'Imported words';
+import { splitNumberedItems } from './splitNumberedItems';
 
 function* matchRows(
   source: SearchSource,
   rows: TableRow[],
   defaultName: string,
-): Task<ImportPreview> {
-  const entriesByListName = new Map<string, Set<Entry>>();
-  const skippedRows: SkippedRow[] = [];
-  const headingRowCount = countHeadingRows(rows);
+): Task<RowResult[]> {
+  const results: RowResult[] = [];
+  const headingRows = findHeadingRows(rows);
 
-  for (const [rowIndex, { rowNumber, cells, listName = defaultName }] of rows.entries()) {
-    const isHeading = rowIndex < headingRowCount;
-    const words = isHeading ? [] : readHeadwords(cells);
+  for (const row of rows) {
+    const { rowNumber, cells, listName = defaultName } = row;
+    const isHeading = headingRows.has(row);
+    const words = isHeading
+      ? []
+      : splitNumberedItems(removeLessonLabels(cells)).flatMap(readHeadwords);
     if (words.length === 0) {
-      skippedRows.push({
-        rowNumber,
-        text: cells.join(' '),
-        reason: isHeading ? 'heading' : 'noHeadword',
-      });
+      const reason = isHeading ? 'heading' : 'noHeadword';
+      results.push({ rowNumber, listName, text: cells.join(' '), reason });
     }
 
-    const listEntries = entriesByListName.get(listName) ?? new Set();
     // A row may give one word in both scripts, which is not a duplicate.
     const rowEntries = new Set<Entry>();
     for (const candidates of words) {
       for (const match of matchHeadword(source, candidates)) {
-        if ('reason' in match) skippedRows.push({ rowNumber, ...match });
-        else rowEntries.add(match.entry);
+        if ('reason' in match) {
+          results.push({ rowNumber, listName, ...match });
+        } else if (!rowEntries.has(match.entry)) {
+          rowEntries.add(match.entry);
+          results.push({ rowNumber, listName, entry: match.entry });
+        }
       }
       yield;
     }
-    for (const entry of rowEntries) {
-      if (listEntries.has(entry))
-        skippedRows.push({ rowNumber, text: entry.hanzi, reason: 'duplicate' });
-      entriesByListName.set(listName, listEntries.add(entry));
-    }
   }
-
-  const lists = Array.from(entriesByListName, ([name, entries]) => ({
-    name: truncateListName(name) || DEFAULT_IMPORT_NAME,
-    entries: [...entries],
-  }));
-  return { lists, skippedRows };
+  return results;
 }
 
 /** Stores nothing. Rejects with `ImportRefusedError` when the text is past a limit. */
@@ -76,5 +58,5 @@ export async function previewImport(
   defaultName = DEFAULT_IMPORT_NAME,
 ): Promise<ImportPreview> {
   checkImportText(text);
-  return runTaskInSlices(matchRows(source, readTable(text), defaultName));
+  return createPreview(await runTaskInSlices(matchRows(source, readTable(text), defaultName)));
 }

@@ -1,3 +1,10 @@
+import { isPartOfSpeech, removePunctuatedPartsOfSpeech } from './partOfSpeech';
+import {
+  listInlinePinyinTexts,
+  listLabelledPinyinTexts,
+  listLeadingPinyinTexts,
+} from './pinyinTexts';
+
 export interface HeadwordCandidate {
   hanzi: string;
   /** The row's texts, any of which may be its Pinyin. */
@@ -19,42 +26,97 @@ const HEADWORD_PATTERN = new RegExp(
 /** The HSK lists bracket a character that may be left out: 有（一）点儿. */
 const OPTIONAL_HANZI_PATTERN = /[(（](\p{Script=Han})[)）](?=\p{Script=Han})/gu;
 
-const MAX_INLINE_PINYIN_WORD_COUNT = 4;
+/** Textbooks mark where a separable verb splits: 吵//架. */
+const SEPARABLE_MARK_PATTERN = /(\p{Script=Han}) ?(?:\/\/|／／|[∥‖]) ?(?=\p{Script=Han})/gu;
+
+const SINGLE_WORD_PATTERN = /^\p{Script=Han}{1,5}$/u;
 const MAX_COLUMN_COUNT = 20;
 
 function parseCell(cell: string): RegExpExecArray | null {
-  return HEADWORD_PATTERN.exec(cell.replace(OPTIONAL_HANZI_PATTERN, '$1'));
+  if (!/\p{Script=Han}/u.test(cell)) return null;
+  return HEADWORD_PATTERN.exec(
+    removePunctuatedPartsOfSpeech(cell)
+      .replace(OPTIONAL_HANZI_PATTERN, '$1')
+      .replace(SEPARABLE_MARK_PATTERN, '$1'),
+  );
+}
+
+function isHeadwordOnly(match: RegExpExecArray | null): boolean {
+  return match !== null && !/\p{L}/u.test(`${match[1]}${match[3]}`);
 }
 
 /** True when the cell holds a headword and no other letters. It may be numbered or bulleted. */
 export function isHeadwordCell(cell: string): boolean {
-  const match = parseCell(cell);
-  return match !== null && !/\p{L}/u.test(`${match[1]}${match[3]}`);
+  return isHeadwordOnly(parseCell(cell));
 }
 
-/** In "长 zhǎng to grow" and "长 (zhǎng) - to grow", the Pinyin is the first few words. */
-function listLeadingTexts(text: string): string[] {
-  const words = text.split(/[\s()（）[\]=–—-]+/).filter(Boolean);
-  return words
-    .slice(0, MAX_INLINE_PINYIN_WORD_COUNT)
-    .map((_, index) => words.slice(0, index + 1).join(' '));
+/** 名 is a word in "水 名" and "你好 名 动". It is a label in "电台 名", "1. 水 名" and "水 名 shuǐ". */
+function isPlainWordList(cells: readonly string[]): boolean {
+  const text = cells.join(' ');
+  if (/\p{Script=Latin}/u.test(text.replace(/^\P{Script=Han}*/u, ''))) return false;
+  const words = text.match(/\p{Script=Han}[\p{Script=Han}/／]*/gu) ?? [];
+  if (words.length !== 2 || words.filter(isPartOfSpeech).length !== 1) return true;
+  return words.every((word) => word.length === 1) && !/^\d/.test(text);
+}
+
+/** "电台 名" gives 电台. "量 动" gives both, because either may be the label. */
+function separatePartsOfSpeech(hanzi: string): string[] {
+  const tokens = hanzi.split(/[\s，,、]+/).filter(Boolean);
+  if (tokens.length < 2 || !/\s/.test(hanzi)) return [hanzi];
+  const words = tokens.filter((token) => !isPartOfSpeech(token));
+  if (words.length === 0) return tokens;
+  // Two words are one headword in both scripts if the labels follow them: 电台 電臺 名.
+  const isLabelled = words.length === 1 || (words.length === 2 && words[1] === tokens[1]);
+  return isLabelled && words.length < tokens.length ? [words.join(' ')] : [hanzi];
+}
+
+/** 名 is a label in "名, 细节, detail", but a word with its example in "名, name, 名字". */
+function isLabelOfLaterWord(hanzi: string, laterHeadwords: readonly string[]): boolean {
+  if (!isPartOfSpeech(hanzi)) return false;
+  return laterHeadwords.some((word, index) => {
+    const isExample = !SINGLE_WORD_PATTERN.test(word) || (index > 0 && word.includes(hanzi));
+    return !isExample && !isPartOfSpeech(word);
+  });
 }
 
 /**
- * Returns the row's words, each as the cells that could be its headword. A row of nothing but
- * headwords has one word in each cell. Any other row has one word.
+ * Returns the row's words, each as the texts that could be its headword, parts of speech last. A
+ * row of nothing but headwords has one word in each cell. Any other row has one word.
  */
-export function readHeadwords(cells: readonly string[]): HeadwordCandidate[][] {
-  const candidates = cells.flatMap((cell) => {
-    const [, textBefore = '', hanzi, textAfter = ''] = parseCell(cell) ?? [];
-    if (hanzi === undefined) return [];
+export function readHeadwords(row: readonly string[]): HeadwordCandidate[][] {
+  const isWordList = isPlainWordList(row);
+  const matches = row.map(parseCell);
+  const headwords = matches.map((match) => match?.[2]?.trim() ?? '');
+  const hasLabel =
+    !isWordList && headwords.some((hanzi) => hanzi.split(/\s+/).some(isPartOfSpeech));
+  if (!hasLabel && matches.every(isHeadwordOnly)) {
+    return headwords.map((hanzi) => [{ hanzi, otherTexts: [] }]);
+  }
+
+  const cells = row.slice(0, MAX_COLUMN_COUNT);
+  // The start of "xué sheng" would select 学 in a row that has both 学 and 学生.
+  const hasOneWord = headwords.filter((hanzi) => hanzi && !isPartOfSpeech(hanzi)).length <= 1;
+  const cellTexts = [
+    ...cells,
+    ...cells.flatMap(listLabelledPinyinTexts),
+    ...(hasOneWord ? cells.flatMap(listLeadingPinyinTexts) : []),
+  ];
+  const words: HeadwordCandidate[] = [];
+  const labels: HeadwordCandidate[] = [];
+  matches.forEach((match, index) => {
+    if (!match) return;
+    const [, textBefore = '', hanziRun = '', textAfter = ''] = match;
+    const inlineTexts = [textAfter, textBefore].filter((text) => /\p{L}/u.test(text));
     const otherTexts = [
-      ...listLeadingTexts(textAfter),
-      textBefore,
-      ...cells.slice(0, MAX_COLUMN_COUNT),
+      ...inlineTexts.flatMap(listInlinePinyinTexts),
+      ...inlineTexts,
+      ...cellTexts,
     ];
-    return [{ hanzi: hanzi.trim(), otherTexts: otherTexts.filter(Boolean) }];
+    const laterHeadwords = headwords.slice(index + 1, MAX_COLUMN_COUNT);
+    for (const hanzi of hasLabel ? separatePartsOfSpeech(hanziRun.trim()) : [hanziRun.trim()]) {
+      (isLabelOfLaterWord(hanzi, laterHeadwords) ? labels : words).push({ hanzi, otherTexts });
+    }
   });
-  if (cells.every(isHeadwordCell)) return candidates.map((candidate) => [candidate]);
-  return candidates.length > 0 ? [candidates.slice(0, MAX_COLUMN_COUNT)] : [];
+  const candidates = [...words, ...labels].slice(0, MAX_COLUMN_COUNT);
+  return candidates.length > 0 ? [candidates] : [];
 }

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
 import { useDevice } from '@/src/device/device';
+import type { Entry } from '@/src/features/dictionary/entry';
 import type { SearchSource } from '@/src/features/search/searchEntries';
 import { useSearchSource } from '@/src/features/search/useSearchSource';
 
 import { checkByteCount, ImportRefusedError } from './importLimits';
-import { type ImportPreview, previewImport } from './previewImport';
+import { acceptSuggestion, type ImportPreview, type SkippedRow } from './importResults';
+import { previewImport } from './previewImport';
 
 type ImportState =
   | { phase: 'editing'; error?: string }
@@ -40,8 +42,17 @@ export function useImportPreview() {
     return previewImport(source, await file.readText(), file.name.replace(/\.\w+$/, ''));
   }
 
+  function acceptEntry(row: SkippedRow, entry: Entry): void {
+    setState((current) =>
+      current.phase === 'previewing'
+        ? { ...current, preview: acceptSuggestion(current.preview, row, entry) }
+        : current,
+    );
+  }
+
   return {
     state,
+    acceptEntry,
     previewText: (text: string) => loadPreview((source) => previewImport(source, text)),
     previewFile: () => loadPreview(previewPickedFile),
     discardPreview: () => setState({ phase: 'editing' }),
