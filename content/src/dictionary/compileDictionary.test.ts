@@ -39,6 +39,14 @@ describe('coverage', () => {
     expect(findMainEntry(hanzi)).toBeDefined();
   });
 
+  test.each(
+    '马马虎虎 入乡随俗 塞翁失马 守株待兔 对牛弹琴 井底之蛙 亡羊补牢 盲人摸象 纸上谈兵 刻舟求剑'.split(
+      ' ',
+    ),
+  )('includes %s as an idiom of the full edition', (hanzi) => {
+    expect(findMainEntry(hanzi)).toMatchObject({ pos: 'idiom', tier: 'full' });
+  });
+
   test('includes every simplified character of GB 2312', () => {
     const headwords = new Set(entries.map((entry) => entry.id.split(':')[0]));
     expect(
@@ -63,6 +71,15 @@ describe('coverage', () => {
 });
 
 describe('readings', () => {
+  test.each([
+    ['a character with a common first sense is in lower case', '豫:yu4', 'yu4'],
+    ['a name character with a common later sense is in lower case', '骆:luo4', 'luo4'],
+    ['a name character with only a literary later sense is capitalized', '崔:cui1', 'Cui1'],
+    ['a longer name with a common later sense is capitalized', '桃园:tao2yuan2', 'Tao2yuan2'],
+  ])('%s', (_description, id, expected) => {
+    expect(findEntry(id).reading).toBe(expected);
+  });
+
   test.each([
     ['女', 'nǚ'],
     ['绿', 'l\u01dc'],

@@ -33,6 +33,8 @@ interface WordRows {
   readingShare: ReadingShare;
 }
 
+const NAME_OR_RESTRICTED_SENSE_PATTERN = /[A-Z]|names?\b|^\((?:literary|archaic|old|dialect)\)/;
+
 function joinWordTables(tables: ContentTables): WordRows[] {
   const headwords = indexRowsById('headwords.tsv', tables.headwords);
   const ownWords = indexRowsById('extra-words.tsv and supplementary-words.tsv', [
@@ -84,7 +86,10 @@ function selectReading({ headword, tableRow, review }: WordRows): string {
   return reading.includes(' ') && !review.reading.includes(' ') ? reading : review.reading;
 }
 
-function capitalizeReading(reading: string): string {
+/** Capitalizes a name, unless it is a character that also has a common sense in modern Chinese. */
+function applyNameCapitalization({ hanzi, reading, senses }: CompiledEntry): string {
+  const hasCommonSense = senses.some((sense) => !NAME_OR_RESTRICTED_SENSE_PATTERN.test(sense));
+  if (hanzi.length === 1 && hasCommonSense) return reading.toLowerCase();
   return reading.charAt(0).toUpperCase() + reading.slice(1);
 }
 
@@ -164,7 +169,7 @@ export function compileWords(tables: ContentTables, cedict: Cedict): CompiledEnt
   );
   const entries = words.map(({ entry, evidence }) => {
     const pos = entry.pos || inferPartsOfSpeech(evidence, lexicon).join(', ');
-    const reading = pos.startsWith('name') ? capitalizeReading(entry.reading) : entry.reading;
+    const reading = pos.startsWith('name') ? applyNameCapitalization(entry) : entry.reading;
     return { ...entry, pos, reading };
   });
   return applyReadingErrata(entries, tables.readingErrata);

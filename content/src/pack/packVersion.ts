@@ -1,2 +1,2 @@
 /** Increment before publishing packs whose bytes differ from the published ones. */
-export const PACK_VERSION = 3;
+export const PACK_VERSION = 4;
