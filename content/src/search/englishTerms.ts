@@ -2,6 +2,7 @@ import type { Lexicon } from '@/src/features/search/lexicon';
 import { normalizeText } from '@/src/features/search/normalizeText';
 import {
   getContentWords,
+  HYPHENATED_COMPOUND_PATTERN,
   isInfinitive,
   MIN_COMPOUND_HEAD_LENGTH,
   parseEnglish,
@@ -28,7 +29,7 @@ const PENALTIES = {
   wordSense: [0, 4, 5, 6, 7],
   characterSense: [0, 6, 8, 9, 10],
   restrictedSense: 8,
-  /** "Icecream" for "ice cream". */
+  /** "Icecream" for "ice cream", "wifi" for "Wi-Fi". */
   closedSpelling: 4,
   /** "Angry" in "to get angry". */
   lightVerbObject: 2,
@@ -112,6 +113,20 @@ function listGlossTerms(glossWords: readonly string[], maxLength: number): Engli
   return terms;
 }
 
+/** Lists the terms of `gloss` as written, and those that closing its hyphenated compounds adds. */
+function listSpellingTerms(lexicon: Lexicon, gloss: string, maxLength: number): EnglishTerm[] {
+  const terms = listGlossTerms(parseWords(lexicon, gloss), maxLength);
+  const text = normalizeText(gloss);
+  const compounds = text.match(HYPHENATED_COMPOUND_PATTERN);
+  if (!compounds) return terms;
+  const parseClosedWords = (source: string) => parseWords(lexicon, source.replaceAll('-', ''));
+  const closedCompounds = compounds.flatMap(parseClosedWords);
+  const closedTerms = listGlossTerms(parseClosedWords(text), maxLength)
+    .filter(({ words }) => words.some((word) => closedCompounds.includes(word)))
+    .map((term) => ({ ...term, penalty: term.penalty + PENALTIES.closedSpelling }));
+  return [...terms, ...closedTerms];
+}
+
 function listBaseFormTerms(lexicon: Lexicon, term: EnglishTerm): EnglishTerm[] {
   const lastWord = term.words.at(-1) ?? '';
   const formPenalty = lastWord.endsWith('s') ? PENALTIES.singular : PENALTIES.otherBaseForm;
@@ -133,7 +148,7 @@ export function listEnglishTerms(entry: CompiledEntry, lexicon: Lexicon): Englis
       (RESTRICTING_LABEL_PATTERN.test(splitLabel(sense).label) ? PENALTIES.restrictedSense : 0);
     const maxLength = entry.isPhrase ? Infinity : MAX_WORD_GLOSS_LENGTH;
     const glossTerms = splitGlosses(removeParentheticals(sense)).flatMap((gloss, glossIndex) =>
-      listGlossTerms(parseWords(lexicon, gloss), maxLength).map((term) => ({
+      listSpellingTerms(lexicon, gloss, maxLength).map((term) => ({
         ...term,
         penalty: term.penalty + sensePenalty + getIndexPenalty(PENALTIES.gloss, glossIndex),
       })),

@@ -12,7 +12,7 @@ describe.each([false, true])('with phrasesOnly %s', (phrasesOnly) => {
   test.each([
     ['take me to the airport', '我要去机场'],
     ['I need a taxi', '请帮我叫一辆出租车'],
-    ['can I have the bill', '你好，买单'],
+    ['could we get the bill', '你好，买单'],
     ['I want water', '请给我一杯水'],
     ["I'm sick", '我感觉不大舒服'],
     ['take me to the airpo', '我要去机场'],
@@ -47,4 +47,14 @@ test.each([
   ['the direction excludes English', 'I need a taxi', 'zh-en'],
 ] as const)('there are no matches when %s', (_description, query, direction) => {
   expect(searchEntries(source, query, direction)).toEqual({ kind: 'noMatches' });
+});
+
+test('a hyphenated compound is one keyword', () => {
+  const searchHeadwords = (query) => getHeadwords(searchEntries(source, query, 'auto'));
+  expect(searchHeadwords('we need your e-mail')).toEqual(searchHeadwords('we need your email'));
+});
+
+test("a verb's particle ranks its phrases above those with another particle", () => {
+  const headwords = getHeadwords(searchEntries(source, 'we need to check in', 'auto'));
+  expect(headwords.slice(0, 3)).not.toContain('我要退房');
 });

@@ -1,5 +1,5 @@
 import { findWordPostings } from './findEnglish';
-import { getContentWords } from './parseEnglish';
+import { createGlossKey, getContentWords, VERB_KEY_PREFIX } from './parseEnglish';
 import { getCommonnessRank, getGrade, isPhrasePosting, type Posting } from './posting';
 import type { SearchIndex } from './searchIndex';
 import { type Match, removeDuplicates } from './sortMatches';
@@ -34,6 +34,9 @@ const REQUEST_WORDS = new Set(
   near nearby nearest`.split(/\s+/),
 );
 
+/** These stop words change the meaning of a verb: "check in" is not "check out". */
+const VERB_PARTICLES = new Set(['in', 'on']);
+
 /** The keywords' own translations follow this many phrases, which keeps them on the first screen. */
 const LEADING_PHRASE_COUNT = 3;
 /** In grades. It orders the entries that hold the same keywords. */
@@ -56,6 +59,12 @@ function selectKeywords(knownWords: readonly QueryWord[]): QueryWord[] {
   return subjectWords.length > 0 ? subjectWords : keywords;
 }
 
+function isPhrasalVerb(index: SearchIndex, verb: QueryWord, particle: QueryWord): boolean {
+  if (!VERB_PARTICLES.has(particle.text)) return false;
+  const key = VERB_KEY_PREFIX + createGlossKey([verb.text, particle.text]);
+  return index.tables.glosses.findExact(key).length > 0;
+}
+
 /** Lists the entries that hold a keyword, each weighted by inverse document frequency. */
 function measureOverlaps(
   index: SearchIndex,
@@ -68,11 +77,14 @@ function measureOverlaps(
     if (overlapsByRank.has(rank)) continue;
     overlapsByRank.set(rank, { posting, sharedWords: [], keywordWeight: 0 });
   }
-  for (const word of knownWords) {
+  for (const [wordIndex, word] of knownWords.entries()) {
     const { text, postings } = word;
-    const weight = keywords.includes(word)
-      ? Math.log(index.rowIndexes.length / postings.length)
-      : 0;
+    const isWeighted = keywords.some(
+      (keyword) =>
+        keyword === word ||
+        (keyword === knownWords[wordIndex - 1] && isPhrasalVerb(index, keyword, word)),
+    );
+    const weight = isWeighted ? Math.log(index.rowIndexes.length / postings.length) : 0;
     for (const posting of postings) {
       const overlap = overlapsByRank.get(getCommonnessRank(posting));
       if (!overlap || overlap.sharedWords.includes(text)) continue;
@@ -110,7 +122,10 @@ export function findByKeywords(index: SearchIndex, words: readonly string[]): Ma
   const keywords = selectKeywords(knownWords);
   const matches = measureOverlaps(index, keywords, knownWords)
     .sort(compareOverlaps)
-    .map(({ posting, sharedWords }) => createMatch(posting, sharedWords));
+    .map(({ posting, sharedWords, keywordWeight }) => ({
+      ...createMatch(posting, sharedWords),
+      keywordWeight,
+    }));
   const phrases = matches.filter(({ posting }) => isPhrasePosting(posting));
   const translations = keywords.flatMap(({ text, postings: [bestPosting] }) =>
     bestPosting === undefined ? [] : [createMatch(bestPosting, [text])],

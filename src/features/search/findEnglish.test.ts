@@ -59,3 +59,15 @@ test('entries that lack a word of the query are only close matches', () => {
 test('"news" is not read as a form of "new"', () => {
   expect(findHeadwords('news')).not.toContain('新');
 });
+
+describe.each([
+  ['无线网密码是多少？', ['wifi password', 'wi-fi password', 'wi fi password']],
+  ['最晚几点退房？', ['what time is checkout', 'what time is check-out']],
+  ['短袖', ['tshirt', 'T-shirt', 't shirt']],
+  ['高铁', ['highspeed train', 'high-speed train']],
+])('each spelling of a compound finds %s', (expected, queries) => {
+  test.each(queries)('%s', (query) => {
+    const outcome = searchEntries(source, query, 'auto');
+    expect([outcome.kind, getHeadwords(outcome)[0]]).toEqual(['matches', expected]);
+  });
+});

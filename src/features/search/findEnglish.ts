@@ -54,6 +54,13 @@ function findGlossPostings(
   );
 }
 
+/** True when some sense holds `word` or one of its base forms. */
+export function isIndexedWord(index: SearchIndex, word: string): boolean {
+  return [word, ...index.findBaseForms(word)].some(
+    (form) => index.tables.words.findExact(form).length > 0,
+  );
+}
+
 /** Finds the entries whose senses hold `word` or one of its base forms. */
 export function findWordPostings(index: SearchIndex, word: string): Uint32Array {
   const baseFormPenalty = /(?:ed|ing)$/.test(word) ? VERB_FORM_PENALTY : BASE_FORM_PENALTY;
@@ -83,6 +90,18 @@ function intersectPostings(first: Uint32Array, second: Uint32Array): Uint32Array
   return Uint32Array.from(shared).sort();
 }
 
+/** Compounds are written open or closed ("e-mail"), and Pinyin keyboards space out letters. */
+function findJoinedWordPostings(index: SearchIndex, words: readonly string[]): Uint32Array[] {
+  const pairLists = words.slice(1).flatMap((secondWord, pairIndex) => {
+    const compound = words[pairIndex] + secondWord;
+    if (!isIndexedWord(index, compound)) return [];
+    const wording = [...words.slice(0, pairIndex), compound, ...words.slice(pairIndex + 2)];
+    const wordLists = getContentWords(wording).map((word) => findWordPostings(index, word));
+    return [wordLists.reduce(intersectPostings)];
+  });
+  return words.length > 2 ? [...pairLists, findWordPostings(index, words.join(''))] : pairLists;
+}
+
 function* findTiers(index: SearchIndex, words: readonly string[]): Generator<Candidates> {
   const contentWords = getContentWords(words);
   const term = { language: 'en', words: contentWords } as const;
@@ -96,10 +115,10 @@ function* findTiers(index: SearchIndex, words: readonly string[]): Generator<Can
   const wholeWordPostings = mergePostings([
     { postings: findGlossPostings(index, words, nonVerbPenalty), penalty: 0 },
     { postings: requireLeadingWords(findWordPostings(index, lastWord)), penalty: nonVerbPenalty },
-    // Compounds are written open or closed ("e-mail"), and Pinyin keyboards space out letters.
-    ...(words.length > 1
-      ? [{ postings: findWordPostings(index, words.join('')), penalty: JOINED_WORD_PENALTY }]
-      : []),
+    ...findJoinedWordPostings(index, words).map((postings) => ({
+      postings,
+      penalty: JOINED_WORD_PENALTY,
+    })),
   ]);
   yield { postings: wholeWordPostings, term, isWholeWord: true };
   const prefixPostings = requireLeadingWords(index.tables.words.findByPrefix(lastWord));

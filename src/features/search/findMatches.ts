@@ -4,15 +4,16 @@ import { hasTone, type TypedSymbol } from '@/src/pinyin/typedPinyin';
 import { findByKeywords } from './findByKeywords';
 import { findChinese, parseChinese } from './findChinese';
 import {
+  correctSpelling,
   findByEnglishTypo,
   findByInitials,
   findByPinyinTypo,
   findBySimilarSound,
 } from './findCloseMatches';
-import { findEnglish } from './findEnglish';
+import { findEnglish, isIndexedWord } from './findEnglish';
 import { mergeLanguages } from './mergeLanguages';
 import { normalizeText } from './normalizeText';
-import { parseEnglish } from './parseEnglish';
+import { HYPHENATED_COMPOUND_PATTERN, parseEnglish } from './parseEnglish';
 import { getCommonnessRank } from './posting';
 import type { SearchIndex } from './searchIndex';
 import type { ResultKind, SearchDirection } from './searchOutcome';
@@ -29,6 +30,8 @@ interface ParsedQuery {
   /** The normalized query, or nothing when the direction excludes Chinese. */
   chineseText: string;
   symbols: TypedSymbol[];
+  /** The normalized query, or nothing when it is not read as English. */
+  englishText: string;
   words: string[];
 }
 
@@ -40,10 +43,12 @@ const MAX_PINYIN_COST_PER_LETTER = 3.5;
 function parseQuery(index: SearchIndex, query: string, direction: SearchDirection): ParsedQuery {
   const text = normalizeText(query);
   const chineseText = direction === 'en-zh' ? '' : text;
+  const englishText = direction === 'zh-en' || isHanzi(text) ? '' : spellNumber(text);
   return {
     chineseText,
     symbols: parseChinese(index, chineseText),
-    words: direction === 'zh-en' || isHanzi(text) ? [] : parseEnglish(index, spellNumber(text)),
+    englishText,
+    words: parseEnglish(index, englishText),
   };
 }
 
@@ -60,8 +65,16 @@ function isSplitOfEnglish(split: readonly Match[], { symbols, words }: ParsedQue
   return getSplitCost(split) / symbols.length > MAX_PINYIN_COST_PER_LETTER;
 }
 
+/** Closes each compound that is indexed, so that "e-mail" is one keyword and not "e" and "mail". */
+function closeCompounds(index: SearchIndex, text: string): string {
+  return text.replace(HYPHENATED_COMPOUND_PATTERN, (compound) => {
+    const closedSpelling = compound.replaceAll('-', '');
+    return isIndexedWord(index, closedSpelling) ? closedSpelling : compound;
+  });
+}
+
 function findAlternatives(index: SearchIndex, query: ParsedQuery): MatchList {
-  const { chineseText, symbols, words } = query;
+  const { chineseText, symbols, englishText, words } = query;
   const split: MatchList = { kind: 'split', matches: splitSentence(index, chineseText) };
   if (isHanzi(chineseText)) return split;
 
@@ -79,10 +92,10 @@ function findAlternatives(index: SearchIndex, query: ParsedQuery): MatchList {
     corrections.some(({ posting }) => getCommonnessRank(posting) < EVERYDAY_WORD_COUNT);
   const isPinyin = split.matches.length > 0 && !isSplitOfEnglish(split.matches, query);
   if (isPinyin && !isSlipLikelier) return split;
-  return {
-    kind: 'close',
-    matches: corrections.length > 0 ? corrections : findByKeywords(index, words),
-  };
+  if (corrections.length > 0) return { kind: 'close', matches: corrections };
+
+  const sentence = parseEnglish(index, closeCompounds(index, englishText));
+  return { kind: 'close', matches: findByKeywords(index, correctSpelling(index, sentence)) };
 }
 
 /** Finds and ranks the matches of `query` from the index alone, without reading any entry. */

@@ -24,6 +24,9 @@ export const VERB_KEY_PREFIX = 'to:';
 /** "Watch" finds "wristwatch", but a shorter word ends too many others: "pet" in "trumpet". */
 export const MIN_COMPOUND_HEAD_LENGTH = 4;
 
+/** Matches each hyphenated compound of a normalized text: "wi-fi", "mother-in-law". */
+export const HYPHENATED_COMPOUND_PATTERN = /[a-z]+(?:-[a-z]+)+/g;
+
 /** Splits normalized `text` into unaccented words, in American spelling and uncontracted. */
 export function parseEnglish(lexicon: Lexicon, text: string): string[] {
   const uncontracted = CONTRACTIONS.reduce(
@@ -32,6 +35,10 @@ export function parseEnglish(lexicon: Lexicon, text: string): string[] {
   );
   const words = uncontracted.replace(/[\u0300-\u036f']/g, '').match(/[^ -]+/g) ?? [];
   return words.map((word) => lexicon.getStandardForm(word));
+}
+
+export function isFillerWord(word: string): boolean {
+  return FILLER_WORDS.has(word);
 }
 
 export function isInfinitive(words: readonly string[]): boolean {
@@ -43,7 +50,7 @@ export function getContentWords(words: readonly string[]): readonly string[] {
   const verb = isInfinitive(words) ? words.slice(1) : words;
   const predicate = verb.length > 1 && verb[0] === 'be' ? verb.slice(1) : verb;
   const contentWords = predicate.filter(
-    (word, index) => !FILLER_WORDS.has(word) || QUANTIFIERS.has(predicate[index + 1] ?? ''),
+    (word, index) => !isFillerWord(word) || QUANTIFIERS.has(predicate[index + 1] ?? ''),
   );
   return contentWords.length > 0 ? contentWords : predicate;
 }

@@ -24,6 +24,8 @@ export const SECTION_SEPARATOR = '\f';
 
 export interface SearchIndex extends Lexicon {
   tables: Record<KeyTableName, KeyTable>;
+  /** In a view from `restrictToPhrases`, the index of the whole dictionary. */
+  unrestrictedIndex?: SearchIndex;
   /** Each entry's row in the entry table, by commonness rank. */
   rowIndexes: Uint32Array;
   /** Each entry's characters, syllables and tones, by commonness rank; see `matchText.ts`. */
@@ -82,5 +84,5 @@ export function restrictToPhrases(index: SearchIndex): SearchIndex {
     findExact: (key) => index.tables[name].findExact(key).filter(isPhrasePosting),
     findByPrefix: (prefix) => index.tables[name].findByPrefix(prefix).filter(isPhrasePosting),
   }));
-  return { ...index, tables };
+  return { ...index, tables, unrestrictedIndex: index };
 }

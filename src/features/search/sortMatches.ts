@@ -6,10 +6,12 @@ export interface Match {
   term: SearchTerm;
   /** False when the term is only the start or the inside of a word. */
   isWholeWord: boolean;
+  /** For a match by keywords, the total weight of those that the entry holds. */
+  keywordWeight?: number;
 }
 
 /** The result of one index lookup. */
-export interface Candidates extends Omit<Match, 'posting'> {
+export interface Candidates extends Pick<Match, 'term' | 'isWholeWord'> {
   /** Sorted best first. */
   postings: Uint32Array;
   /** Added to the grade of each posting. */
