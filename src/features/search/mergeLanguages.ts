@@ -1,8 +1,6 @@
-import { getCommonnessRank, getGrade } from './posting';
+import { getCommonnessRank, getGrade, MAX_EVERYDAY_GRADE } from './posting';
 import { type Match, removeDuplicates } from './sortMatches';
 
-/** An English match above this grade is a minor sense or a rare word. */
-const MAX_EVERYDAY_GRADE = 22;
 /** Toneless Pinyin is the vaguer query, so its word must be this many times commoner to lead. */
 const PINYIN_LEAD_FACTOR = 3;
 /** Even a weak English match gets a row this early, which is still above the keyboard. */

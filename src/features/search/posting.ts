@@ -23,6 +23,8 @@ const MAX_HEADWORD_LENGTH = 0xf;
 export const MAX_COMMONNESS_RANK = 0x7ffff;
 /** The highest grade in the index. It leaves room for the penalties that a query adds. */
 const MAX_INDEXED_GRADE = 63;
+/** An English match above this grade is a minor sense or a rare word. */
+export const MAX_EVERYDAY_GRADE = 22;
 
 export function encodePosting(fields: PostingFields): Posting {
   return (

@@ -9,7 +9,7 @@ beforeAll(async () => {
 });
 
 test.each([
-  ['the bill', '买单'],
+  ['the bill', '你好，买单'],
   ['vegetarian', '我吃素'],
   ['bathroom', '厕所'],
   ['pharmacy', '附近有药店吗？'],
@@ -20,6 +20,21 @@ test.each([
 test('the best match stays first when it is locked', () => {
   const [row] = getRows(searchEntries(free, 'pharmacy', 'auto'));
   expect(row.entry).toMatchObject({ hanzi: '药店', isLocked: true });
+});
+
+test('unlocked phrases and everyday senses are in the first five rows', () => {
+  expect(getHeadwords(searchEntries(free, 'help', 'auto')).slice(0, 5)).toEqual(
+    expect.arrayContaining(['帮助', '救命', '你可以帮我吗？']),
+  );
+});
+
+test('an unlocked minor sense stays below locked everyday senses', () => {
+  const headwords = getHeadwords(searchEntries(free, 'time', 'auto'));
+  expect(headwords.indexOf('今天')).toBeGreaterThan(headwords.indexOf('次'));
+});
+
+test('an unlocked phrase leads those that hold the same keywords', () => {
+  expect(getHeadwords(searchEntries(free, 'I need a taxi', 'auto'))[0]).toBe('请帮我叫一辆出租车');
 });
 
 describe('with phrasesOnly', () => {

@@ -1,5 +1,11 @@
 import { findWholeEnglishWords } from './findEnglish';
-import { getMatchRank, type Posting } from './posting';
+import {
+  getGrade,
+  getMatchRank,
+  isPhrasePosting,
+  MAX_EVERYDAY_GRADE,
+  type Posting,
+} from './posting';
 import type { SearchIndex } from './searchIndex';
 import { MAX_ROW_COUNT } from './searchOutcome';
 import { type Match, removeDuplicates } from './sortMatches';
@@ -11,12 +17,22 @@ interface PromotionOptions {
 
 /** The rows before this index stay, because the word that was meant may be a locked one. */
 const PROMOTED_ROW_INDEX = 2;
+/** With the rows that stay, this many fill the screen above the keyboard. */
+const MAX_PROMOTED_ROW_COUNT = 3;
 
 function isWholeEnglishWord({ term, isWholeWord }: Match): boolean {
   return term.language === 'en' && isWholeWord;
 }
 
-function getGroupKey({ term, isWholeWord, posting }: Match): string {
+/** True for a phrase or an everyday sense that holds every word of the query. */
+function isDirectAnswer({ posting, keywordWeight }: Match): boolean {
+  if (keywordWeight !== undefined) return false;
+  return isPhrasePosting(posting) || getGrade(posting) <= MAX_EVERYDAY_GRADE;
+}
+
+function getGroupKey({ term, isWholeWord, posting, keywordWeight }: Match): string {
+  // Phrases that hold the same keywords are of equal rank, whatever stop words they share.
+  if (keywordWeight !== undefined && isPhrasePosting(posting)) return `keywords ${keywordWeight}`;
   const wordCount = term.language === 'en' ? term.words.length : 0;
   return `${term.language} ${wordCount} ${isWholeWord} ${getMatchRank(posting)}`;
 }
@@ -59,9 +75,10 @@ export function promoteUnlocked(
     ...findUnlockedPastLimit(index, matches, isUnlocked),
   ];
   if (phrasesOnly) return removeDuplicates([...answers, ...sorted]);
-  return removeDuplicates([
+  const leadingMatches = removeDuplicates([
     ...sorted.slice(0, PROMOTED_ROW_INDEX),
+    ...answers.filter(isDirectAnswer),
     ...answers.slice(0, 1),
-    ...sorted,
-  ]);
+  ]).slice(0, PROMOTED_ROW_INDEX + MAX_PROMOTED_ROW_COUNT);
+  return removeDuplicates([...leadingMatches, ...sorted]);
 }
