@@ -8,6 +8,7 @@ const DOTTED_LABEL = String.raw`(?<!\p{Script=Han})${CHINESE_LABEL}\. ?(?=\p{Scr
 const ENGLISH_LABEL = String.raw`[a-z]{1,6}\.|(?:[nvmp]|v[it]|v-?[oc]|sv|mw|adj|adv|aux|conj|part|prep|pron|noun|verb|adjective|adverb|particle|pronoun|preposition|conjunction|measure word)(?![\p{L}\p{M}\d])`;
 
 const CHINESE_LABEL_PATTERN = new RegExp(`^${CHINESE_LABEL}$`);
+const BRACKETED_LABEL_PATTERN = new RegExp(`^${BRACKETED_LABEL}$`);
 const PUNCTUATED_LABEL_PATTERN = new RegExp(
   [BRACKETED_LABEL, SLASHED_LABEL, DOTTED_LABEL].join('|'),
   'gu',
@@ -20,6 +21,10 @@ const LEADING_LABELS_PATTERN = new RegExp(
 /** True for 名, 名词 and 动/名. The first two are also dictionary words. */
 export function isPartOfSpeech(hanzi: string): boolean {
   return CHINESE_LABEL_PATTERN.test(hanzi);
+}
+
+export function isBracketedPartOfSpeech(cell: string): boolean {
+  return BRACKETED_LABEL_PATTERN.test(cell);
 }
 
 /** Removes "（名）", "【动】", "动/名" and "名.", unless `cell` has no other Chinese characters. */

@@ -142,6 +142,7 @@ describe('parts of speech', () => {
     ['名', '名:ming2'],
     ['1. 名 量 míng measure word for people', '名:ming2'],
     ['名\tname\t名字', '名:ming2'],
+    ['连\tto link\t接起来', '连:lian2'],
     ['动\t你别动！\tto move', '动:dong4'],
     ['第一课,名,míng', '名:ming2'],
     ['1. 动 动 dòng to move', '动:dong4'],

@@ -1,4 +1,8 @@
-import { isPartOfSpeech, removePunctuatedPartsOfSpeech } from './partOfSpeech';
+import {
+  isBracketedPartOfSpeech,
+  isPartOfSpeech,
+  removePunctuatedPartsOfSpeech,
+} from './partOfSpeech';
 import {
   listInlinePinyinTexts,
   listLabelledPinyinTexts,
@@ -71,12 +75,10 @@ function separatePartsOfSpeech(hanzi: string): string[] {
 }
 
 /** 名 is a label in "名, 细节, detail", but a word with its example in "名, name, 名字". */
-function isLabelOfLaterWord(hanzi: string, laterHeadwords: readonly string[]): boolean {
-  if (!isPartOfSpeech(hanzi)) return false;
-  return laterHeadwords.some((word, index) => {
-    const isExample = !SINGLE_WORD_PATTERN.test(word) || (index > 0 && word.includes(hanzi));
-    return !isExample && !isPartOfSpeech(word);
-  });
+function isLabelOfNextWord(hanzi: string, nextHeadword = ''): boolean {
+  return (
+    isPartOfSpeech(hanzi) && SINGLE_WORD_PATTERN.test(nextHeadword) && !isPartOfSpeech(nextHeadword)
+  );
 }
 
 /**
@@ -112,9 +114,10 @@ export function readHeadwords(row: readonly string[]): HeadwordCandidate[][] {
       ...inlineTexts,
       ...cellTexts,
     ];
-    const laterHeadwords = headwords.slice(index + 1, MAX_COLUMN_COUNT);
     for (const hanzi of hasLabel ? separatePartsOfSpeech(hanziRun.trim()) : [hanziRun.trim()]) {
-      (isLabelOfLaterWord(hanzi, laterHeadwords) ? labels : words).push({ hanzi, otherTexts });
+      const isLabel =
+        isBracketedPartOfSpeech(match[0]) || isLabelOfNextWord(hanzi, headwords[index + 1]);
+      (isLabel ? labels : words).push({ hanzi, otherTexts });
     }
   });
   const candidates = [...words, ...labels].slice(0, MAX_COLUMN_COUNT);
