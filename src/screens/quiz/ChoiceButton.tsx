@@ -53,7 +53,7 @@ export function ChoiceButton({ entry, showsChinese, mark, onPress }: ChoiceButto
             />
             <PinyinText
               reading={entry.reading}
-              variant={isCompact ? 'hint' : 'small'}
+              variant="small"
               color="secondaryText"
               style={layout.shrink}
             />
