@@ -16,5 +16,6 @@ export function useEntryDetails(
     queryKey: ['entryDetails', id, version, entry.id],
     queryFn: () => loadEntryDetails(dictionary, entry),
     enabled: isEnabled,
+    gcTime: 0,
   }).data;
 }

@@ -25,10 +25,10 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>) {
 }
 
 function UnlockedEntryScreen({ entry }: { entry: UnlockedEntry }) {
-  // The details are read and rendered after the first frame, also when they are already cached.
+  // The card is drawn first, then its details and the actions, and last the sections below them.
   const isFirstRenderDone = useDeferredValue(true, false);
-  const loadedDetails = useEntryDetails(entry, { isEnabled: isFirstRenderDone });
-  const details = useDeferredValue(isFirstRenderDone ? loadedDetails : undefined);
+  const details = useEntryDetails(entry, { isEnabled: isFirstRenderDone });
+  const deferredDetails = useDeferredValue(details);
   const shareEntry = useShareEntry(entry);
   const [isAddingToList, setIsAddingToList] = useState(false);
 
@@ -42,12 +42,8 @@ function UnlockedEntryScreen({ entry }: { entry: UnlockedEntry }) {
     >
       <ScrollingContent>
         <EntryCard entry={entry} details={details} />
-        {details && (
-          <>
-            <EntryActions entryId={entry.id} onAddToList={() => setIsAddingToList(true)} />
-            <RelatedSections entry={entry} details={details} />
-          </>
-        )}
+        {details && <EntryActions entryId={entry.id} onAddToList={() => setIsAddingToList(true)} />}
+        {deferredDetails && <RelatedSections entry={entry} details={deferredDetails} />}
       </ScrollingContent>
       {isAddingToList && (
         <AddToListSheet
