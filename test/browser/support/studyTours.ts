@@ -62,6 +62,9 @@ export const STUDY_TOURS = {
     await pressButton(page, 'Back');
     await pressButton(page, /^Food/);
     await visit('detail');
+    await pressButton(page, 'Move 水');
+    await visit('row-options');
+    await pressButton(page, 'Close');
     await startDrag(page, findButton(page, 'Move 水'), { deltaY: 130 });
     await visit('dragging');
     await page.mouse.up();
@@ -72,6 +75,8 @@ export const STUDY_TOURS = {
     await importLists(page, ['//Places', '图书馆']);
     await pressButton(page, /^Places/);
     await visit('detail-locked');
+    await openNewList(page, 'Taxi', ['请帮我叫一辆出租车', '请帮我叫一辆计程车', '谢谢']);
+    await visit('detail-phrases');
   },
 
   async player(page, visit) {
