@@ -13,13 +13,16 @@ import { useColors } from '@/src/theme/useColors';
 
 import { linking } from './linking';
 import { RootStack } from './RootStack';
+import { usePreloadEntryScreen } from './usePreloadEntryScreen';
 
 export function Navigation() {
   const colors = useColors();
   const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
   const [isOnUpgradeScreen, setIsOnUpgradeScreen] = useState(false);
   useUpgradeSync();
   usePlaylistSync();
+  usePreloadEntryScreen(navigationRef, isReady);
 
   const theme = {
     ...DefaultTheme,
@@ -42,7 +45,10 @@ export function Navigation() {
         theme={theme}
         linking={linking}
         documentTitle={{ enabled: false }}
-        onReady={trackRoute}
+        onReady={() => {
+          setIsReady(true);
+          trackRoute();
+        }}
         onStateChange={trackRoute}
       >
         <RootStack />

@@ -14,7 +14,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Entry: { entryId: string };
+  /** Opening the preloaded screen replaces its params. */
+  Entry: { entryId: string; isPreloaded?: true };
   RecordCompare: { entryId: string };
   Category: { categoryId: string };
   Show: { entryId: string };

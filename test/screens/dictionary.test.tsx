@@ -43,6 +43,16 @@ describe('Entry', () => {
     );
   });
 
+  test('the preloaded screen shows the entry that is opened', async () => {
+    await renderApp();
+    await screen.findByTestId('headword', { includeHiddenElements: true });
+    await pressText('Hello');
+    await screen.findByText('Add to list');
+    expect(screen.getByTestId('headword', { includeHiddenElements: true })).toHaveTextContent(
+      '你好',
+    );
+  });
+
   test('Share sends the characters, Pinyin and first sense', async () => {
     const { device } = await renderApp();
     await pressText('Hello');

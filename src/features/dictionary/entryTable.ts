@@ -133,6 +133,16 @@ export class EntryTable {
     return this.findByLinePrefix(`${id}\t`)[0];
   }
 
+  /** Takes a damaged row for an absent one. For use at launch, which an error would block for good. */
+  findIntactById(id: string): Entry | undefined {
+    try {
+      return this.findById(id);
+    } catch (error) {
+      if (error instanceof DamagedPackError) return undefined;
+      throw error;
+    }
+  }
+
   /** An entry that user data refers to and this pack lacks is returned as a locked one. */
   findByIdOrPlaceholder(id: string): Entry {
     return (

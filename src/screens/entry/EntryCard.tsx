@@ -92,7 +92,7 @@ export function EntryCard({
         {details && describeAudio(entry, details)}
       </AppText>
       <Divider />
-      <SenseList senses={entry.senses} />
+      <SenseList key={entry.id} senses={entry.senses} />
       {tags.length > 0 && (
         <View style={styles.tags}>
           {tags.map((tag) => (

@@ -16,17 +16,24 @@ import { RelatedSections } from './RelatedSections';
 import type { ScreenProps } from '../routes';
 
 export function EntryScreen({ route }: ScreenProps<'Entry'>) {
-  useLogLookup(route.params.entryId);
+  const { entryId, isPreloaded = false } = route.params;
+  useLogLookup(entryId);
   return (
-    <UnlockedEntryGate entryId={route.params.entryId}>
-      {(entry) => <UnlockedEntryScreen entry={entry} />}
+    <UnlockedEntryGate entryId={entryId}>
+      {(entry) => <UnlockedEntryScreen entry={entry} isPreloaded={isPreloaded} />}
     </UnlockedEntryGate>
   );
 }
 
-function UnlockedEntryScreen({ entry }: { entry: UnlockedEntry }) {
+function UnlockedEntryScreen({
+  entry,
+  isPreloaded,
+}: {
+  entry: UnlockedEntry;
+  isPreloaded: boolean;
+}) {
   // The card is drawn first, then its details and the actions, and last the sections below them.
-  const isFirstRenderDone = useDeferredValue(true, false);
+  const isFirstRenderDone = useDeferredValue(!isPreloaded, false);
   const details = useEntryDetails(entry, { isEnabled: isFirstRenderDone });
   const deferredDetails = useDeferredValue(details);
   const shareEntry = useShareEntry(entry);

@@ -1,7 +1,5 @@
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { Entry } from '@/src/features/dictionary/entry';
-import type { EntryTable } from '@/src/features/dictionary/entryTable';
-import { DamagedPackError } from '@/src/features/dictionary/packFormat';
 import { useLookups } from '@/src/features/history/useLookups';
 
 const MAX_RECENT_COUNT = 30;
@@ -14,22 +12,12 @@ const SUGGESTED_ENTRY_IDS = [
   '再见:zai4jian4',
 ];
 
-/** A damaged row on the first screen would block every launch. Searching for it reports the damage. */
-function findIntactEntry(entries: EntryTable, id: string): Entry | undefined {
-  try {
-    return entries.findById(id);
-  } catch (error) {
-    if (error instanceof DamagedPackError) return undefined;
-    throw error;
-  }
-}
-
 /** Returns undefined while loading and, before the first lookup, a few suggested words. */
 export function useRecentEntries(): { title: string; entries: Entry[] } | undefined {
   const { entries } = useDictionary();
   const lookups = useLookups();
   if (!lookups) return undefined;
-  const findEntries = (ids: string[]) => ids.flatMap((id) => findIntactEntry(entries, id) ?? []);
+  const findEntries = (ids: string[]) => ids.flatMap((id) => entries.findIntactById(id) ?? []);
   const recentIds = [...new Set(lookups.map((lookup) => lookup.entryId))];
   return recentIds.length > 0
     ? { title: 'Recent lookups', entries: findEntries(recentIds.slice(0, MAX_RECENT_COUNT)) }
