@@ -35,7 +35,7 @@ function findRowIndex(
   return index;
 }
 
-/** Follows one drag in a list of rows of any height. Every `y` is relative to the viewport. */
+/** Follows one drag in a list of rows of any height. A pointer's `y` is relative to the viewport. */
 export function createDragTracker() {
   let scrollOffset = 0;
   let fromIndex = 0;

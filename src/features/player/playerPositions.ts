@@ -4,19 +4,20 @@ import { createPreferenceStore } from '@/src/features/storage/createPreferenceSt
 
 import type { Playlist } from './playerMachine';
 
-const entryIdsByListId = createPreferenceStore(
+/** Maps a list's id to the id of its current entry. */
+const positionStore = createPreferenceStore(
   'playerPositions',
   z.record(z.string(), z.string().optional().catch(undefined)),
 );
 
-export const loadPlayerPositions = entryIdsByListId.load;
+export const loadPlayerPositions = positionStore.load;
 
 /** Returns the entry at which a study list was left unfinished, also in an earlier launch. */
 export function getPlayerPosition({ listId }: Playlist): string | undefined {
-  return listId && entryIdsByListId.useStore.getState()[listId];
+  return listId && positionStore.useStore.getState()[listId];
 }
 
 export function savePlayerPosition(playlist: Playlist, entryId: string | undefined): void {
   if (playlist.listId === undefined || entryId === getPlayerPosition(playlist)) return;
-  entryIdsByListId.update({ [playlist.listId]: entryId });
+  positionStore.update({ [playlist.listId]: entryId });
 }

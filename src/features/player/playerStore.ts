@@ -31,7 +31,7 @@ const MAX_SPEECH_SECONDS = 8;
 export interface PlayerStore {
   /** Null while the player is closed. */
   player: PlayerState | null;
-  /** Without `startEntryId`, an unfinished study list carries on from its current entry. */
+  /** Without `startEntryId`, an unfinished study list resumes at its current entry. */
   openPlaylist(playlist: Playlist, startEntryId?: string): void;
   /** Applies an edit of the open playlist. An empty `playlist` closes the player. */
   updatePlaylist(playlist: Playlist): void;

@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useId } from 'react';
+import { useId } from 'react';
 
 import type { Queryable } from '@/src/device/database/database';
 import { useDevice } from '@/src/device/device';
 import type { Dictionary } from '@/src/features/dictionary/dictionary';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import { useLists } from '@/src/features/lists/useLists';
-import { usePlayer } from '@/src/features/player/usePlayer';
 
 import { getSourceName, readSourceEntryIds, type StudySource } from './studySource';
 
@@ -30,10 +29,6 @@ export function useStudySession<Session>(
 ): Session | undefined {
   const { database } = useDevice();
   const dictionary = useDictionary();
-  const sendPlayerEvent = usePlayer((state) => state.sendEvent);
-  // A list that is playing would talk over the session, whose screen has no mini player.
-  useEffect(() => sendPlayerEvent('pause'), [sendPlayerEvent]);
-
   return useQuery<Session>({
     queryKey: ['studySession', useId(), source],
     queryFn: async () =>

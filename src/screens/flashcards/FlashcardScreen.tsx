@@ -8,6 +8,7 @@ import { UnlockedEntryGate } from '@/src/components/UnlockedEntryGate';
 import type { UnlockedEntry } from '@/src/features/dictionary/entry';
 import { recordStudyDay } from '@/src/features/history/studyDays';
 import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
+import { usePausePlayerOnFocus } from '@/src/features/player/usePausePlayerOnFocus';
 import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
@@ -33,6 +34,7 @@ export function FlashcardScreen({
   actions,
   renderFooter,
 }: FlashcardScreenProps) {
+  usePausePlayerOnFocus();
   const playEntry = usePlayEntry();
   const [flipState, setFlipState] = useState({ key: cardKey, flipCount: 0 });
   if (flipState.key !== cardKey) setFlipState({ key: cardKey, flipCount: 0 });
@@ -65,6 +67,7 @@ export function FlashcardScreen({
               </AppText>
             </View>
             <FlipCard
+              cardKey={cardKey}
               isFlipped={isFlipped}
               onFlip={flipCard}
               front={<CardFront entry={entry} />}

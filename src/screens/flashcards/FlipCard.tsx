@@ -12,6 +12,8 @@ import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
 interface FlipCardProps {
+  /** Changes with each card, which then starts unscrolled. */
+  cardKey: number;
   isFlipped: boolean;
   onFlip(): void;
   front: ReactNode;
@@ -24,7 +26,7 @@ interface FlipCardProps {
   backFooter: ReactNode;
 }
 
-export function FlipCard({ isFlipped, onFlip, front, back, backFooter }: FlipCardProps) {
+export function FlipCard({ cardKey, isFlipped, onFlip, front, back, backFooter }: FlipCardProps) {
   const degrees = useSharedValue(0);
   const hasBack = Boolean(back);
   useLayoutEffect(
@@ -34,7 +36,13 @@ export function FlipCard({ isFlipped, onFlip, front, back, backFooter }: FlipCar
 
   return (
     <View style={layout.fill}>
-      <CardFace degrees={degrees} offsetDegrees={0} isHidden={isFlipped} onPress={onFlip}>
+      <CardFace
+        scrollKey={cardKey}
+        degrees={degrees}
+        offsetDegrees={0}
+        isHidden={isFlipped}
+        onPress={onFlip}
+      >
         {front}
       </CardFace>
       {hasBack && (
@@ -53,6 +61,7 @@ export function FlipCard({ isFlipped, onFlip, front, back, backFooter }: FlipCar
 }
 
 interface CardFaceProps {
+  scrollKey?: number;
   degrees: SharedValue<number>;
   offsetDegrees: number;
   isHidden: boolean;
@@ -61,7 +70,15 @@ interface CardFaceProps {
   children: ReactNode;
 }
 
-function CardFace({ degrees, offsetDegrees, isHidden, onPress, footer, children }: CardFaceProps) {
+function CardFace({
+  scrollKey,
+  degrees,
+  offsetDegrees,
+  isHidden,
+  onPress,
+  footer,
+  children,
+}: CardFaceProps) {
   const rotationStyle = useAnimatedStyle(() => {
     const faceDegrees = degrees.get() + offsetDegrees;
     return {
@@ -76,7 +93,7 @@ function CardFace({ degrees, offsetDegrees, isHidden, onPress, footer, children 
       style={[styles.face, { zIndex: isHidden ? 0 : 1 }, rotationStyle]}
     >
       <Card style={styles.card}>
-        <ScrollView contentContainerStyle={layout.grow}>
+        <ScrollView key={scrollKey} contentContainerStyle={layout.grow}>
           <Pressable
             role="button"
             accessibilityHint="Flips the card"

@@ -5,6 +5,7 @@ import { EmptySourceScreen } from '@/src/components/EmptySourceScreen';
 import { formatPosition } from '@/src/components/formatCount';
 import { LeaveConfirmation } from '@/src/components/LeaveConfirmation';
 import { StackScreen } from '@/src/components/StackScreen';
+import { usePausePlayerOnFocus } from '@/src/features/player/usePausePlayerOnFocus';
 import { createQuestions, type Question } from '@/src/features/quiz/createQuestions';
 import { isQuizComplete } from '@/src/features/quiz/quizSession';
 import { useQuizSession } from '@/src/features/quiz/useQuizSession';
@@ -35,6 +36,7 @@ function Quiz({ questions, route, navigation }: ScreenProps<'Quiz'> & { question
   );
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const isShortScreen = useIsShortScreen();
+  usePausePlayerOnFocus();
   const question = questions[session.questionIndex];
   const response = session.responses[session.questionIndex];
   const isComplete = isQuizComplete(session);
