@@ -2,7 +2,6 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { getActiveDictionary } from '@/src/features/dictionary/dictionaryStore';
-import type { RootStackParamList } from '@/src/screens/routes';
 
 /** Lets the first screen finish drawing. */
 const PRELOAD_DELAY_MS = 300;
@@ -10,7 +9,7 @@ const SAMPLE_ENTRY_ID = '水:shui3';
 
 /** Mounts an Entry as an inactive route, so that the first lookup does not wait for its modules. */
 export function usePreloadEntryScreen(
-  navigation: NavigationContainerRef<RootStackParamList>,
+  navigation: NavigationContainerRef<ReactNavigation.RootParamList>,
   isNavigationReady: boolean,
 ): void {
   useEffect(() => {
