@@ -29,6 +29,15 @@ async function takeQuiz(page, onQuestion = async (_questionIndex, _phase) => {})
   await expect(findText(page, 'Quiz result')).toBeVisible();
 }
 
+async function retryMissedQuestions(page) {
+  const missedCount = await findRows(page).count();
+  if (missedCount > 0) await pressButton(page, 'Retry missed');
+  for (let questionIndex = 0; questionIndex < missedCount; questionIndex++) {
+    await findByTestId(page, 'quiz-choice').first().click();
+    await pressButton(page, /^(Next|See result)$/);
+  }
+}
+
 export const STUDY_TOURS = {
   async lists(page, visit) {
     await page.goto('/lists');
@@ -185,6 +194,7 @@ export const STUDY_TOURS = {
       await pressButton(page, 'Start');
       await chooseOption(page, '5');
       await takeQuiz(page);
+      if (dayOffset === 1) await retryMissedQuestions(page);
       await pressButton(page, 'Done');
       await openTab(page, 'History');
       await findText(page, 'Quiz scores').evaluate((heading) =>
