@@ -15,7 +15,7 @@ async function openComparison(permission = 'granted') {
   return device;
 }
 
-async function recordTake(
+async function holdAndRelease(
   { microphone },
   audio,
   [startEvent, stopEvent] = ['pressIn', 'pressOut'],
@@ -24,6 +24,10 @@ async function recordTake(
   await act(async () => microphone.emitAudio(audio));
   fireEvent(screen.getByLabelText('Stop recording'), stopEvent);
   await act(async () => microphone.emitAudio(createSilence(0.1)));
+}
+
+async function recordTake(device, audio, eventNames) {
+  await holdAndRelease(device, audio, eventNames);
   await screen.findByLabelText('Hold to record');
 }
 
@@ -79,6 +83,30 @@ test('a full disk is reported', async () => {
   device.files.capacityBytes = 0;
   await recordTake(device, createSyllable(2));
   expect(await screen.findByText(/Couldn't save that take/)).toBeVisible();
+});
+
+test('the verdict shows while the take is still being stored', async () => {
+  const device = await openComparison();
+  device.files.writeBytes = () => new Promise(() => {});
+  await holdAndRelease(device, createSyllable(2));
+  expect(await screen.findByText('Matches')).toBeVisible();
+});
+
+test('a take that cannot be stored keeps its verdict', async () => {
+  const device = await openComparison();
+  await recordTake(device, createSyllable(4));
+  device.files.capacityBytes = 0;
+  await recordTake(device, createSyllable(2));
+  expect(screen.getByText('Matches')).toBeVisible();
+});
+
+test('picking a stored take replaces the verdict of one that could not be stored', async () => {
+  const device = await openComparison();
+  await recordTake(device, createSyllable(4));
+  device.files.capacityBytes = 0;
+  await recordTake(device, createSyllable(2));
+  await pressLabel('Take 1');
+  expect(await screen.findByText('Heard tone 4')).toBeVisible();
 });
 
 test.each([

@@ -51,8 +51,9 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
   // A failure stands in for the previous take's verdicts until a take is picked.
   const failure = state.phase === 'idle' && !selectedTakeId ? state.failure : undefined;
   const shownReport = state.phase === 'idle' ? report : undefined;
+  const unsavedReport = selectedTakeId ? undefined : state.report;
   // Playing a sound would take the audio focus and discard the take.
-  const isRecording = state.phase === 'recording';
+  const isRecorderBusy = state.phase !== 'idle';
 
   function handleStart() {
     if (permission !== 'granted') return requestPermission();
@@ -85,21 +86,21 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
           <TonesCard
             entry={entry}
             nativeProfile={details.nativeProfile}
-            report={failure ? undefined : shownReport}
-            isRecording={isRecording}
+            report={unsavedReport ?? (failure ? undefined : shownReport)}
+            isRecorderBusy={isRecorderBusy}
           />
           <WaveformsCard
             entry={entry}
             details={details}
             take={take}
             takeWaveform={shownReport?.waveform}
-            isRecording={isRecording}
+            isRecorderBusy={isRecorderBusy}
           />
           {take && (
             <TakePicker
               takes={takes}
               selectedTake={take}
-              isRecording={isRecording}
+              isRecorderBusy={isRecorderBusy}
               onSelect={setSelectedTakeId}
             />
           )}

@@ -16,11 +16,11 @@ import { createStylesHook } from '@/src/theme/useColors';
 interface TakePickerProps {
   takes: readonly Take[];
   selectedTake: Take;
-  isRecording: boolean;
+  isRecorderBusy: boolean;
   onSelect(takeId: string): void;
 }
 
-export function TakePicker({ takes, selectedTake, isRecording, onSelect }: TakePickerProps) {
+export function TakePicker({ takes, selectedTake, isRecorderBusy, onSelect }: TakePickerProps) {
   const styles = useStyles();
   const playTake = usePlayTake();
   const { mutate: deleteTakes, isPending } = useDeleteTakes();
@@ -36,7 +36,7 @@ export function TakePicker({ takes, selectedTake, isRecording, onSelect }: TakeP
         aria-checked={isSelected}
         aria-label={`Take ${index + 1}`}
         isAccent={isSelected}
-        disabled={isRecording}
+        disabled={isRecorderBusy}
         onPress={() => {
           onSelect(take.id);
           void playTake(take, 1);

@@ -23,10 +23,10 @@ interface TonesCardProps {
   entry: UnlockedEntry;
   nativeProfile: NativeProfile;
   report: TakeReport | undefined;
-  isRecording: boolean;
+  isRecorderBusy: boolean;
 }
 
-export function TonesCard({ entry, nativeProfile, report, isRecording }: TonesCardProps) {
+export function TonesCard({ entry, nativeProfile, report, isRecorderBusy }: TonesCardProps) {
   const styles = useStyles();
   const syllables = getSpokenSyllables(entry.hanzi, entry.reading);
   const columns = syllables.map((syllable, index) => ({
@@ -55,7 +55,7 @@ export function TonesCard({ entry, nativeProfile, report, isRecording }: TonesCa
             </AppText>
           </View>
         </View>
-        <PlayButton entry={entry} isDisabled={isRecording} />
+        <PlayButton entry={entry} isDisabled={isRecorderBusy} />
       </View>
       {Array.from({ length: lineCount }, (_, lineIndex) => (
         <PitchChart

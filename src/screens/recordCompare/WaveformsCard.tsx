@@ -23,7 +23,7 @@ interface WaveformsCardProps {
   details: EntryDetails;
   take: Take | undefined;
   takeWaveform: number[] | undefined;
-  isRecording: boolean;
+  isRecorderBusy: boolean;
 }
 
 export function WaveformsCard({
@@ -31,7 +31,7 @@ export function WaveformsCard({
   details,
   take,
   takeWaveform,
-  isRecording,
+  isRecorderBusy,
 }: WaveformsCardProps) {
   const playEntry = usePlayEntry();
   const playTake = usePlayTake();
@@ -52,7 +52,7 @@ export function WaveformsCard({
         soundKey={entry.id}
         bars={waveform}
         color="tone1"
-        onPlay={isRecording ? undefined : () => playEntry(entry.id, rate)}
+        onPlay={isRecorderBusy ? undefined : () => playEntry(entry.id, rate)}
       />
       <WaveformRow
         title="You"
@@ -61,13 +61,13 @@ export function WaveformsCard({
         soundKey={take?.id ?? ''}
         bars={takeWaveform ?? waveform.map(() => 0)}
         color={takeWaveform ? 'text' : 'controlBorder'}
-        onPlay={isRecording || !take ? undefined : () => playTake(take, rate)}
+        onPlay={isRecorderBusy || !take ? undefined : () => playTake(take, rate)}
       />
       <View style={layout.wrappingRow}>
         <Button
           label="Play both"
           icon="swap-vertical"
-          disabled={isRecording || !take}
+          disabled={isRecorderBusy || !take}
           onPress={playBoth}
           style={layout.grow}
         />

@@ -6,17 +6,19 @@ import { useIsAppActive } from '@/src/device/useIsAppActive';
 import { acquireAudioFocus, releaseAudioFocus } from '@/src/features/playback/audioFocus';
 
 import { type Capture, type CaptureFailure, type CaptureResult, captureTake } from './captureTake';
-import type { TakeRejection } from './useTakes';
+import type { SaveTake, TakeRejection, TakeReport } from './useTakes';
 import { measureLevels } from '../signal/measureLevels';
 import type { PcmAudio } from '../signal/pcmAudio';
 
 export type RecorderFailure = CaptureFailure | TakeRejection | 'saveFailed';
 
 export type RecorderState =
-  | { phase: 'idle'; failure?: RecorderFailure }
+  /** `report` is that of a take which was judged but could not be stored. */
+  | { phase: 'idle'; failure?: RecorderFailure; report?: TakeReport }
   /** `levels` holds one value from 0 to 100 for each chunk so far. */
-  | { phase: 'recording'; elapsedMs: number; levels: number[] }
-  | { phase: 'saving' };
+  | { phase: 'recording'; elapsedMs: number; levels: number[]; report?: undefined }
+  /** `report` is set as soon as the take has been judged. */
+  | { phase: 'saving'; report?: TakeReport };
 
 const METER_RANGE_DB = 60;
 
@@ -25,7 +27,7 @@ function measureMeterLevel(chunk: PcmAudio): number {
   return Math.min(100, 100 * (1 + levelDb / METER_RANGE_DB));
 }
 
-export function useRecorder(saveTake: (audio: PcmAudio) => Promise<TakeRejection | undefined>) {
+export function useRecorder(saveTake: SaveTake) {
   const { microphone, playHaptic } = useDevice();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -35,10 +37,18 @@ export function useRecorder(saveTake: (audio: PcmAudio) => Promise<TakeRejection
   // A call, the background or another screen closes the microphone.
   useEffect(() => () => captureRef.current?.cancel(), [isFocused, isAppActive]);
 
-  async function storeResult(result: CaptureResult): Promise<RecorderFailure | undefined> {
-    if ('failure' in result) return result.failure;
+  /** Resolves to the idle state that follows. */
+  async function storeResult(result: CaptureResult): Promise<RecorderState> {
+    if ('failure' in result) return { phase: 'idle', failure: result.failure };
+    let report: TakeReport | undefined;
     setState({ phase: 'saving' });
-    return saveTake(result.audio).catch(() => 'saveFailed' as const);
+    return saveTake(result.audio, (takeReport) => {
+      report = takeReport;
+      setState({ phase: 'saving', report });
+    }).then(
+      (failure) => ({ phase: 'idle', failure }),
+      () => ({ phase: 'idle', failure: 'saveFailed', report }),
+    );
   }
 
   async function startRecording(): Promise<void> {
@@ -54,7 +64,7 @@ export function useRecorder(saveTake: (audio: PcmAudio) => Promise<TakeRejection
     });
     const result = await captureRef.current.result;
     releaseAudioFocus(focusOwner);
-    setState({ phase: 'idle', failure: await storeResult(result) });
+    setState(await storeResult(result));
     captureRef.current = null;
   }
 

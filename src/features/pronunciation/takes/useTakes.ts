@@ -64,11 +64,16 @@ export function useTakeReport(entry: Entry, take: Take | undefined): TakeReport 
 
 export type TakeRejection = 'silence' | 'unclear';
 
-/** The function resolves to the reason when it does not store the take. */
-export function useSaveTake(entry: Entry): (audio: PcmAudio) => Promise<TakeRejection | undefined> {
+/** Calls `onReport` before it stores the take. Resolves to the reason when it does not store it. */
+export type SaveTake = (
+  audio: PcmAudio,
+  onReport: (report: TakeReport) => void,
+) => Promise<TakeRejection | undefined>;
+
+export function useSaveTake(entry: Entry): SaveTake {
   const device = useDevice();
   const queryClient = useQueryClient();
-  return async (audio) => {
+  return async (audio, onReport) => {
     const id = device.createUuid();
     const report = await createTakeReport(device.database, entry, id, audio);
     if (report.problem === 'silence' || report.problem === 'hum') return 'silence';
@@ -77,6 +82,7 @@ export function useSaveTake(entry: Entry): (audio: PcmAudio) => Promise<TakeReje
       const storedTakes = await readTakes(device.database, entry.id);
       if (storedTakes.length >= MAX_TAKES_PER_ENTRY) return 'unclear';
     }
+    onReport(report);
     queryClient.setQueryData(['takeReport', id], report);
     await saveTake(device, {
       id,
