@@ -1,11 +1,11 @@
 import type { UnlockedEntry } from '@/src/features/dictionary/entry';
 import { useIsPlaying } from '@/src/features/playback/audioFocus';
-import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
+import { usePlayPressProps } from '@/src/features/playback/usePlayPressProps';
 
 import { IconButton } from './IconButton';
 
 export function PlayButton({ entry, isDisabled }: { entry: UnlockedEntry; isDisabled?: boolean }) {
-  const playEntry = usePlayEntry();
+  const getPlayProps = usePlayPressProps();
   const isPlaying = useIsPlaying(entry.id);
   return (
     <IconButton
@@ -13,7 +13,7 @@ export function PlayButton({ entry, isDisabled }: { entry: UnlockedEntry; isDisa
       label={`Play ${entry.hanzi}`}
       isAccent={isPlaying}
       disabled={isDisabled}
-      onPress={() => playEntry(entry.id)}
+      {...getPlayProps(entry.id)}
     />
   );
 }

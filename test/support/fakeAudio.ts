@@ -9,6 +9,7 @@ export function createFakeAudioOutput() {
     playedSounds: [],
     nowPlaying: null,
     isSounding: false,
+    prepare: jest.fn(),
     play(sound, rate, soundListener) {
       output.playedSounds.push({ ...sound, rate });
       output.isSounding = true;

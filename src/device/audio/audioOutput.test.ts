@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createAudioOutput } from './audioOutput';
 
 const mockFileNames = new Set();
+const mockWrite = jest.fn();
 
 jest.useFakeTimers();
 jest.mock('react-native', () => ({ Platform: {} }));
@@ -14,7 +15,7 @@ jest.mock('expo-file-system', () => ({
     exists: mockFileNames.has(name),
     create: () => mockFileNames.add(name),
     delete: () => mockFileNames.delete(name),
-    write() {},
+    write: (bytes) => mockWrite(name, bytes),
   })),
 }));
 jest.mock('expo-audio', () => ({
@@ -71,6 +72,38 @@ test('the scratch files of one format are deleted and the others kept', () => {
   output.play({ ...SOUND, format: 'wav' }, 1, () => {});
   output.deleteScratchFiles('wav');
   expect([...mockFileNames]).toEqual(['sound-0.mp3']);
+});
+
+describe('a prepared sound', () => {
+  const nextSound = { bytes: Uint8Array.of(1), format: 'mp3' };
+  const otherSound = { bytes: Uint8Array.of(2), format: 'mp3' };
+
+  beforeEach(() => {
+    output.prepare(nextSound);
+    mockWrite.mockClear();
+  });
+
+  test('plays without another write', () => {
+    output.play(nextSound, 1, () => {});
+    expect(player.replace).toHaveBeenLastCalledWith({ uri: 'file:///cache/sound-1.mp3' });
+    expect(mockWrite).not.toHaveBeenCalled();
+  });
+
+  test('is not played in place of another', () => {
+    output.play(otherSound, 1, () => {});
+    expect(mockWrite.mock.calls).toEqual([['sound-1.mp3', otherSound.bytes]]);
+  });
+
+  test('is written again after the system has purged the cache', () => {
+    mockFileNames.clear();
+    output.play(nextSound, 1, () => {});
+    expect(mockWrite.mock.calls).toEqual([['sound-1.mp3', nextSound.bytes]]);
+  });
+
+  test('never overwrites the file of the current sound', () => {
+    for (let index = 0; index < 10; index++) output.prepare({ ...otherSound });
+    expect(mockWrite).not.toHaveBeenCalledWith('sound-0.mp3', expect.anything());
+  });
 });
 
 test('audio plays with the mute switch on and with the screen locked', () => {

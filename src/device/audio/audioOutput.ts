@@ -42,20 +42,29 @@ export function createAudioOutput(): AudioOutput {
   let subscription: { remove(): void } | undefined;
   let isOnLockScreen = false;
   let soundCount = 0;
+  let preparedSound: Sound | undefined;
   void applyPlaybackMode();
 
-  function writeScratchFile({ bytes, format }: Sound): string {
-    const file = getScratchFile(soundCount++ % SCRATCH_FILE_COUNT, format);
-    file.create({ overwrite: true });
-    file.write(bytes);
+  /** Puts `sound` into the scratch file of the next playback, and returns that file's URI. */
+  function prepare(sound: Sound): string {
+    const file = getScratchFile(soundCount % SCRATCH_FILE_COUNT, sound.format);
+    if (sound !== preparedSound || !file.exists) {
+      preparedSound = undefined;
+      file.create({ overwrite: true });
+      file.write(sound.bytes);
+      preparedSound = sound;
+    }
     return file.uri;
   }
 
   return {
+    prepare,
     play(sound, rate, listener) {
       cancelSessionRelease();
       subscription?.remove();
-      player.replace({ uri: writeScratchFile(sound) });
+      player.replace({ uri: prepare(sound) });
+      preparedSound = undefined;
+      soundCount++;
       subscription = player.addListener(
         'playbackStatusUpdate',
         createStatusListener(player, listener),

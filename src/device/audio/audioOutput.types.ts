@@ -13,6 +13,8 @@ export interface NowPlaying {
 
 /** The app's only audio output. */
 export interface AudioOutput {
+  /** Speeds up a following `play(sound)`, without affecting the current sound. */
+  prepare(sound: Sound): void;
   /** Replaces the current sound, whose listener receives no further events. */
   play(sound: Sound, rate: number, listener: (event: OutputEvent) => void): void;
   pause(): void;

@@ -1,25 +1,43 @@
-import type { AudioOutput, OutputEvent } from './audioOutput.types';
+import type { AudioOutput, OutputEvent, Sound } from './audioOutput.types';
 
 const MIME_TYPES = { mp3: 'audio/mpeg', wav: 'audio/wav' };
+
+function createElement({ bytes, format }: Sound): HTMLAudioElement {
+  const blob = new Blob([bytes as Uint8Array<ArrayBuffer>], { type: MIME_TYPES[format] });
+  return new Audio(URL.createObjectURL(blob));
+}
+
+function releaseElement(element: HTMLAudioElement): void {
+  const url = element.src;
+  element.removeAttribute('src');
+  element.load();
+  URL.revokeObjectURL(url);
+}
 
 /** Uses the audio element directly, because expo-audio leaves its `play()` rejections unhandled. */
 export function createAudioOutput(): AudioOutput {
   let currentElement: HTMLAudioElement | undefined;
+  let prepared: { sound: Sound; element: HTMLAudioElement } | undefined;
+
+  function prepare(sound: Sound): HTMLAudioElement {
+    if (prepared?.sound === sound) return prepared.element;
+    if (prepared) releaseElement(prepared.element);
+    prepared = { sound, element: createElement(sound) };
+    return prepared.element;
+  }
 
   function stop(): void {
-    if (!currentElement) return;
-    const url = currentElement.src;
-    currentElement.removeAttribute('src');
-    currentElement.load();
+    const element = currentElement;
     currentElement = undefined;
-    URL.revokeObjectURL(url);
+    if (element) releaseElement(element);
   }
 
   return {
-    play({ bytes, format }, rate, listener) {
+    prepare,
+    play(sound, rate, listener) {
       stop();
-      const blob = new Blob([bytes as Uint8Array<ArrayBuffer>], { type: MIME_TYPES[format] });
-      const element = new Audio(URL.createObjectURL(blob));
+      const element = prepare(sound);
+      prepared = undefined;
       const emitEvent = (event: OutputEvent) => {
         if (currentElement === element) listener(event);
       };

@@ -1,4 +1,4 @@
-import type { Sound } from '@/src/device/audio/audioOutput.types';
+import type { AudioOutput, Sound } from '@/src/device/audio/audioOutput.types';
 import { getActiveDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { PackRange } from '@/src/features/dictionary/packFormat';
 
@@ -10,9 +10,26 @@ export async function loadClip(clip: PackRange): Promise<Sound> {
   return { bytes, format: 'mp3' };
 }
 
+let preloadedClip: { entryId: string; sound: Promise<Sound> } | undefined;
+
 /** Looks the entry up at play time, because a session can outlast the pack it started with. */
-export async function loadEntryClip(entryId: string): Promise<Sound> {
+async function readEntryClip(entryId: string): Promise<Sound> {
   const entry = getActiveDictionary().entries.findUnlockedById(entryId);
   if (!entry) throw new Error(`Entry ${entryId} has no clip in the active pack`);
   return loadClip(entry.clip);
+}
+
+/** Makes the clip ready for the next `loadEntryClip` call. After a failure, that call reads again. */
+export function preloadEntryClip(output: AudioOutput, entryId: string): void {
+  const clip = { entryId, sound: readEntryClip(entryId) };
+  preloadedClip = clip;
+  clip.sound.then(output.prepare).catch(() => {
+    if (preloadedClip === clip) preloadedClip = undefined;
+  });
+}
+
+export function loadEntryClip(entryId: string): Promise<Sound> {
+  const sound = preloadedClip?.entryId === entryId ? preloadedClip.sound : readEntryClip(entryId);
+  preloadedClip = undefined;
+  return sound;
 }

@@ -15,7 +15,7 @@ import { formatHskLevel } from '@/src/features/lists/readyMadeLists';
 import { REGION_NAMES } from '@/src/features/phrasebook/phraseBook';
 import { useIsPlaying } from '@/src/features/playback/audioFocus';
 import { SLOW_RATE } from '@/src/features/playback/playSound';
-import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
+import { usePlayPressProps } from '@/src/features/playback/usePlayPressProps';
 import { useFormatReading } from '@/src/features/settings/useFormatReading';
 import { getSpokenSyllables, toSpokenReading } from '@/src/pinyin/sandhi';
 import { layout } from '@/src/theme/layout';
@@ -48,7 +48,7 @@ export function EntryCard({
   entry: UnlockedEntry;
   details: EntryDetails | undefined;
 }) {
-  const playEntry = usePlayEntry();
+  const getPlayProps = usePlayPressProps();
   const isPlaying = useIsPlaying(entry.id);
   const formatReading = useFormatReading();
   const spokenReading = toSpokenReading(entry.hanzi, entry.reading);
@@ -78,13 +78,13 @@ export function EntryCard({
           label="Play"
           icon={isPlaying ? 'volume-high' : 'volume-medium-outline'}
           kind="primary"
-          onPress={() => playEntry(entry.id)}
+          {...getPlayProps(entry.id)}
           style={styles.play}
         />
         <Button
           label="Slow"
           icon="hourglass-outline"
-          onPress={() => playEntry(entry.id, SLOW_RATE)}
+          {...getPlayProps(entry.id, SLOW_RATE)}
           style={layout.grow}
         />
       </View>

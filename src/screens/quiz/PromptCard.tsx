@@ -9,7 +9,7 @@ import { PinyinText } from '@/src/components/PinyinText';
 import { Overline } from '@/src/components/Section';
 import { useAnnouncement } from '@/src/components/useAnnouncement';
 import type { UnlockedEntry } from '@/src/features/dictionary/entry';
-import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
+import { usePlayPressProps } from '@/src/features/playback/usePlayPressProps';
 import type { QuestionType } from '@/src/features/quiz/quizOptions';
 import type { QuizResponse } from '@/src/features/quiz/quizSession';
 import { maskHanzi } from '@/src/features/study/maskHanzi';
@@ -53,7 +53,7 @@ export function PromptCard(props: PromptCardProps) {
 }
 
 function Prompt({ answer, questionType, response }: PromptCardProps) {
-  const playEntry = usePlayEntry();
+  const getPlayProps = usePlayPressProps();
   const isShortScreen = useIsShortScreen();
   if (questionType === 'en-zh') {
     return (
@@ -69,7 +69,7 @@ function Prompt({ answer, questionType, response }: PromptCardProps) {
         iconSize={30}
         label="Play again"
         isAccent
-        onPress={() => playEntry(answer.id)}
+        {...getPlayProps(answer.id)}
         style={styles.replay}
       />
     );

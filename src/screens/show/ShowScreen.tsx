@@ -12,7 +12,7 @@ import { CHINESE_LANGUAGE_PROPS } from '@/src/device/chineseLanguage';
 import { useKeepAwake } from '@/src/device/useKeepAwake';
 import type { Entry } from '@/src/features/dictionary/entry';
 import { SLOW_RATE } from '@/src/features/playback/playSound';
-import { usePlayEntry } from '@/src/features/playback/usePlayEntry';
+import { usePlayPressProps } from '@/src/features/playback/usePlayPressProps';
 import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
@@ -20,7 +20,7 @@ import { fitCharacters } from './fitCharacters';
 import type { ScreenProps } from '../routes';
 
 export function ShowScreen({ route, navigation }: ScreenProps<'Show'>) {
-  const playEntry = usePlayEntry();
+  const getPlayProps = usePlayPressProps();
   const { entryId } = route.params;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -55,14 +55,10 @@ export function ShowScreen({ route, navigation }: ScreenProps<'Show'>) {
                   label="Play"
                   icon="volume-high"
                   kind="primary"
-                  onPress={() => playEntry(entryId)}
+                  {...getPlayProps(entryId)}
                   style={styles.play}
                 />
-                <Button
-                  label="Slow"
-                  onPress={() => playEntry(entryId, SLOW_RATE)}
-                  style={layout.grow}
-                />
+                <Button label="Slow" {...getPlayProps(entryId, SLOW_RATE)} style={layout.grow} />
               </View>
             </>
           }

@@ -1,0 +1,2 @@
+/** react-native-web's default is 50 ms. */
+export const IMMEDIATE_PRESS_PROPS = { delayPressIn: 0 };
