@@ -71,8 +71,14 @@ export function FlashcardScreen({
               isFlipped={isFlipped}
               onFlip={flipCard}
               front={<CardFront entry={entry} />}
-              back={wasRevealed && <CardBack entry={entry} />}
-              backFooter={<EntryLink entryId={entry.id} isDisabled={!isFlipped} />}
+              back={
+                wasRevealed
+                  ? {
+                      body: <CardBack entry={entry} />,
+                      footer: <EntryLink entryId={entry.id} isDisabled={!isFlipped} />,
+                    }
+                  : undefined
+              }
             />
           </View>
         </StackScreen>

@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -11,6 +11,12 @@ import { Card } from '@/src/components/Card';
 import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
+interface CardBackContent {
+  body: ReactNode;
+  /** Shown below `body`, outside the area that flips the card. */
+  footer: ReactNode;
+}
+
 interface FlipCardProps {
   /** Changes with each card, which then starts unscrolled. */
   cardKey: number;
@@ -21,14 +27,15 @@ interface FlipCardProps {
    * Leave it out until the first flip, so that a screen reader cannot reach the answer. Without it
    * the front is shown at once, as for the next card.
    */
-  back: ReactNode;
-  /** Shown below `back`, outside the area that flips the card. */
-  backFooter: ReactNode;
+  back: CardBackContent | undefined;
 }
 
-export function FlipCard({ cardKey, isFlipped, onFlip, front, back, backFooter }: FlipCardProps) {
+export function FlipCard({ cardKey, isFlipped, onFlip, front, back }: FlipCardProps) {
   const degrees = useSharedValue(0);
-  const hasBack = Boolean(back);
+  const hasBack = back !== undefined;
+  // The last card's back is turned away at once, and unmounted after the next card has been drawn.
+  const deferredBack = useDeferredValue(back);
+  const mountedBack = back ?? deferredBack;
   useLayoutEffect(
     () => degrees.set(hasBack ? withTiming(isFlipped ? 180 : 0, { duration: 320 }) : 0),
     [degrees, isFlipped, hasBack],
@@ -45,15 +52,15 @@ export function FlipCard({ cardKey, isFlipped, onFlip, front, back, backFooter }
       >
         {front}
       </CardFace>
-      {hasBack && (
+      {mountedBack && (
         <CardFace
           degrees={degrees}
           offsetDegrees={-180}
           isHidden={!isFlipped}
           onPress={onFlip}
-          footer={backFooter}
+          footer={mountedBack.footer}
         >
-          {back}
+          {mountedBack.body}
         </CardFace>
       )}
     </View>
@@ -79,6 +86,11 @@ function CardFace({
   footer,
   children,
 }: CardFaceProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
+
   const rotationStyle = useAnimatedStyle(() => {
     const faceDegrees = degrees.get() + offsetDegrees;
     return {
@@ -93,7 +105,7 @@ function CardFace({
       style={[styles.face, { zIndex: isHidden ? 0 : 1 }, rotationStyle]}
     >
       <Card style={styles.card}>
-        <ScrollView key={scrollKey} contentContainerStyle={layout.grow}>
+        <ScrollView ref={scrollViewRef} contentContainerStyle={layout.grow}>
           <Pressable
             role="button"
             accessibilityHint="Flips the card"
