@@ -2,11 +2,17 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-import { INVISIBLE_STYLE } from '@/src/device/invisibleStyle';
+import {
+  INVISIBLE_STYLE,
+  OPACITY_LAYER_STYLE,
+  TRANSPARENT_STYLE,
+} from '@/src/device/invisibleStyle';
 import { layout } from '@/src/theme/layout';
 
 /** A commit reaches the screen a frame later at the earliest. */
 const DISPLAY_LATENCY_MS = 16;
+/** By this time after a swap, its frame has been drawn. */
+const SWAP_SETTLE_MS = 100;
 
 interface DoubleBufferProps {
   value: string;
@@ -22,9 +28,12 @@ interface DoubleBufferProps {
  */
 export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: DoubleBufferProps) {
   // React renders a store's change in a microtask, whereas `useState` would queue behind other tasks.
-  const [store] = useState(() => createStore(() => ({ bufferValues: [value], frontIndex: 0 })));
-  const { bufferValues, frontIndex } = useStore(store);
+  const [store] = useState(() =>
+    createStore(() => ({ bufferValues: [value], frontIndex: 0, isSwapping: false })),
+  );
+  const { bufferValues, frontIndex, isSwapping } = useStore(store);
   const frontValue = bufferValues[frontIndex] ?? value;
+  const backStyle = isSwapping ? TRANSPARENT_STYLE : INVISIBLE_STYLE;
 
   useEffect(() => {
     if (value === frontValue) return;
@@ -33,7 +42,7 @@ export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: Dou
     const swapBuffers = () =>
       store.setState({ bufferValues: nextValues, frontIndex: 1 - frontIndex });
     const fillBackBuffer = () => {
-      store.setState({ bufferValues: nextValues });
+      store.setState({ bufferValues: nextValues, isSwapping: true });
       // When rendering has used up the delay, the swap joins the same frame.
       queueMicrotask(() => {
         if (performance.now() + DISPLAY_LATENCY_MS >= swapTime) swapBuffers();
@@ -48,6 +57,12 @@ export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: Dou
     };
   }, [store, value, frontIndex, frontValue, delayMs]);
 
+  useEffect(() => {
+    if (!isSwapping || value !== frontValue) return;
+    const timer = setTimeout(() => store.setState({ isSwapping: false }), SWAP_SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [store, isSwapping, value, frontValue]);
+
   return (
     <View style={layout.fill}>
       {[bufferValues[0], bufferValues[1] ?? warmUpValue].map((bufferValue, index) => (
@@ -56,7 +71,7 @@ export function DoubleBuffer({ value, warmUpValue, delayMs, renderContent }: Dou
           // Otherwise React Native would flatten the visible buffer, and reparent both at each swap.
           collapsable={false}
           aria-hidden={index !== frontIndex}
-          style={[StyleSheet.absoluteFill, index !== frontIndex && INVISIBLE_STYLE]}
+          style={[StyleSheet.absoluteFill, OPACITY_LAYER_STYLE, index !== frontIndex && backStyle]}
         >
           {bufferValue !== undefined && renderContent(bufferValue)}
         </View>

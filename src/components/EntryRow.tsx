@@ -6,7 +6,7 @@ import type { Entry } from '@/src/features/dictionary/entry';
 import { findPhraseRegion, REGION_NAMES } from '@/src/features/phrasebook/phraseBook';
 import type { MatchMarks } from '@/src/features/search/markMatch';
 import { sizes, spacing } from '@/src/theme/metrics';
-import { hanziSizes } from '@/src/theme/typography';
+import { getRowHanziSize, hanziSizes } from '@/src/theme/typography';
 import { createStylesHook } from '@/src/theme/useColors';
 
 import { FlatPressable } from './FlatPressable';
@@ -16,9 +16,9 @@ import { MarkedText } from './MarkedText';
 import { PinyinText } from './PinyinText';
 import { PlayButton } from './PlayButton';
 import { Tag } from './Tag';
-import { useOpenEntry } from './useOpenEntry';
+import { useEntryLink } from './useEntryLink';
 
-interface EntryRowProps {
+export interface EntryRowProps {
   entry: Entry;
   marks?: MatchMarks;
   /** `englishFirst` suits browsing phrases. */
@@ -38,7 +38,7 @@ export function EntryRow({
   style,
 }: EntryRowProps) {
   const styles = useStyles();
-  const openEntry = useOpenEntry();
+  const getLinkProps = useEntryLink();
   const region = findPhraseRegion(useDictionary(), entry);
   const isEnglishFirst = arrangement === 'englishFirst';
 
@@ -55,7 +55,7 @@ export function EntryRow({
     <View testID="entry-row" style={[styles.row, !trailing && styles.padded, style]}>
       <FlatPressable
         disabled={isDisabled}
-        onPress={() => openEntry(entry.id)}
+        {...getLinkProps(entry.id)}
         style={[styles.summary, entry.isLocked && styles.lockedSummary]}
       >
         {isEnglishFirst && sense}
@@ -63,7 +63,7 @@ export function EntryRow({
           <HanziText
             hanzi={entry.hanzi}
             reading={entry.reading}
-            size={entry.hanzi.length > 4 || isEnglishFirst ? hanziSizes.small : hanziSizes.row}
+            size={isEnglishFirst ? hanziSizes.small : getRowHanziSize(entry.hanzi)}
             markedRange={marks?.hanzi}
             style={styles.hanzi}
           />

@@ -14,10 +14,8 @@ import {
 import { layout } from '@/src/theme/layout';
 
 import { EmptyState } from './EmptyState';
-import { EntryRow } from './EntryRow';
-import { KeyboardSpacer } from './KeyboardSpacer';
+import { PooledEntryList } from './PooledEntryList';
 import { ListSectionHeader } from './Section';
-import { VirtualList } from './VirtualList';
 
 const RESULT_HEADINGS = { split: 'Word by word', close: 'Close matches' };
 
@@ -79,24 +77,21 @@ export function SearchResultList({
   const matchedRows = 'rows' in outcome ? outcome.rows : [];
 
   return (
-    <VirtualList<ListRow>
+    <PooledEntryList<ListRow>
       ref={listRef}
-      data={outcome.kind === 'empty' ? blankEntries.map((entry) => ({ entry })) : matchedRows}
-      ListHeaderComponent={
+      rows={outcome.kind === 'empty' ? blankEntries.map((entry) => ({ entry })) : matchedRows}
+      header={
         outcome.kind === 'empty' ? (
           blankHeader
         ) : (
           <OutcomeHeader kind={outcome.kind} direction={direction} phrasesOnly={phrasesOnly} />
         )
       }
-      ListFooterComponent={KeyboardSpacer}
-      renderItem={({ item: row }) => (
-        <EntryRow
-          entry={row.entry}
-          marks={source && 'term' in row ? markMatch(source.index, row) : undefined}
-          arrangement={phrasesOnly ? 'englishFirst' : 'chineseFirst'}
-        />
-      )}
+      getRowProps={(row) => ({
+        entry: row.entry,
+        marks: source && 'term' in row ? markMatch(source.index, row) : undefined,
+        arrangement: phrasesOnly ? 'englishFirst' : 'chineseFirst',
+      })}
     />
   );
 }

@@ -23,7 +23,7 @@ export function TabScreen({ title, hasSearchField, children }: TabScreenProps) {
   return (
     <View style={styles.screen}>
       <View
-        style={[layout.row, styles.header, hasSearchField && isKeyboardVisible && styles.hidden]}
+        style={[layout.row, styles.header, hasSearchField && isKeyboardVisible && layout.hidden]}
       >
         <AppText variant="title" role="heading" aria-level={1} style={layout.fill}>
           {title}
@@ -42,5 +42,4 @@ export function TabScreen({ title, hasSearchField, children }: TabScreenProps) {
 const styles = StyleSheet.create({
   screen: { flex: 1, paddingTop: spacing.control },
   header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.control },
-  hidden: { display: 'none' },
 });

@@ -4,6 +4,7 @@ import { spacing } from './metrics';
 
 /** Arrangements that most screens use. */
 export const layout = StyleSheet.create({
+  hidden: { display: 'none' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },

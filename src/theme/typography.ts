@@ -60,3 +60,7 @@ export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= 30) return 1.25;
   return fontSize >= 24 ? 1.5 : 2;
 }
+
+export function getRowHanziSize(hanzi: string): number {
+  return hanzi.length > 4 ? hanziSizes.small : hanziSizes.row;
+}

@@ -44,6 +44,67 @@ test('"water" with English→Chinese lists 水 first @check-03', async ({ page }
   await expect.poll(async () => (await readRowTexts(findRows(page)))[0]).toBe('水');
 });
 
+async function searchAndWait(page, query, firstHanzi) {
+  await typeQuery(page, query);
+  await expect.poll(async () => (await readRowTexts(findRows(page)))[0]).toBe(firstHanzi);
+}
+
+async function scrollResults(page, deltaY) {
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, deltaY);
+  await page.waitForTimeout(300);
+}
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 820, height: 1180 },
+]) {
+  test(`results fill a screen of ${viewport.height} points before any scrolling`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await page.goto('/');
+    await searchAndWait(page, 'shi', '是');
+    const lastRow = await findRows(page).last().boundingBox();
+    const tabBar = await page.getByRole('tablist').boundingBox();
+    expect(lastRow.y + lastRow.height).toBeGreaterThan(tabBar.y);
+  });
+}
+
+test('scrolling reaches all 50 results', async ({ page }) => {
+  await page.goto('/');
+  await searchAndWait(page, 'shi', '是');
+  const rowTexts = new Set();
+  for (let stepIndex = 0; stepIndex < 12; stepIndex++) {
+    for (const text of await findRows(page).allTextContents()) rowTexts.add(text);
+    await scrollResults(page, 400);
+  }
+  expect(rowTexts.size).toBe(50);
+});
+
+test('a short result shows none of the rows of earlier searches', async ({ page }) => {
+  await page.goto('/');
+  await searchAndWait(page, 'shi', '是');
+  await searchAndWait(page, 'water', '水');
+  await searchAndWait(page, '图书馆', '图书馆');
+  await expect(findRows(page).filter({ hasNotText: '图书馆' })).toHaveCount(0);
+});
+
+test('a search after a scrolled one starts at the top', async ({ page }) => {
+  await page.goto('/');
+  await searchAndWait(page, 'shi', '是');
+  await scrollResults(page, 1500);
+  await searchAndWait(page, '图书馆', '图书馆');
+  await searchAndWait(page, 'water', '水');
+  await expect(findRows(page).first()).toBeInViewport({ ratio: 1 });
+});
+
+test('the rows of the previous search cannot take the keyboard focus', async ({ page }) => {
+  await page.goto('/');
+  await searchAndWait(page, '图书馆', '图书馆');
+  await expect(page.getByLabel('Play 你好')).toHaveCSS('visibility', 'hidden');
+});
+
 test('Share opens the share sheet with hanzi, Pinyin and the first sense @check-12', async ({
   page,
 }) => {

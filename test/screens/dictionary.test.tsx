@@ -1,7 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openEntry, pressLabel, pressText, renderApp } from '../support/renderApp';
 import { createTestDevice } from '../support/testDevice';
+
+function touchDown(element) {
+  return act(async () => fireEvent(element, 'pressIn'));
+}
 
 describe('Search', () => {
   test('the field is uncontrolled and unlimited, so a Pinyin keyboard can compose', async () => {
@@ -30,6 +34,44 @@ describe('Search', () => {
     await renderApp();
     fireEvent.changeText(screen.getByLabelText('Search the dictionary'), query);
     expect(await screen.findByText(expected)).toBeVisible();
+  });
+});
+
+describe('Touch-down', () => {
+  test('on a row renders its entry without showing it', async () => {
+    await renderApp();
+    await touchDown(screen.getByText('Hello'));
+    const headword = screen.getByTestId('headword', { includeHiddenElements: true });
+    expect(headword).toHaveTextContent('你好');
+    expect(headword).not.toBeVisible();
+  });
+
+  test('on one row does not change what another opens', async () => {
+    await renderApp();
+    await touchDown(screen.getByText('Hello'));
+    await pressText(/^tea/);
+    expect(await screen.findByTestId('headword')).toHaveTextContent('茶');
+  });
+
+  test('on Play is silent', async () => {
+    const { device } = await renderApp();
+    await touchDown(screen.getByLabelText('Play 茶'));
+    await waitFor(() => expect(device.audioOutput.prepare).toHaveBeenCalled());
+    expect(device.audioOutput.playedSounds).toEqual([]);
+  });
+
+  test('on Play prepares the sound that the release plays', async () => {
+    const { prepare, playedSounds } = (await renderApp()).device.audioOutput;
+    await touchDown(screen.getByLabelText('Play 茶'));
+    await pressLabel('Play 茶');
+    await waitFor(() => expect(playedSounds[0].bytes).toBe(prepare.mock.lastCall[0].bytes));
+  });
+
+  test('on one Play button does not change what another plays', async () => {
+    const { prepare, playedSounds } = (await renderApp()).device.audioOutput;
+    await touchDown(screen.getByLabelText('Play 茶'));
+    await pressLabel('Play 谢谢');
+    await waitFor(() => expect(playedSounds[0].bytes).not.toBe(prepare.mock.lastCall[0].bytes));
   });
 });
 

@@ -5,7 +5,7 @@ import { HanziText } from '@/src/components/HanziText';
 import { PinyinText } from '@/src/components/PinyinText';
 import { RaisedPressable } from '@/src/components/RaisedPressable';
 import { Section } from '@/src/components/Section';
-import { useOpenEntry } from '@/src/components/useOpenEntry';
+import { useEntryLink } from '@/src/components/useEntryLink';
 import type { EntryComponent } from '@/src/features/dictionary/entryDetails';
 import { layout } from '@/src/theme/layout';
 import { hanziSizes } from '@/src/theme/typography';
@@ -19,7 +19,7 @@ export function ComponentTiles({
   title: string;
   components: readonly EntryComponent[];
 }) {
-  const openEntry = useOpenEntry();
+  const getLinkProps = useEntryLink();
   if (components.length === 0) return null;
   return (
     <Section title={title}>
@@ -29,7 +29,7 @@ export function ComponentTiles({
             key={index}
             shape="tile"
             disabled={entryId === undefined}
-            onPress={() => entryId && openEntry(entryId)}
+            {...(entryId !== undefined && getLinkProps(entryId))}
             style={[
               styles.tile,
               components.length === TILES_PER_ROW + 1 && layout.halfWidth,

@@ -7,7 +7,7 @@ import { FlatPressable } from '@/src/components/FlatPressable';
 import { HanziText } from '@/src/components/HanziText';
 import { Headword } from '@/src/components/Headword';
 import { Overline } from '@/src/components/Section';
-import { useOpenEntry } from '@/src/components/useOpenEntry';
+import { useEntryLink } from '@/src/components/useEntryLink';
 import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { UnlockedEntry } from '@/src/features/dictionary/entry';
 import { useEntryDetails } from '@/src/features/dictionary/useEntryDetails';
@@ -72,11 +72,11 @@ export function CardBack({ entry }: { entry: UnlockedEntry }) {
 }
 
 export function EntryLink({ entryId, isDisabled }: { entryId: string; isDisabled: boolean }) {
-  const openEntry = useOpenEntry();
+  const getLinkProps = useEntryLink();
   return (
     <>
       <Divider />
-      <FlatPressable disabled={isDisabled} onPress={() => openEntry(entryId)}>
+      <FlatPressable disabled={isDisabled} {...getLinkProps(entryId)}>
         <AppText variant="button" color="secondaryText" isCentered>
           Open entry
         </AppText>
