@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { readCards, saveCard } from '@/src/features/flashcards/cardStorage';
 import { readListEntryIds } from '@/src/features/lists/listStorage';
@@ -206,6 +207,40 @@ describe('Quiz', () => {
     await pressLabel('Back');
     await pressText('History');
     expect(await screen.findByText(/^1 quiz · 0% on average/)).toBeVisible();
+  });
+
+  test('closing after the last answer shows the result', async () => {
+    await startQuiz(['水:shui3']);
+    await pressText('water');
+    await pressLabel('Close');
+    expect(await screen.findByText('100%')).toBeVisible();
+  });
+
+  test('system Back after the last answer shows the result', async () => {
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await startQuiz(['水:shui3']);
+    await pressText('water');
+    const [, handleBackPress] = listenerSpy.mock.lastCall;
+    listenerSpy.mockRestore();
+    await act(async () => handleBackPress());
+    expect(await screen.findByText('100%')).toBeVisible();
+  });
+
+  test('closing a complete retry shows the result of the retry', async () => {
+    await failQuiz();
+    await pressText('Retry missed');
+    await screen.findByText('Question 1 of 1');
+    await pressText('water');
+    await pressLabel('Close');
+    expect(await screen.findByText('100%')).toBeVisible();
+  });
+
+  test('a complete quiz closes even if its result cannot be saved', async () => {
+    const { database } = await startQuiz(['水:shui3']);
+    database.transact = () => Promise.reject(new Error('database or disk is full'));
+    await pressText('water');
+    await pressLabel('Close');
+    expect(await screen.findByText('Play list')).toBeVisible();
   });
 
   test('leaving asks first', async () => {

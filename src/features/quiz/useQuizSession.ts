@@ -51,8 +51,8 @@ export function useQuizSession(questions: Question[], source: string, options: Q
     session: useStore(store),
     submitResponse,
     showNextQuestion: () => store.setState(showNextQuestion),
-    /** Calls `onSaved` once the result is stored, repeating a write that failed. */
-    finishQuiz: (onSaved: (resultId: string) => void) =>
-      saveResult(undefined, { onSuccess: () => onSaved(resultId) }),
+    /** Calls `onSaved` once the result is stored, repeating a write that failed, or else `onError`. */
+    finishQuiz: (onSaved: (resultId: string) => void, onError?: () => void) =>
+      saveResult(undefined, { onSuccess: () => onSaved(resultId), onError }),
   };
 }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/src/components/Button';
@@ -40,10 +41,19 @@ function Quiz({ questions, route, navigation }: ScreenProps<'Quiz'> & { question
   const question = questions[session.questionIndex];
   const response = session.responses[session.questionIndex];
   const isComplete = isQuizComplete(session);
-  if (!question) return <EmptySourceScreen title="Quiz" />;
 
   // A retry returns to the result screen below it. Without one, `popTo` replaces this screen.
   const showResult = (resultId: string) => navigation.popTo('QuizResult', { resultId });
+
+  // Leaving a complete quiz shows its result. If the result cannot be saved, the quiz still closes.
+  usePreventRemove(isComplete && questions.length > 0, ({ data: { action } }) => {
+    const leaveQuiz = () => navigation.dispatch(action);
+    const isOpeningResult = action.type === 'POP_TO';
+    if (isOpeningResult) leaveQuiz();
+    else finishQuiz(showResult, leaveQuiz);
+  });
+
+  if (!question) return <EmptySourceScreen title="Quiz" />;
 
   return (
     <StackScreen
