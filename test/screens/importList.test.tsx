@@ -27,7 +27,19 @@ test('an accepted reading is saved', async () => {
   await waitFor(async () => expect(await readListEntryIds(device.database)).toContain('茶:cha2'));
 });
 
+test('an ambiguous word is shown with its cause', async () => {
+  await previewText('苹果 apple 香蕉');
+  expect(await screen.findByText(/Row 1: Shares its row with another word/)).toBeVisible();
+});
+
+test('an ambiguous word can be added', async () => {
+  await previewText('水 water 茶');
+  await pressText('Add 茶 chá');
+  expect(await screen.findByLabelText('Found: 2')).toBeVisible();
+});
+
 test.each([
+  ['电脑PC', /no words with Latin letters/],
   ['龘龘龘', /None of these words is in the dictionary/],
   ['茶 chà', /Choose a reading below/],
   ['第1课', /Only headings were found/],

@@ -24,6 +24,9 @@ function explainEmptyImport(skippedRows: SkippedRow[]): string {
   if (reasons.has('unknownReading')) {
     return "The Pinyin doesn't match the dictionary's. Choose a reading below.";
   }
+  if (reasons.has('attachedLetters')) {
+    return 'The dictionary has no words with Latin letters. Add the characters alone below.';
+  }
   if (reasons.has('unknownWord')) {
     return 'None of these words is in the dictionary. Check the characters.';
   }

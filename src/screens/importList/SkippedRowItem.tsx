@@ -13,6 +13,8 @@ const SKIP_EXPLANATIONS: Record<SkipReason, string> = {
   noHeadword: 'No Chinese characters',
   unknownWord: 'Not in the dictionary',
   unknownReading: 'In the dictionary, but not with this Pinyin',
+  attachedLetters: 'In the dictionary, but not with these letters',
+  ambiguousWord: 'Shares its row with another word, and may be a note on it',
   duplicate: 'Already in this list',
 };
 
@@ -34,7 +36,11 @@ export function SkippedRowItem({ row, onAcceptEntry }: SkippedRowItemProps) {
           {row.suggestedEntries.map((entry) => (
             <Button
               key={entry.id}
-              label={`Use ${formatReading(entry.reading)}`}
+              label={
+                row.reason === 'unknownReading'
+                  ? `Use ${formatReading(entry.reading)}`
+                  : `Add ${entry.hanzi} ${formatReading(entry.reading)}`
+              }
               onPress={() => onAcceptEntry(entry)}
               style={styles.suggestion}
             />

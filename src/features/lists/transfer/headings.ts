@@ -5,6 +5,8 @@ import type { TableRow } from './readTable';
 const TITLE_PATTERN = /^\P{Script=Han}*(我的)?(生词|词汇|单词|词语)[表本]?\P{L}*$/u;
 const COLUMN_LABEL_PATTERN =
   /^(汉字|中文|汉语|简体字?|繁体字?|词|词语|词汇|单词|生词|拼音|英文|英语|意思|释义|翻译|词性|例句|序号|备注|hanzi|chinese|pinyin|english|meaning|definition)$/i;
+const HEADWORD_LABEL_PATTERN =
+  /^(汉字|中文|汉语|简体字?|词|词语|词汇|单词|生词|hanzi|chinese|simplified|character|word)\P{L}*$/iu;
 /** Matches 第1课, 第十二课, 第1天 and "生词 第1课", but not the ordinary words 第一天 and 第一次. */
 const LESSON_LABEL_PATTERN =
   /^\P{Script=Han}*(?:\p{Script=Han}{2,12}[\s\d]{1,4})?第\s*(?:[\d０-９〇零一二三四五六七八九十百]+\s*(?:[课課章册冊讲講]|[单單]元|部分)|[\d０-９–-]+\s*\p{Script=Han})/u;
@@ -16,6 +18,14 @@ const MAX_TITLE_ROW_COUNT = 4;
 function isColumnLabelRow({ cells }: TableRow): boolean {
   const labelCount = cells.filter((cell) => COLUMN_LABEL_PATTERN.test(cell)).length;
   return labelCount >= 2 && !hasTonedPinyin(cells.join());
+}
+
+/** Returns 0 without a header, or if it has several headword columns: 汉字, 拼音, 汉字, 拼音. */
+export function countSingleWordColumns(headingRows: ReadonlySet<TableRow>): number {
+  const labels = [...headingRows].find(isColumnLabelRow)?.cells ?? [];
+  return labels.filter((label) => HEADWORD_LABEL_PATTERN.test(label)).length === 1
+    ? labels.length
+    : 0;
 }
 
 /** Counts the title rows and the row of column labels at the top of a table. */

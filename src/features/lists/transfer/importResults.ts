@@ -4,7 +4,14 @@ import { truncateListName } from '../listName';
 
 export const DEFAULT_IMPORT_NAME = 'Imported words';
 
-export type SkipReason = 'heading' | 'noHeadword' | 'unknownWord' | 'unknownReading' | 'duplicate';
+export type SkipReason =
+  | 'heading'
+  | 'noHeadword'
+  | 'unknownWord'
+  | 'unknownReading'
+  | 'attachedLetters'
+  | 'ambiguousWord'
+  | 'duplicate';
 
 interface RowLocation {
   rowNumber: number;
@@ -14,7 +21,7 @@ interface RowLocation {
 export interface SkippedRow extends RowLocation {
   text: string;
   reason: SkipReason;
-  /** For `unknownReading`, the dictionary's entries with the row's characters. */
+  /** The entries with the characters of `text`, if the user can choose one instead. */
   suggestedEntries?: Entry[];
 }
 

@@ -6,19 +6,25 @@ import { extractHanzi } from '@/src/pinyin/reading';
 import { formatReading } from '@/src/pinyin/spelling';
 import { hasTone, joinSymbols, parseTypedPinyin } from '@/src/pinyin/typedPinyin';
 
+import { isMeaningOfEntry } from './englishTexts';
 import { checkRowCount } from './importLimits';
 import type { HeadwordCandidate } from './readHeadwords';
 
 export type HeadwordMatch =
   | { entry: Entry; hasMatchingPinyin?: true }
   | { text: string; reason: 'unknownWord' }
-  | { text: string; reason: 'unknownReading'; suggestedEntries: Entry[] };
+  | {
+      text: string;
+      reason: 'unknownReading' | 'attachedLetters' | 'ambiguousWord';
+      suggestedEntries: Entry[];
+    };
 
 /** No headword or reading is longer, so longer texts are not worth matching. */
 const MAX_TEXT_LENGTH = 120;
 const MAX_WORD_SYLLABLE_COUNT = 6;
 /** Characters, or a level tag such as A1. */
 const NOT_PINYIN_PATTERN = /\p{Script=Han}|^[A-Z]\d$/u;
+const ATTACHED_LETTERS_PATTERN = /^\p{Script=Latin}+|\p{Script=Latin}+$/gu;
 const SYLLABLE_SHAPE = '(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?[aeiouv]{1,3}(?:ng|n|r)?';
 
 /** Returns the toneless letters of `text` if it is toned Pinyin of `syllableCount` syllables. */
@@ -70,10 +76,24 @@ function matchReading(
 }
 
 /** The search index is needed only for traditional characters, punctuation and several readings. */
-function findEntries(source: SearchSource, hanzi: string): Entry[] {
+export function findEntries(source: SearchSource, hanzi: string): Entry[] {
   if (hanzi.length > MAX_TEXT_LENGTH) return [];
   const entries = source.entries.findByHanzi(hanzi);
   return entries.length === 1 ? entries : findEntriesByHeadword(source, hanzi);
+}
+
+/** The letters are a translation in 电视TV, but part of the word in 维生素C and T恤. */
+function matchWithoutLetters(
+  source: SearchSource,
+  { hanzi: text, otherTexts }: HeadwordCandidate,
+): HeadwordMatch {
+  const hanzi = text.replace(ATTACHED_LETTERS_PATTERN, '');
+  const entries = hanzi === text ? [] : findEntries(source, hanzi);
+  const entry = entries.find((candidate) => isMeaningOfEntry(candidate, text));
+  if (entry) return matchReading(source, [entry], { hanzi, otherTexts });
+  return entries.length > 0 && hanzi.length > 1
+    ? { text, reason: 'attachedLetters', suggestedEntries: entries }
+    : { text, reason: 'unknownWord' };
 }
 
 function matchCandidate(source: SearchSource, candidate: HeadwordCandidate): HeadwordMatch[] {
@@ -81,11 +101,15 @@ function matchCandidate(source: SearchSource, candidate: HeadwordCandidate): Hea
   if (commonestEntry) return [matchReading(source, [commonestEntry, ...otherEntries], candidate)];
   const words = candidate.hanzi.split(/[\s，,、…]+/).filter(Boolean);
   checkRowCount(words.length);
-  if (words.length < 2) return [{ text: candidate.hanzi, reason: 'unknownWord' }];
+  if (words.length < 2) return [matchWithoutLetters(source, candidate)];
   // The row's Pinyin applies only if `words` are one word in both scripts: 长 長 zhǎng.
   const isOneWord = new Set(words.map((hanzi) => findEntries(source, hanzi)[0]?.hanzi)).size === 1;
   const otherTexts = isOneWord ? candidate.otherTexts : [];
   return words.flatMap((hanzi) => matchCandidate(source, { hanzi, otherTexts }));
+}
+
+export function hasMatchingPinyin(source: SearchSource, candidate: HeadwordCandidate): boolean {
+  return matchCandidate(source, candidate).some((match) => 'hasMatchingPinyin' in match);
 }
 
 /**

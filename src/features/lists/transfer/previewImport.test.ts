@@ -67,7 +67,7 @@ test.each(['有（一）点儿', '有(一)点儿\tyǒu(yì)diǎnr'])(
   },
 );
 
-test.each(['T恤', 'u盘', 'AA制', '维生素C', '卡拉OK厅'])(
+test.each(['T恤', 'u盘', 'AA制', '卡拉OK厅'])(
   '%s is skipped and not saved without its letters',
   async (text) => {
     expect(await previewImport(source, text)).toMatchObject({
@@ -76,6 +76,22 @@ test.each(['T恤', 'u盘', 'AA制', '维生素C', '卡拉OK厅'])(
     });
   },
 );
+
+test.each(['电视TV', 'TV电视', '电视TV\tdiànshì', '电视television'])(
+  '%j is read as 电视 and its translation',
+  async (row) => {
+    expect(await importIds(row)).toEqual(['电视:dian4shi4']);
+  },
+);
+
+test('a word with other attached letters is suggested without them', async () => {
+  expect(await previewImport(source, '维生素C')).toMatchObject({
+    lists: [],
+    skippedRows: [
+      { text: '维生素C', reason: 'attachedLetters', suggestedEntries: [{ hanzi: '维生素' }] },
+    ],
+  });
+});
 
 test.each(['北京Běijīng', 'Beijing北京', '北京 N', '北京HSK1'])(
   '%s is read as 北京',

@@ -2,7 +2,9 @@ import { runTaskInSlices, type Task } from '@/src/device/task';
 import type { Entry } from '@/src/features/dictionary/entry';
 import type { SearchSource } from '@/src/features/search/searchEntries';
 
-import { findHeadingRows, removeLessonLabels } from './headings';
+import { findAmbiguousWords } from './findAmbiguousWords';
+import { findRowWords, type ScannedRow } from './findRowWords';
+import { countSingleWordColumns, findHeadingRows, removeLessonLabels } from './headings';
 import { checkImportText } from './importLimits';
 import {
   createPreview,
@@ -10,10 +12,57 @@ import {
   type ImportPreview,
   type RowResult,
 } from './importResults';
-import { matchHeadword } from './matchHeadword';
+import { matchHeadword, type HeadwordMatch } from './matchHeadword';
 import { readHeadwords } from './readHeadwords';
 import { readTable, type TableRow } from './readTable';
+import { removeTags } from './removeTags';
 import { splitNumberedItems } from './splitNumberedItems';
+import { splitRepeatedItems } from './splitRepeatedItems';
+
+/** A row, or one numbered item of it. A heading has no cells. */
+interface Item extends ScannedRow {
+  row: TableRow;
+}
+
+function* scanRows(
+  source: SearchSource,
+  rows: TableRow[],
+  headingRows: Set<TableRow>,
+): Task<Item[]> {
+  const items: Item[] = [];
+  const namedColumnCount = countSingleWordColumns(headingRows);
+  for (const row of rows) {
+    const rowCells = headingRows.has(row) ? [] : removeLessonLabels(row.cells);
+    for (const cells of splitNumberedItems(rowCells)) {
+      const { line, words: allWords } = findRowWords(source, cells);
+      // Named columns and Anki fields all describe one word.
+      const words =
+        row.cells.length <= namedColumnCount || row.isAnkiNote
+          ? allWords.filter((word) => word.columnIndex === allWords[0]?.columnIndex)
+          : allWords;
+      items.push({ row, cells, line, words });
+      yield;
+    }
+  }
+  return removeTags(items);
+}
+
+function* matchItem(source: SearchSource, item: Item): Task<HeadwordMatch[]> {
+  const cellGroups = splitRepeatedItems(source, item);
+  const matches: HeadwordMatch[] = [];
+  // An item may give one word in both scripts, which is not a duplicate.
+  const entries = new Set<Entry>();
+  for (const candidates of cellGroups.flatMap(readHeadwords)) {
+    for (const match of matchHeadword(source, candidates)) {
+      if ('reason' in match || !entries.has(match.entry)) matches.push(match);
+      if ('entry' in match) entries.add(match.entry);
+    }
+    yield;
+  }
+  return cellGroups.length > 1
+    ? matches
+    : [...matches, ...findAmbiguousWords(source, item, matches)];
+}
 
 function* matchRows(
   source: SearchSource,
@@ -22,30 +71,15 @@ function* matchRows(
 ): Task<RowResult[]> {
   const results: RowResult[] = [];
   const headingRows = findHeadingRows(rows);
-
-  for (const row of rows) {
-    const { rowNumber, cells, listName = defaultName } = row;
-    const isHeading = headingRows.has(row);
-    const words = isHeading
-      ? []
-      : splitNumberedItems(removeLessonLabels(cells)).flatMap(readHeadwords);
-    if (words.length === 0) {
-      const reason = isHeading ? 'heading' : 'noHeadword';
+  for (const item of yield* scanRows(source, rows, headingRows)) {
+    const { rowNumber, cells, listName = defaultName } = item.row;
+    const matches = yield* matchItem(source, item);
+    if (matches.length === 0) {
+      const reason = headingRows.has(item.row) ? 'heading' : 'noHeadword';
       results.push({ rowNumber, listName, text: cells.join(' '), reason });
     }
-
-    // A row may give one word in both scripts, which is not a duplicate.
-    const rowEntries = new Set<Entry>();
-    for (const candidates of words) {
-      for (const match of matchHeadword(source, candidates)) {
-        if ('reason' in match) {
-          results.push({ rowNumber, listName, ...match });
-        } else if (!rowEntries.has(match.entry)) {
-          rowEntries.add(match.entry);
-          results.push({ rowNumber, listName, entry: match.entry });
-        }
-      }
-      yield;
+    for (const match of matches) {
+      results.push({ rowNumber, listName, ...('entry' in match ? { entry: match.entry } : match) });
     }
   }
   return results;

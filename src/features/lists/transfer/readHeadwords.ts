@@ -20,10 +20,11 @@ const HANZI_RUN = String.raw`\p{Script=Han}[\p{Script=Han}\s，,、。？?！!�
 const LATIN_PREFIX = String.raw`(?<![\p{L}\p{M}])(?:[A-ZＡ-Ｚ]{1,3}|[a-z])`;
 const LATIN_SUFFIX = String.raw`(?<=\p{Script=Han})(?!I\b)[A-ZＡ-Ｚ]{1,3}(?![\p{Script=Latin}\p{M}'’\d])\p{Script=Han}*`;
 const BRACKETED_HANZI = String.raw`[\[(（][\p{Script=Han}-]*[\])）]`;
+export const HEADWORD = `(?:${LATIN_PREFIX})?${HANZI_RUN}(?:${LATIN_SUFFIX})?`;
 
 /** The text before the headword, the headword, Pleco's `[traditional]`, and the text after. */
 const HEADWORD_PATTERN = new RegExp(
-  String.raw`^(\P{Script=Han}*?)((?:${LATIN_PREFIX})?${HANZI_RUN}(?:${LATIN_SUFFIX})?)(?:${BRACKETED_HANZI})?(.*)$`,
+  String.raw`^(\P{Script=Han}*?)(${HEADWORD})(?:${BRACKETED_HANZI})?(.*)$`,
   'su',
 );
 
@@ -34,15 +35,17 @@ const OPTIONAL_HANZI_PATTERN = /[(（](\p{Script=Han})[)）](?=\p{Script=Han})/g
 const SEPARABLE_MARK_PATTERN = /(\p{Script=Han}) ?(?:\/\/|／／|[∥‖]) ?(?=\p{Script=Han})/gu;
 
 const SINGLE_WORD_PATTERN = /^\p{Script=Han}{1,5}$/u;
-const MAX_COLUMN_COUNT = 20;
+export const MAX_COLUMN_COUNT = 20;
+
+export function removeTextbookMarks(cell: string): string {
+  return removePunctuatedPartsOfSpeech(cell)
+    .replace(OPTIONAL_HANZI_PATTERN, '$1')
+    .replace(SEPARABLE_MARK_PATTERN, '$1');
+}
 
 function parseCell(cell: string): RegExpExecArray | null {
   if (!/\p{Script=Han}/u.test(cell)) return null;
-  return HEADWORD_PATTERN.exec(
-    removePunctuatedPartsOfSpeech(cell)
-      .replace(OPTIONAL_HANZI_PATTERN, '$1')
-      .replace(SEPARABLE_MARK_PATTERN, '$1'),
-  );
+  return HEADWORD_PATTERN.exec(removeTextbookMarks(cell));
 }
 
 function isHeadwordOnly(match: RegExpExecArray | null): boolean {

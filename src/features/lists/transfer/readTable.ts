@@ -9,6 +9,7 @@ export interface TableRow {
   cells: string[];
   /** The Pleco category or Anki deck that the row belongs to. */
   listName: string | undefined;
+  isAnkiNote: boolean;
 }
 
 const DELIMITERS = ['\t', ',', ';', '|', '，', '；', ':'];
@@ -73,6 +74,7 @@ export function readTable(rawText: string): TableRow[] {
         rowNumber: rowIndex + 1,
         cells: cells.map(cleanCell).filter(Boolean),
         listName: category ?? deck,
+        isAnkiNote: ankiHeaders.has('separator'),
       });
     }
   });

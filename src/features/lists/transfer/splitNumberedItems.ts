@@ -4,7 +4,28 @@ const FIRST_NUMBER_PATTERN = /^[(（]?(\d{1,5})([.．、)）]?)\s*\p{Script=Han}
 /** A number that is not a tone digit, its punctuation, and the Chinese character after it, if any. */
 const NUMBER_PATTERN = /(?<![\p{Script=Latin}\p{M}\d])(\d{1,5})([.．、)）]?)\s*(\p{Script=Han})?/gu;
 const WORD_AND_PINYIN_PATTERN = /^\d+\s+(?:\p{Script=Han}{1,4}\s+){1,2}(\S+)/u;
+const ENCLOSED_NUMBER_PATTERN = /[①-⒛㉑-㉟㊱-㊿][.．、]?/g;
 const MAX_ITEM_START_LENGTH = 40;
+
+/** Rewrites ①, ⑴ and ⒈ as " 1）". The space keeps the digit from being read as a tone. */
+function expandEnclosedNumbers(cell: string): string {
+  return cell
+    .replace(
+      ENCLOSED_NUMBER_PATTERN,
+      (number) => ` ${number.normalize('NFKC').replace(/\D/g, '')}）`,
+    )
+    .trim();
+}
+
+/** Cuts the tab-separated `line` at `startIndexes`, and returns the cells of each part. */
+export function splitLine(line: string, startIndexes: number[]): string[][] {
+  return startIndexes.map((startIndex, index) =>
+    line
+      .slice(startIndex, startIndexes[index + 1])
+      .trim()
+      .split('\t'),
+  );
+}
 
 function startsWithWordAndPinyin(text: string): boolean {
   return hasTonedPinyin(WORD_AND_PINYIN_PATTERN.exec(text)?.[1] ?? '');
@@ -14,7 +35,8 @@ function startsWithWordAndPinyin(text: string): boolean {
  * Splits a numbered row from a page with several columns, "1. 长 zhǎng 2. 细节 xìjié", into the cells
  * of each item. Numbers that count from 1 inside an item are its senses or examples.
  */
-export function splitNumberedItems(cells: string[]): string[][] {
+export function splitNumberedItems(rawCells: string[]): string[][] {
+  const cells = rawCells.map(expandEnclosedNumbers);
   const line = cells.join('\t');
   const [firstMatch, firstNumber, itemPunctuation] = FIRST_NUMBER_PATTERN.exec(line) ?? [];
   if (firstMatch === undefined) return [cells];
@@ -39,10 +61,5 @@ export function splitNumberedItems(cells: string[]): string[][] {
       senseNumber = 0;
     }
   }
-  return startIndexes.map((startIndex, index) =>
-    line
-      .slice(startIndex, startIndexes[index + 1])
-      .trim()
-      .split('\t'),
-  );
+  return splitLine(line, startIndexes);
 }
