@@ -7,6 +7,7 @@ import { readCards } from '@/src/features/flashcards/cardStorage';
 import { readLookups } from '@/src/features/history/lookupStorage';
 import { loadStudyDays, useStudyDaysStore } from '@/src/features/history/studyDays';
 import { readListEntryIds, readLists } from '@/src/features/lists/listStorage';
+import { getPlayerPosition, loadPlayerPositions } from '@/src/features/player/playerPositions';
 import { pitchSummarySchema } from '@/src/features/pronunciation/analysis/pitchSummary';
 import {
   readEarlierPitchSummaries,
@@ -17,6 +18,7 @@ import { loadSettings, useSettings } from '@/src/features/settings/settings';
 import { loadStudyPreferences, useStudyPreferences } from '@/src/features/study/studyPreferences';
 import { readOwnership } from '@/src/features/upgrade/entitlementStorage';
 
+import playerPositions from './fixtures/player-positions-v1.json';
 import preferences from './fixtures/preferences-v1.json';
 import { createMemoryDatabase } from './support/memoryDatabase';
 import { openDevPack } from './support/testPacks';
@@ -113,6 +115,15 @@ test.each([
   expect(useStudyPreferences.getState().simpleEntryIdsBySource).toEqual({
     'list:list-1': '水:shui3',
   });
+});
+
+test('every player position that release 1.4.0 stored is kept', async () => {
+  AsyncStorage.getItem.mockImplementation(async (key) =>
+    key === 'playerPositions' ? JSON.stringify(playerPositions) : null,
+  );
+  await loadPlayerPositions();
+  const entryIds = Object.keys(playerPositions).map((listId) => getPlayerPosition({ listId }));
+  expect(entryIds).toEqual(Object.values(playerPositions));
 });
 
 test.each([
