@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { insertList, readListEntryIds } from '@/src/features/lists/listStorage';
 
@@ -107,6 +108,83 @@ describe('List Detail', () => {
     await pressText('Delete list');
     await pressText('Delete');
     expect(await screen.findByText('No lists yet')).toBeVisible();
+  });
+});
+
+describe('List Detail filter', () => {
+  const FILLER_IDS = Array.from({ length: 28 }, (_, index) => `词${index}:ci2`);
+  const LONG_LIST_IDS = [...FILLER_IDS, ...FOOD_IDS];
+
+  async function openFilteredList(query) {
+    const device = await openFoodList(LONG_LIST_IDS);
+    fireEvent.changeText(await screen.findByLabelText('Search this list'), query);
+    return device;
+  }
+
+  function emitKeyboardEvent(eventName) {
+    act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { height: 280 } }));
+  }
+
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
+  test('a list of 30 entries has no filter', async () => {
+    await openFoodList(LONG_LIST_IDS.slice(1));
+    await screen.findByText(/^30 entries · drag/);
+    expect(screen.queryByLabelText('Search this list')).toBeNull();
+  });
+
+  test('only the matches are shown', async () => {
+    await openFilteredList('tea');
+    await screen.findByText('1 of 31 entries');
+    expect(screen.getByTestId('entry-row')).toHaveTextContent(/茶/);
+  });
+
+  test('a query without matches shows the empty state', async () => {
+    await openFilteredList('library');
+    expect(await screen.findByText('No matches in this list')).toBeVisible();
+  });
+
+  test('clearing the query shows the whole list', async () => {
+    await openFilteredList('tea');
+    await pressLabel('Clear search');
+    expect(await screen.findByLabelText('Move 词0')).toBeVisible();
+  });
+
+  test('the keyboard hides the action tiles', async () => {
+    await openFoodList(LONG_LIST_IDS);
+    await screen.findByText('Play list');
+    emitKeyboardEvent('keyboardDidShow');
+    expect(screen.queryByText('Play list')).toBeNull();
+  });
+
+  test('a match has no drag handle', async () => {
+    await openFilteredList('tea');
+    await screen.findByLabelText('Options for 茶');
+    expect(screen.queryByLabelText('Move 茶')).toBeNull();
+  });
+
+  test('a match moves within the whole list', async () => {
+    const { database } = await openFilteredList('tea');
+    await pressLabel('Options for 茶');
+    await pressText('Move up');
+    const expected = [...FILLER_IDS, '茶:cha2', '水:shui3', '米饭:mi3fan4'];
+    await waitFor(async () => expect(await readListEntryIds(database)).toEqual(expected));
+  });
+
+  test('removing a match keeps the hidden entries', async () => {
+    const { database } = await openFilteredList('tea');
+    await pressLabel('Options for 茶');
+    await pressText('Remove from list');
+    await screen.findByText('Undo');
+    expect(await readListEntryIds(database)).toEqual([...FILLER_IDS, '水:shui3', '米饭:mi3fan4']);
+  });
+
+  test('the field stays when a removal shortens the list to 30 entries', async () => {
+    await openFilteredList('tea');
+    await pressLabel('Options for 茶');
+    await pressText('Remove from list');
+    await screen.findByText('No matches in this list');
+    expect(screen.getByLabelText('Search this list')).toBeVisible();
   });
 });
 

@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { EntryRow } from '@/src/components/EntryRow';
-import { formatEntryCount } from '@/src/components/formatCount';
 import { DragHandle } from '@/src/components/reorder/DragHandle';
 import { MoveButtons } from '@/src/components/reorder/MoveButtons';
 import { ReorderableList } from '@/src/components/reorder/ReorderableList';
@@ -13,19 +11,30 @@ import { useDictionary } from '@/src/features/dictionary/dictionaryStore';
 import type { Entry } from '@/src/features/dictionary/entry';
 import { moveItem } from '@/src/features/lists/moveItem';
 import { useRemoveListEntries, useReorderListEntries } from '@/src/features/lists/useListEntries';
-import { spacing } from '@/src/theme/metrics';
+import type { FilterResult } from '@/src/features/lists/useListFilter';
+import type { MatchMarks } from '@/src/features/search/markMatch';
 
+import { FilteredEntries } from './FilteredEntries';
+import { RowOptionsButton } from './RowOptionsButton';
 import { SwipeToRemove } from './SwipeToRemove';
 
 interface ListEntriesProps {
   listId: string;
+  /** The whole list, even while it is filtered. Moves apply to this order. */
   entryIds: string[];
+  filterResult: FilterResult | undefined;
   onPlayFrom(entryId: string): void;
   /** Shown while the list is empty. */
   children: ReactNode;
 }
 
-export function ListEntries({ listId, entryIds, onPlayFrom, children }: ListEntriesProps) {
+export function ListEntries({
+  listId,
+  entryIds,
+  filterResult,
+  onPlayFrom,
+  children,
+}: ListEntriesProps) {
   const { entries } = useDictionary();
   const reorderEntries = useReorderListEntries(listId);
   const removeEntries = useRemoveListEntries();
@@ -35,7 +44,14 @@ export function ListEntries({ listId, entryIds, onPlayFrom, children }: ListEntr
   const moveEntry = (fromIndex: number, toIndex: number) =>
     reorderEntries(moveItem(entryIds, fromIndex, toIndex));
 
+  function openOptions(entry: Entry) {
+    Keyboard.dismiss();
+    setOptionsEntry(entry);
+  }
+
   function removeEntry(entry: Entry) {
+    // The keyboard would cover the Undo toast.
+    Keyboard.dismiss();
     setOptionsEntry(undefined);
     removeEntries(listId, [entry.id], `Removed ${entry.hanzi}`);
   }
@@ -45,15 +61,16 @@ export function ListEntries({ listId, entryIds, onPlayFrom, children }: ListEntr
     onPlayFrom(entry.id);
   }
 
-  function renderRow(entryId: string) {
-    const entry = entries.findByIdOrPlaceholder(entryId);
+  function renderRow(entry: Entry, marks?: MatchMarks) {
+    const TrailingButton = filterResult ? RowOptionsButton : DragHandle;
     return (
-      <SwipeToRemove itemKey={entryId} onRemove={() => removeEntry(entry)}>
+      <SwipeToRemove itemKey={entry.id} onRemove={() => removeEntry(entry)}>
         {(isSwiping) => (
           <EntryRow
             entry={entry}
+            marks={marks}
             isDisabled={isSwiping}
-            trailing={<DragHandle rowName={entry.hanzi} onPress={() => setOptionsEntry(entry)} />}
+            trailing={<TrailingButton rowName={entry.hanzi} onPress={() => openOptions(entry)} />}
           />
         )}
       </SwipeToRemove>
@@ -62,15 +79,16 @@ export function ListEntries({ listId, entryIds, onPlayFrom, children }: ListEntr
 
   return (
     <>
-      <AppText variant="hint" color="caption" maxFontSizeMultiplier={1.25} style={styles.hint}>
-        {formatEntryCount(entryIds.length)} · drag to reorder, swipe to remove
-      </AppText>
-      <ReorderableList
-        items={entryIds}
-        getKey={(entryId) => entryId}
-        renderRow={renderRow}
-        onMove={moveEntry}
-      />
+      {filterResult ? (
+        <FilteredEntries result={filterResult} totalCount={entryIds.length} renderRow={renderRow} />
+      ) : (
+        <ReorderableList
+          items={entryIds}
+          getKey={(entryId) => entryId}
+          renderRow={(entryId) => renderRow(entries.findByIdOrPlaceholder(entryId))}
+          onMove={moveEntry}
+        />
+      )}
       {optionsEntry && (
         <Sheet title={optionsEntry.hanzi} onClose={() => setOptionsEntry(undefined)}>
           <MoveButtons
@@ -96,7 +114,3 @@ export function ListEntries({ listId, entryIds, onPlayFrom, children }: ListEntr
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-});

@@ -14,6 +14,7 @@ import {
   openTab,
   pressButton,
   startDrag,
+  typeQuery,
 } from './actions';
 
 const DAY_MS = 86_400_000;
@@ -86,6 +87,21 @@ export const STUDY_TOURS = {
     await visit('detail-locked');
     await openNewList(page, 'Taxi', ['请帮我叫一辆出租车', '请帮我叫一辆计程车', '谢谢']);
     await visit('detail-phrases');
+    await page.goto('/lists');
+    await pressButton(page, 'Ready-made');
+    await page
+      .getByRole('button', { name: /^HSK 1/ })
+      .first()
+      .click();
+    await pressButton(page, 'Back');
+    await pressButton(page, /^HSK 1/);
+    await visit('detail-long');
+    await typeQuery(page, 'shi');
+    await expect(findText(page, /^\d+ of \d+ entries$/)).toBeVisible();
+    await visit('detail-filtered');
+    await typeQuery(page, 'giraffe');
+    await expect(findText(page, 'No matches in this list')).toBeVisible();
+    await visit('detail-no-matches');
   },
 
   async player(page, visit) {
