@@ -37,6 +37,7 @@ export function RecordButton({ state, onStart, onStop }: RecordButtonProps) {
   const colors = useColors();
   const releaseTimeRef = useRef(-Infinity);
   const isRecording = state.phase === 'recording';
+  const label = state.phase === 'saving' && state.report ? 'Saving…' : LABELS[state.phase];
   const toggleRecording = isRecording ? onStop : onStart;
 
   function handlePressIn() {
@@ -57,7 +58,7 @@ export function RecordButton({ state, onStart, onStop }: RecordButtonProps) {
   return (
     <RaisedPressable
       isAccent
-      aria-label={LABELS[state.phase]}
+      aria-label={label}
       accessibilityHint={isRecording ? undefined : 'Double-tap to start, and again to stop'}
       pressRetentionOffset={200}
       onPressIn={handlePressIn}
@@ -91,7 +92,7 @@ export function RecordButton({ state, onStart, onStop }: RecordButtonProps) {
             maxFontSizeMultiplier={1.25}
             style={styles.label}
           >
-            {LABELS[state.phase]}
+            {label}
           </AppText>
         )}
       </View>

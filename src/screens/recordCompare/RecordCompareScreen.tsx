@@ -51,8 +51,8 @@ function Comparison({ entry, onOpenToneGuide }: { entry: UnlockedEntry; onOpenTo
   // A failure stands in for the previous take's verdicts until a take is picked.
   const failure = state.phase === 'idle' && !selectedTakeId ? state.failure : undefined;
   const shownReport = state.phase === 'idle' ? report : undefined;
-  const unsavedReport = selectedTakeId ? undefined : state.report;
-  // Playing a sound would take the audio focus and discard the take.
+  const unsavedReport = state.phase === 'saving' ? state.report : undefined;
+  // A sound would discard the take being recorded, and until it is saved `take` is the previous one.
   const isRecorderBusy = state.phase !== 'idle';
 
   function handleStart() {

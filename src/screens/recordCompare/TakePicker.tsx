@@ -69,7 +69,7 @@ export function TakePicker({ takes, selectedTake, isRecorderBusy, onSelect }: Ta
         <IconButton
           icon="trash-outline"
           label={`Delete take ${takes.indexOf(selectedTake) + 1}`}
-          disabled={isPending}
+          disabled={isPending || isRecorderBusy}
           onPress={() => deleteTakes({ takeId: selectedTake.id })}
         />
       </View>

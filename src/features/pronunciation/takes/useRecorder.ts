@@ -6,6 +6,7 @@ import { useIsAppActive } from '@/src/device/useIsAppActive';
 import { acquireAudioFocus, releaseAudioFocus } from '@/src/features/playback/audioFocus';
 
 import { type Capture, type CaptureFailure, type CaptureResult, captureTake } from './captureTake';
+import { useAnalysisWarmUp } from './useAnalysisWarmUp';
 import type { SaveTake, TakeRejection, TakeReport } from './useTakes';
 import { measureLevels } from '../signal/measureLevels';
 import type { PcmAudio } from '../signal/pcmAudio';
@@ -13,10 +14,9 @@ import type { PcmAudio } from '../signal/pcmAudio';
 export type RecorderFailure = CaptureFailure | TakeRejection | 'saveFailed';
 
 export type RecorderState =
-  /** `report` is that of a take which was judged but could not be stored. */
-  | { phase: 'idle'; failure?: RecorderFailure; report?: TakeReport }
+  | { phase: 'idle'; failure?: RecorderFailure }
   /** `levels` holds one value from 0 to 100 for each chunk so far. */
-  | { phase: 'recording'; elapsedMs: number; levels: number[]; report?: undefined }
+  | { phase: 'recording'; elapsedMs: number; levels: number[] }
   /** `report` is set as soon as the take has been judged. */
   | { phase: 'saving'; report?: TakeReport };
 
@@ -33,22 +33,17 @@ export function useRecorder(saveTake: SaveTake) {
   const isAppActive = useIsAppActive();
   const [state, setState] = useState<RecorderState>({ phase: 'idle' });
   const captureRef = useRef<Capture | null>(null);
+  // The microphone is open by then, and the learner has yet to speak.
+  useAnalysisWarmUp(state.phase === 'recording' && state.elapsedMs > 0);
 
   // A call, the background or another screen closes the microphone.
   useEffect(() => () => captureRef.current?.cancel(), [isFocused, isAppActive]);
 
-  /** Resolves to the idle state that follows. */
-  async function storeResult(result: CaptureResult): Promise<RecorderState> {
-    if ('failure' in result) return { phase: 'idle', failure: result.failure };
-    let report: TakeReport | undefined;
+  async function storeResult(result: CaptureResult): Promise<RecorderFailure | undefined> {
+    if ('failure' in result) return result.failure;
     setState({ phase: 'saving' });
-    return saveTake(result.audio, (takeReport) => {
-      report = takeReport;
-      setState({ phase: 'saving', report });
-    }).then(
-      (failure) => ({ phase: 'idle', failure }),
-      () => ({ phase: 'idle', failure: 'saveFailed', report }),
-    );
+    const showReport = (report: TakeReport) => setState({ phase: 'saving', report });
+    return saveTake(result.audio, showReport).catch(() => 'saveFailed' as const);
   }
 
   async function startRecording(): Promise<void> {
@@ -64,7 +59,7 @@ export function useRecorder(saveTake: SaveTake) {
     });
     const result = await captureRef.current.result;
     releaseAudioFocus(focusOwner);
-    setState(await storeResult(result));
+    setState({ phase: 'idle', failure: await storeResult(result) });
     captureRef.current = null;
   }
 
