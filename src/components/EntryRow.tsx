@@ -9,6 +9,7 @@ import { sizes, spacing } from '@/src/theme/metrics';
 import { getRowHanziSize, hanziSizes } from '@/src/theme/typography';
 import { createStylesHook } from '@/src/theme/useColors';
 
+import { ROW_BORDER_WIDTH, ROW_LINE_GAP } from './fitEntryRows';
 import { FlatPressable } from './FlatPressable';
 import { HanziText } from './HanziText';
 import { Icon } from './Icon';
@@ -93,13 +94,13 @@ const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderBottomWidth: 1,
+    borderBottomWidth: ROW_BORDER_WIDTH,
     borderColor: colors.border,
   },
   summary: {
     flex: 1,
     alignSelf: 'stretch',
-    gap: 2,
+    gap: ROW_LINE_GAP,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
     paddingVertical: spacing.control,

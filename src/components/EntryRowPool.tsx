@@ -5,8 +5,8 @@ import { layout } from '@/src/theme/layout';
 import { EntryRow, type EntryRowProps } from './EntryRow';
 
 /**
- * Renders `rows` into reused slots. When `rows` shrinks, the spare slots stay mounted and hidden,
- * because mounting a row costs about twice as much as updating one.
+ * Renders `rows` into reused slots. When `rows` shrinks, the spare slots stay in the React tree,
+ * hidden, because mounting a row costs much more than updating one.
  */
 export function EntryRowPool({ rows }: { rows: readonly EntryRowProps[] }) {
   const [pool, setPool] = useState({ rows, slots: rows });

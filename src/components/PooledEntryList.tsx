@@ -43,6 +43,9 @@ export function PooledEntryList<Row extends { entry: Entry }>({
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const { height: listHeight, onLayout } = useLayoutSize();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [scrolledRows, setScrolledRows] = useState<readonly Row[]>();
+  if (isScrolled && scrolledRows !== rows) setScrolledRows(rows);
+  const showsAllRows = scrolledRows === rows;
   const { rowCount, remainingHeight } = fitEntryRows(rows, listHeight || windowHeight, fontScale);
   const pooledRows = useMemo(
     () => rows.slice(0, rowCount).map(getRowProps),
@@ -53,7 +56,7 @@ export function PooledEntryList<Row extends { entry: Entry }>({
     <>
       {header}
       <EntryRowPool rows={pooledRows} />
-      {!isScrolled && <View style={{ height: remainingHeight }} />}
+      {!showsAllRows && <View style={{ height: remainingHeight }} />}
     </>
   );
 
@@ -62,7 +65,7 @@ export function PooledEntryList<Row extends { entry: Entry }>({
       <HeaderContext value={headerContent}>
         <VirtualList
           ref={ref}
-          data={isScrolled ? rows.slice(rowCount) : NO_ROWS}
+          data={showsAllRows ? rows.slice(rowCount) : NO_ROWS}
           ListHeaderComponent={ListHeader}
           ListFooterComponent={KeyboardSpacer}
           renderItem={({ item: row }) => <EntryRow {...getRowProps(row)} />}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, useState } from 'react';
+import { type Ref, useDeferredValue, useState } from 'react';
 
 const RESTING_DRAW_DISTANCE = 1;
 const SCROLLING_DRAW_DISTANCE = 250;
@@ -13,9 +13,11 @@ export function VirtualList<Item>({
   ...listProps
 }: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const [isScrolled, setIsScrolled] = useState(false);
+  // The rows that scroll into view are drawn before those beyond them.
+  const drawsAhead = useDeferredValue(isScrolled);
   return (
     <FlashList
-      drawDistance={isScrolled ? SCROLLING_DRAW_DISTANCE : RESTING_DRAW_DISTANCE}
+      drawDistance={drawsAhead ? SCROLLING_DRAW_DISTANCE : RESTING_DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

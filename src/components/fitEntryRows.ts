@@ -4,14 +4,14 @@ import { getRowHanziSize, HANZI_LINE_HEIGHT_RATIO, textVariants } from '@/src/th
 
 type RowEntry = Pick<Entry, 'hanzi' | 'isLocked'>;
 
-const BORDER_WIDTH = 1;
-const LINE_GAP = 2;
+export const ROW_BORDER_WIDTH = 1;
+export const ROW_LINE_GAP = 2;
 
 /** A lower bound for the height of an `EntryRow`: its padding, characters and one line of English. */
 function getMinRowHeight({ hanzi, isLocked }: RowEntry, fontScale: number): number {
   const hanziHeight = Math.floor(getRowHanziSize(hanzi) * HANZI_LINE_HEIGHT_RATIO);
   const senseHeight = isLocked ? 0 : textVariants.small.lineHeight;
-  const fixedHeight = 2 * spacing.control + BORDER_WIDTH + (isLocked ? 0 : LINE_GAP);
+  const fixedHeight = 2 * spacing.control + ROW_BORDER_WIDTH + (isLocked ? 0 : ROW_LINE_GAP);
   // Android does not enlarge all text by `fontScale`, so only a reduction can be relied on.
   return fixedHeight + (hanziHeight + senseHeight) * Math.min(fontScale, 1);
 }

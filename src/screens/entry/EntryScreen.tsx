@@ -35,7 +35,7 @@ function UnlockedEntryScreen({
   // The card is drawn first, then its details and the actions, and last the sections below them.
   const isFirstRenderDone = useDeferredValue(!isPreloaded, false);
   const details = useEntryDetails(entry, { isEnabled: isFirstRenderDone });
-  const deferredDetails = useDeferredValue(details);
+  const areDetailsDrawn = useDeferredValue(details) === details;
   const shareEntry = useShareEntry(entry);
   const [isAddingToList, setIsAddingToList] = useState(false);
 
@@ -50,7 +50,7 @@ function UnlockedEntryScreen({
       <ScrollingContent>
         <EntryCard entry={entry} details={details} />
         {details && <EntryActions entryId={entry.id} onAddToList={() => setIsAddingToList(true)} />}
-        {deferredDetails && <RelatedSections entry={entry} details={deferredDetails} />}
+        {details && areDetailsDrawn && <RelatedSections entry={entry} details={details} />}
       </ScrollingContent>
       {isAddingToList && (
         <AddToListSheet

@@ -54,6 +54,7 @@ export function FlipCard({ cardKey, isFlipped, onFlip, front, back }: FlipCardPr
       </CardFace>
       {mountedBack && (
         <CardFace
+          scrollKey={cardKey}
           degrees={degrees}
           offsetDegrees={-180}
           isHidden={!isFlipped}
@@ -68,7 +69,7 @@ export function FlipCard({ cardKey, isFlipped, onFlip, front, back }: FlipCardPr
 }
 
 interface CardFaceProps {
-  scrollKey?: number;
+  scrollKey: number;
   degrees: SharedValue<number>;
   offsetDegrees: number;
   isHidden: boolean;
