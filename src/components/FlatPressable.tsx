@@ -1,6 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { IMMEDIATE_PRESS_PROPS } from '@/src/device/pressProps';
+import { PRESS_TIMING_PROPS } from '@/src/device/pressProps';
 import { sizes } from '@/src/theme/metrics';
 import { createStylesHook } from '@/src/theme/useColors';
 
@@ -16,7 +16,7 @@ export function FlatPressable({ disabled = false, style, ...pressableProps }: Fl
       role="button"
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      {...IMMEDIATE_PRESS_PROPS}
+      {...PRESS_TIMING_PROPS}
       {...pressableProps}
     />
   );

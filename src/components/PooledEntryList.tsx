@@ -13,6 +13,8 @@ import { useLayoutSize } from './useLayoutSize';
 import { VirtualList } from './VirtualList';
 
 const NO_ROWS: readonly never[] = [];
+/** Used until the list has been measured. */
+const ESTIMATED_WINDOW_SHARE = 2 / 3;
 
 /** Updates the header without rendering the FlashList around it, which would measure itself again. */
 const HeaderContext = createContext<ReactNode>(null);
@@ -46,7 +48,11 @@ export function PooledEntryList<Row extends { entry: Entry }>({
   const [scrolledRows, setScrolledRows] = useState<readonly Row[]>();
   if (isScrolled && scrolledRows !== rows) setScrolledRows(rows);
   const showsAllRows = scrolledRows === rows;
-  const { rowCount, remainingHeight } = fitEntryRows(rows, listHeight || windowHeight, fontScale);
+  const { rowCount, remainingHeight } = fitEntryRows(
+    rows,
+    listHeight || windowHeight * ESTIMATED_WINDOW_SHARE,
+    fontScale,
+  );
   const pooledRows = useMemo(
     () => rows.slice(0, rowCount).map(getRowProps),
     [rows, rowCount, getRowProps],

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { IMMEDIATE_PRESS_PROPS } from '@/src/device/pressProps';
+import { PRESS_TIMING_PROPS } from '@/src/device/pressProps';
 import { DISABLED_OPACITY, radii, shadows, sizes, spacing } from '@/src/theme/metrics';
 import { createStylesHook } from '@/src/theme/useColors';
 
@@ -34,7 +34,7 @@ export function RaisedPressable({
         style,
         pressed && styles.pressed,
       ]}
-      {...IMMEDIATE_PRESS_PROPS}
+      {...PRESS_TIMING_PROPS}
       {...pressableProps}
     />
   );

@@ -1,2 +1,5 @@
-/** Props that make a `Pressable` call `onPressIn` at touch-down, which is React Native's default. */
-export const IMMEDIATE_PRESS_PROPS = {};
+/**
+ * Props that give a `Pressable` React Native's default timing: `onPressIn` at touch-down and, for a
+ * tap, `onPressOut` after `onPress`.
+ */
+export const PRESS_TIMING_PROPS = {};

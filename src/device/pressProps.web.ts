@@ -1,2 +1,2 @@
-/** react-native-web's default is 50 ms. */
-export const IMMEDIATE_PRESS_PROPS = { delayPressIn: 0 };
+/** By default, react-native-web calls `onPressIn` after 50 ms and `onPressOut` before `onPress`. */
+export const PRESS_TIMING_PROPS = { delayPressIn: 0, delayPressOut: 1 };

@@ -71,14 +71,8 @@ export function FlashcardScreen({
               isFlipped={isFlipped}
               onFlip={flipCard}
               front={<CardFront entry={entry} />}
-              back={
-                wasRevealed
-                  ? {
-                      body: <CardBack entry={entry} />,
-                      footer: <EntryLink entryId={entry.id} isDisabled={!isFlipped} />,
-                    }
-                  : undefined
-              }
+              back={wasRevealed && <CardBack entry={entry} />}
+              backFooter={<EntryLink entryId={entry.id} isDisabled={!isFlipped} />}
             />
           </View>
         </StackScreen>

@@ -11,12 +11,6 @@ import { Card } from '@/src/components/Card';
 import { layout } from '@/src/theme/layout';
 import { spacing } from '@/src/theme/metrics';
 
-interface CardBackContent {
-  body: ReactNode;
-  /** Shown below `body`, outside the area that flips the card. */
-  footer: ReactNode;
-}
-
 interface FlipCardProps {
   /** Changes with each card, which then starts unscrolled. */
   cardKey: number;
@@ -27,19 +21,33 @@ interface FlipCardProps {
    * Leave it out until the first flip, so that a screen reader cannot reach the answer. Without it
    * the front is shown at once, as for the next card.
    */
-  back: CardBackContent | undefined;
+  back: ReactNode;
+  /** Shown below `back`, outside the area that flips the card. */
+  backFooter: ReactNode;
 }
 
-export function FlipCard({ cardKey, isFlipped, onFlip, front, back }: FlipCardProps) {
+export function FlipCard({ cardKey, isFlipped, onFlip, front, back, backFooter }: FlipCardProps) {
   const degrees = useSharedValue(0);
-  const hasBack = back !== undefined;
-  // The last card's back is turned away at once, and unmounted after the next card has been drawn.
-  const deferredBack = useDeferredValue(back);
-  const mountedBack = back ?? deferredBack;
+  const hasBack = Boolean(back);
   useLayoutEffect(
     () => degrees.set(hasBack ? withTiming(isFlipped ? 180 : 0, { duration: 320 }) : 0),
     [degrees, isFlipped, hasBack],
   );
+
+  const backFace = hasBack && (
+    <CardFace
+      scrollKey={cardKey}
+      degrees={degrees}
+      offsetDegrees={-180}
+      isHidden={!isFlipped}
+      onPress={onFlip}
+      footer={backFooter}
+    >
+      {back}
+    </CardFace>
+  );
+  // The last card's back is turned away at once, and unmounted after the next card has been drawn.
+  const deferredBackFace = useDeferredValue(backFace);
 
   return (
     <View style={layout.fill}>
@@ -52,18 +60,7 @@ export function FlipCard({ cardKey, isFlipped, onFlip, front, back }: FlipCardPr
       >
         {front}
       </CardFace>
-      {mountedBack && (
-        <CardFace
-          scrollKey={cardKey}
-          degrees={degrees}
-          offsetDegrees={-180}
-          isHidden={!isFlipped}
-          onPress={onFlip}
-          footer={mountedBack.footer}
-        >
-          {mountedBack.body}
-        </CardFace>
-      )}
+      {backFace || deferredBackFace}
     </View>
   );
 }

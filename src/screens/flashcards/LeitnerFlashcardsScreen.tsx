@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
+import { DeferredUnmount } from '@/src/components/DeferredUnmount';
 import { EmptySourceScreen } from '@/src/components/EmptySourceScreen';
 import { formatCount, formatNumber } from '@/src/components/formatCount';
 import { IconButton } from '@/src/components/IconButton';
@@ -107,22 +108,29 @@ function LeitnerReview({
         fraction: session.knownCount / (session.knownCount + session.queue.length),
         label: `${describeCard(card)} · ${formatNumber(session.queue.length)} left`,
       }}
-      renderFooter={({ entry, wasRevealed, flipCard }) =>
-        wasRevealed ? (
-          <View style={layout.row}>
-            <GradeButton box={card.box} isKnown={false} onPress={() => answerCard(card, false)} />
-            <PlayButton entry={entry} />
-            <GradeButton box={card.box} isKnown onPress={() => answerCard(card, true)} />
-          </View>
-        ) : (
+      renderFooter={({ entry, wasRevealed, flipCard }) => (
+        <>
+          <DeferredUnmount style={layout.row}>
+            {wasRevealed && (
+              <>
+                <GradeButton
+                  box={card.box}
+                  isKnown={false}
+                  onPress={() => answerCard(card, false)}
+                />
+                <PlayButton entry={entry} />
+                <GradeButton box={card.box} isKnown onPress={() => answerCard(card, true)} />
+              </>
+            )}
+          </DeferredUnmount>
           <Button
             label="Show answer"
             kind="primary"
             onPress={flipCard}
-            style={{ minHeight: GRADE_BUTTON_HEIGHT }}
+            style={[{ minHeight: GRADE_BUTTON_HEIGHT }, wasRevealed && layout.hidden]}
           />
-        )
-      }
+        </>
+      )}
     />
   );
 }
