@@ -36,7 +36,7 @@ const NOTE_PREFIX_PATTERN =
   /(?:#|\bcl:[^\s/]*|\b(?:m:|ant[.:]) ?|\b(?:mw|cl|cf|opp|syn|e\.g|see also|same as|(?:opposite|variant) of|short for)[.:： ]+|量词[:： ]+)$/i;
 const NOTE_LABEL_PATTERN = /^(?:量词|例句?|例如)[:：]/;
 const FIRST_SENSE_PATTERN = /[^\s\d:：(（]\s*[(（]?(?<![a-z])1[.．、)）]\s*$/;
-const SENTENCE_END_PATTERN = /[。？?！!]$/;
+export const SENTENCE_END_PATTERN = /[。？?！!]$/;
 const MAX_UNKNOWN_WORD_LENGTH = 4;
 const CONTEXT_LENGTH = 80;
 

@@ -28,6 +28,12 @@ test.each([
   '❶苹果 ❷香蕉',
   '１．苹果 ２．香蕉',
   '1 苹果 2 香蕉',
+  '一、苹果 二、香蕉',
+  '一、苹果\n二、香蕉',
+  '（一）苹果 （二）香蕉',
+  '十一. 苹果 apple 十二. 香蕉',
+  '一、\t苹果\t二、\t香蕉',
+  'apple: 苹果 banana: 香蕉',
   'a. 苹果 b. 香蕉',
   '①苹果 ping2guo3②香蕉',
   '苹果 apple 香蕉 banana',
@@ -93,6 +99,34 @@ test.each([
   ['a lesson label', '书,shū,book,第一课'],
 ])('%s is neither imported nor reported', async (_note, row) => {
   expect(await listResults(row)).toEqual(['书']);
+});
+
+test.each(['一、二、三', '十、百', '一、一起、一样'])(
+  'each numeral of %j is imported',
+  async (row) => {
+    expect(await listResults(row)).toEqual(row.split('、'));
+  },
+);
+
+test('a bracketed numeral at the start of a word is part of it', async () => {
+  expect(await listResults('（一）点儿')).toEqual(['一点儿']);
+});
+
+test.each([
+  ['承担 ～责任 ～费用', '承担'],
+  ['承担 + 责任', '承担'],
+  ['美丽 ≈ 漂亮', '美丽'],
+  ['美丽【近】漂亮【反】丑陋', '美丽'],
+  ['美丽 měilì beautiful; antonym 丑 chǒu ugly', '美丽'],
+  ['美丽 beautiful, more formal than 漂亮 in writing', '美丽'],
+  ['河 hé river radical: 水 shuǐ water', '河'],
+  ['好 hǎo good = 女 nǚ woman + 子 zǐ child', '好'],
+  ['电脑 diànnǎo computer 电 diàn electric 脑 nǎo brain', '电脑'],
+  ['犹豫[猶豫]\tyou2yu4\t迟疑 chíyí', '犹豫'],
+  ['道歉\tdàoqiàn\tapologize\t对不起！\tDuìbuqǐ!\tSorry!', '道歉'],
+])('%j imports only its headword', async (row, expectedHanzi) => {
+  const { lists } = await previewImport(source, row);
+  expect(lists[0].entries.map(({ hanzi }) => hanzi)).toEqual([expectedHanzi]);
 });
 
 test('a breakdown of the headword is ignored', async () => {

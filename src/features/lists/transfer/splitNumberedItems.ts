@@ -5,6 +5,11 @@ const FIRST_NUMBER_PATTERN = /^[(（]?(\d{1,5})([.．、)）]?)\s*\p{Script=Han}
 const NUMBER_PATTERN = /(?<![\p{Script=Latin}\p{M}\d])(\d{1,5})([.．、)）]?)\s*(\p{Script=Han})?/gu;
 const WORD_AND_PINYIN_PATTERN = /^\d+\s+(?:\p{Script=Han}{1,4}\s+){1,2}(\S+)/u;
 const ENCLOSED_NUMBER_PATTERN = /[①-⒛㉑-㉟㊱-㊿][.．、]?/g;
+/** 一、 or （一） before a word that is not a numeral, unlike 一、二 and 十、百. */
+const CHINESE_NUMBER_PATTERN =
+  /(?<!\S)[(（]?[一二三四五六七八九十]{1,3}[.．、)）]\s*(?![零一二两三四五六七八九十百千万亿半]+(?!\p{Script=Han}))(?=\p{Script=Han})/gu;
+/** A single numeral may be an optional character, （一）点儿, or start a word list: 一、一起、一样. */
+const NUMERAL_AS_WORD_PATTERN = /^(?:[(（]|(?:\p{Script=Han}+、\s*){2})/u;
 const MAX_ITEM_START_LENGTH = 40;
 
 /** Rewrites ①, ⑴ and ⒈ as " 1）". The space keeps the digit from being read as a tone. */
@@ -15,6 +20,19 @@ function expandEnclosedNumbers(cell: string): string {
       (number) => ` ${number.normalize('NFKC').replace(/\D/g, '')}）`,
     )
     .trim();
+}
+
+/** Rewrites "一、苹果 二、香蕉" as "1）苹果 2）香蕉", if `cells` start with such an item number. */
+function replaceChineseNumbers(cells: string[]): string[] {
+  const line = cells.join('\t');
+  const matches = [...line.matchAll(CHINESE_NUMBER_PATTERN)];
+  if (matches[0]?.index !== 0) return cells;
+  if (matches.length === 1 && NUMERAL_AS_WORD_PATTERN.test(line)) return cells;
+  const [, ...items] = line.split(CHINESE_NUMBER_PATTERN);
+  return items
+    .map((item, index) => `${index + 1}）${item}`)
+    .join('')
+    .split('\t');
 }
 
 /** Cuts the tab-separated `line` at `startIndexes`, and returns the cells of each part. */
@@ -36,7 +54,7 @@ function startsWithWordAndPinyin(text: string): boolean {
  * of each item. Numbers that count from 1 inside an item are its senses or examples.
  */
 export function splitNumberedItems(rawCells: string[]): string[][] {
-  const cells = rawCells.map(expandEnclosedNumbers);
+  const cells = replaceChineseNumbers(rawCells).map(expandEnclosedNumbers);
   const line = cells.join('\t');
   const [firstMatch, firstNumber, itemPunctuation] = FIRST_NUMBER_PATTERN.exec(line) ?? [];
   if (firstMatch === undefined) return [cells];
