@@ -87,6 +87,9 @@ export const STUDY_TOURS = {
     await visit('detail-locked');
     await openNewList(page, 'Taxi', ['请帮我叫一辆出租车', '请帮我叫一辆计程车', '谢谢']);
     await visit('detail-phrases');
+  },
+
+  async longList(page, visit) {
     await page.goto('/lists');
     await pressButton(page, 'Ready-made');
     await page
