@@ -38,8 +38,15 @@ test('an ambiguous word can be added', async () => {
   expect(await screen.findByLabelText('Found: 2')).toBeVisible();
 });
 
+test('the second column of a page is added in one tap', async () => {
+  await previewText('水\tshuǐ\t茶\tchá\n米饭\tmǐfàn\t咖啡\tkāfēi');
+  await pressText('Add these 2 words too');
+  expect(await screen.findByLabelText('Found: 4')).toBeVisible();
+});
+
 test.each([
   ['电脑PC', /no words with Latin letters/],
+  ['龘龘 dádá 茶 chá', /Add the other words below/],
   ['龘龘龘', /None of these words is in the dictionary/],
   ['茶 chà', /Choose a reading below/],
   ['第1课', /Only headings were found/],

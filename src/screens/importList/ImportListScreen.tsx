@@ -21,7 +21,7 @@ import type { ScreenProps } from '../routes';
 
 export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
   const [text, setText] = useState('');
-  const { state, previewText, previewFile, acceptEntry, discardPreview } = useImportPreview();
+  const { state, previewText, previewFile, acceptEntries, discardPreview } = useImportPreview();
   const { mutate: createLists, isPending: isSaving, data: savedListIds } = useCreateLists();
   const isSaved = savedListIds !== undefined;
   const preview = state.phase === 'previewing' ? state.preview : undefined;
@@ -57,9 +57,9 @@ export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
         )
       }
     >
-      {preview && <ImportPreviewList preview={preview} onAcceptEntry={acceptEntry} />}
+      {preview && <ImportPreviewList preview={preview} onAcceptEntries={acceptEntries} />}
       {/* The form stays mounted behind the preview, so that the field keeps its text. */}
-      <ScrollingContent style={preview && styles.hidden}>
+      <ScrollingContent style={preview && layout.hidden}>
         {state.phase === 'editing' && state.error !== undefined && (
           <Notice kind="error" message={state.error} />
         )}
@@ -105,6 +105,5 @@ export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
   field: { height: 120, textAlignVertical: 'top' },
 });

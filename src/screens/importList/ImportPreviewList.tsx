@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
+import { Button } from '@/src/components/Button';
 import { Card } from '@/src/components/Card';
 import { EntryRow } from '@/src/components/EntryRow';
 import { formatNumber } from '@/src/components/formatCount';
@@ -9,14 +10,19 @@ import { ListSectionHeader } from '@/src/components/Section';
 import { StatTiles } from '@/src/components/StatTiles';
 import { VirtualList } from '@/src/components/VirtualList';
 import type { Entry } from '@/src/features/dictionary/entry';
-import type { ImportPreview, SkippedRow } from '@/src/features/lists/transfer/importResults';
+import {
+  findFurtherWords,
+  type ImportPreview,
+  type SkippedRow,
+  type Suggestions,
+} from '@/src/features/lists/transfer/importResults';
 import { spacing } from '@/src/theme/metrics';
 
 import { SkippedRowItem } from './SkippedRowItem';
 
 interface ImportPreviewListProps {
   preview: ImportPreview;
-  onAcceptEntry: (row: SkippedRow, entry: Entry) => void;
+  onAcceptEntries: (suggestions: Suggestions) => void;
 }
 
 function explainEmptyImport(skippedRows: SkippedRow[]): string {
@@ -27,6 +33,9 @@ function explainEmptyImport(skippedRows: SkippedRow[]): string {
   if (reasons.has('attachedLetters')) {
     return 'The dictionary has no words with Latin letters. Add the characters alone below.';
   }
+  if (reasons.has('ambiguousWord')) {
+    return 'No row starts with a word from the dictionary. Add the other words below.';
+  }
   if (reasons.has('unknownWord')) {
     return 'None of these words is in the dictionary. Check the characters.';
   }
@@ -36,10 +45,9 @@ function explainEmptyImport(skippedRows: SkippedRow[]): string {
   return 'No words were found. Each row needs Chinese characters.';
 }
 
-export function ImportPreviewList({
-  preview: { lists, skippedRows },
-  onAcceptEntry,
-}: ImportPreviewListProps) {
+export function ImportPreviewList({ preview, onAcceptEntries }: ImportPreviewListProps) {
+  const { lists, skippedRows } = preview;
+  const furtherWords = findFurtherWords(preview);
   const entries = lists.flatMap((list) => list.entries);
   const lockedCount = entries.filter((entry) => entry.isLocked).length;
   const items = [
@@ -50,7 +58,12 @@ export function ImportPreviewList({
   function renderItem({ item }: { item: string | SkippedRow | Entry }) {
     if (typeof item === 'string') return <ListSectionHeader title={item} />;
     if ('id' in item) return <EntryRow entry={item} />;
-    return <SkippedRowItem row={item} onAcceptEntry={(entry) => onAcceptEntry(item, entry)} />;
+    return (
+      <SkippedRowItem
+        row={item}
+        onAcceptEntry={(entry) => onAcceptEntries(new Map([[item, entry]]))}
+      />
+    );
   }
 
   return (
@@ -75,6 +88,17 @@ export function ImportPreviewList({
           />
           {entries.length === 0 && (
             <Notice kind="error" message={explainEmptyImport(skippedRows)} />
+          )}
+          {furtherWords.size > 1 && (
+            <>
+              <AppText variant="small" color="secondaryText">
+                Some words share a row with another, so they may be notes on it.
+              </AppText>
+              <Button
+                label={`Add these ${formatNumber(furtherWords.size)} words too`}
+                onPress={() => onAcceptEntries(furtherWords)}
+              />
+            </>
           )}
           {lockedCount > 0 && (
             <AppText variant="small" color="secondaryText">

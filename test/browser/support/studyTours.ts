@@ -107,6 +107,14 @@ export const STUDY_TOURS = {
     await visit('detail-no-matches');
   },
 
+  async importColumns(page, visit) {
+    await page.goto('/import');
+    await page.getByLabel('Words to import').fill('水 water 茶 tea\n米饭 rice 咖啡 coffee');
+    await pressButton(page, 'Preview');
+    await expect(findButton(page, 'Add these 2 words too')).toBeVisible();
+    await visit('preview');
+  },
+
   async player(page, visit) {
     await openNewList(page, 'Food', FOOD_WORDS);
     await pressButton(page, 'Play list');

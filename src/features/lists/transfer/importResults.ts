@@ -59,14 +59,25 @@ export function createPreview(results: RowResult[]): ImportPreview {
   return { results, lists, skippedRows };
 }
 
-/** Returns a preview that has `entry` at the position of the skipped `row`. */
-export function acceptSuggestion(
-  preview: ImportPreview,
-  row: SkippedRow,
-  entry: Entry,
-): ImportPreview {
-  const { rowNumber, listName } = row;
+/** The entry that is to replace each skipped row. */
+export type Suggestions = ReadonlyMap<RowResult, Entry>;
+
+/** Returns the words that share a row with another and have only one possible reading. */
+export function findFurtherWords({ skippedRows }: ImportPreview): Suggestions {
+  const suggestions = new Map<RowResult, Entry>();
+  for (const row of skippedRows) {
+    const [entry, otherEntry] = row.suggestedEntries ?? [];
+    if (row.reason === 'ambiguousWord' && entry && !otherEntry) suggestions.set(row, entry);
+  }
+  return suggestions;
+}
+
+/** Returns a preview that has each suggested entry at the position of its skipped row. */
+export function acceptSuggestions(preview: ImportPreview, suggestions: Suggestions): ImportPreview {
   return createPreview(
-    preview.results.map((result) => (result === row ? { rowNumber, listName, entry } : result)),
+    preview.results.map((result) => {
+      const entry = suggestions.get(result);
+      return entry ? { rowNumber: result.rowNumber, listName: result.listName, entry } : result;
+    }),
   );
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { openSearchSource } from '@/test/support/searchSource';
 
 import { exportList } from './exportList';
-import { acceptSuggestion } from './importResults';
+import { acceptSuggestions } from './importResults';
 import { previewImport } from './previewImport';
 
 const EXPECTED_IDS = ['你好:ni3hao3', '学习:xue2xi2', '长:zhang3'];
@@ -230,7 +230,7 @@ describe('a row with an unknown reading', () => {
   async function acceptFirstSuggestion(text) {
     const preview = await previewImport(source, text);
     const [row] = preview.skippedRows;
-    return acceptSuggestion(preview, row, row.suggestedEntries[0]);
+    return acceptSuggestions(preview, new Map([[row, row.suggestedEntries[0]]]));
   }
 
   test('suggests each reading of its headword', async () => {

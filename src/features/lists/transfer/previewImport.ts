@@ -2,6 +2,7 @@ import { runTaskInSlices, type Task } from '@/src/device/task';
 import type { Entry } from '@/src/features/dictionary/entry';
 import type { SearchSource } from '@/src/features/search/searchEntries';
 
+import { hasEnglish } from './englishTexts';
 import { findAmbiguousWords } from './findAmbiguousWords';
 import { findRowWords, type ScannedRow } from './findRowWords';
 import { countSingleWordColumns, findHeadingRows, removeLessonLabels } from './headings';
@@ -13,6 +14,7 @@ import {
   type RowResult,
 } from './importResults';
 import { matchHeadword, type HeadwordMatch } from './matchHeadword';
+import { hasTonedPinyin } from './pinyinTexts';
 import { readHeadwords } from './readHeadwords';
 import { readTable, type TableRow } from './readTable';
 import { removeTags } from './removeTags';
@@ -47,17 +49,29 @@ function* scanRows(
   return removeTags(items);
 }
 
+function suggestMatch(match: HeadwordMatch): HeadwordMatch {
+  if ('reason' in match) return match;
+  return { text: match.entry.hanzi, reason: 'ambiguousWord', suggestedEntries: [match.entry] };
+}
+
 function* matchItem(source: SearchSource, item: Item): Task<HeadwordMatch[]> {
   const cellGroups = splitRepeatedItems(source, item);
+  // With its own Pinyin or English, a synonym or a radical looks like a page's second column.
+  const areFurtherWordsAmbiguous =
+    cellGroups.length > 1 && (hasTonedPinyin(item.line) || hasEnglish(item.line));
   const matches: HeadwordMatch[] = [];
   // An item may give one word in both scripts, which is not a duplicate.
   const entries = new Set<Entry>();
-  for (const candidates of cellGroups.flatMap(readHeadwords)) {
-    for (const match of matchHeadword(source, candidates)) {
-      if ('reason' in match || !entries.has(match.entry)) matches.push(match);
-      if ('entry' in match) entries.add(match.entry);
+  for (const [groupIndex, cells] of cellGroups.entries()) {
+    const isAmbiguous = groupIndex > 0 && areFurtherWordsAmbiguous;
+    for (const candidates of readHeadwords(cells)) {
+      for (const match of matchHeadword(source, candidates)) {
+        if ('entry' in match && entries.has(match.entry)) continue;
+        if ('entry' in match) entries.add(match.entry);
+        matches.push(isAmbiguous ? suggestMatch(match) : match);
+      }
+      yield;
     }
-    yield;
   }
   return cellGroups.length > 1
     ? matches

@@ -1,5 +1,6 @@
 import { openSearchSource } from '@/test/support/searchSource';
 
+import { acceptSuggestions, findFurtherWords } from './importResults';
 import { previewImport } from './previewImport';
 
 let source;
@@ -33,9 +34,14 @@ test.each([
   '（一）苹果 （二）香蕉',
   '十一. 苹果 apple 十二. 香蕉',
   '一、\t苹果\t二、\t香蕉',
-  'apple: 苹果 banana: 香蕉',
   'a. 苹果 b. 香蕉',
   '①苹果 ping2guo3②香蕉',
+])('both words of %j are imported', async (row) => {
+  expect(await listResults(row)).toEqual(['苹果', '香蕉']);
+});
+
+test.each([
+  'apple: 苹果 banana: 香蕉',
   '苹果 apple 香蕉 banana',
   '苹果apple香蕉banana',
   'apple 苹果 banana 香蕉',
@@ -47,14 +53,15 @@ test.each([
   '苹果\tpíngguǒ\tapple\t香蕉\txiāngjiāo\tbanana',
   '苹果\t蘋果\t名\tpíngguǒ\tapple\t香蕉\t香蕉\t名\txiāngjiāo\tbanana',
   '1\t苹果\tpíngguǒ\tapple\t21\t香蕉\txiāngjiāo\tbanana',
-])('both words of %j are imported', async (row) => {
-  expect(await listResults(row)).toEqual(['苹果', '香蕉']);
+])('the second word of %j is offered', async (row) => {
+  expect(await listResults(row)).toEqual(['苹果', 'ambiguousWord:香蕉']);
 });
 
 test.each(['长 cháng long 长 zhǎng grow', 'cháng 长 zhǎng 长', '长\tcháng\t长\tzhǎng'])(
   'each word of %j gets its own reading',
   async (row) => {
-    const { lists } = await previewImport(source, row);
+    const preview = await previewImport(source, row);
+    const { lists } = acceptSuggestions(preview, findFurtherWords(preview));
     expect(lists[0].entries.map(({ id }) => id)).toEqual(['长:chang2', '长:zhang3']);
   },
 );
@@ -69,7 +76,7 @@ test.each([
   ['苹果\t香蕉\tpíngguǒ\txiāngjiāo', ['苹果', 'ambiguousWord:香蕉']],
   ['学\txué\tstudy\t学生\txuésheng\tstudent', ['学', 'ambiguousWord:学生']],
   ['苹果,apple,龘龘,dragon', ['苹果', 'unknownWord:龘龘']],
-  ['龘龘\tdádá\t苹果\tpíngguǒ', ['unknownWord:龘龘', '苹果']],
+  ['龘龘\tdádá\t苹果\tpíngguǒ', ['unknownWord:龘龘', 'ambiguousWord:苹果']],
   ['苹果、T恤、香蕉', ['苹果', 'unknownWord:T恤', '香蕉']],
 ])('each word of %j that is not imported is reported', async (row, expectedResults) => {
   expect(await listResults(row)).toEqual(expectedResults);
@@ -114,6 +121,10 @@ test('a bracketed numeral at the start of a word is part of it', async () => {
 
 test.each([
   ['承担 ～责任 ～费用', '承担'],
+  ['妈\tmā\tmother\t女\tnǚ\twoman', '妈'],
+  ['美丽\tměilì\tbeautiful\t漂亮\tpiàoliang\tpretty', '美丽'],
+  ['合同 hétong 份 fèn', '合同'],
+  ['苹果 apple 水果 HSK1 noun', '苹果'],
   ['承担 + 责任', '承担'],
   ['美丽 ≈ 漂亮', '美丽'],
   ['美丽【近】漂亮【反】丑陋', '美丽'],
@@ -141,7 +152,7 @@ test('a column with repeated values is ignored', async () => {
 });
 
 test('a row that is pasted twice keeps its second word', async () => {
-  expect(await listResults('水 water 茶 tea\n水 water 茶 tea')).toContain('茶');
+  expect(await listResults('水 water 茶 tea\n水 water 茶 tea')).toContain('ambiguousWord:茶');
 });
 
 test("an Anki note's other fields are ignored", async () => {
@@ -150,8 +161,8 @@ test("an Anki note's other fields are ignored", async () => {
 
 test.each([
   ['汉字,拼音,反义词,拼音', ['大']],
-  ['汉字,拼音,汉字,拼音', ['大', '小']],
-  ['汉字,拼音', ['大', '小']],
+  ['汉字,拼音,汉字,拼音', ['大', 'ambiguousWord:小']],
+  ['汉字,拼音', ['大', 'ambiguousWord:小']],
 ])('the header %s selects %j', async (header, expectedResults) => {
   const [, ...results] = await listResults(`${header}\n大,dà,小,xiǎo`);
   expect(results).toEqual(expectedResults);

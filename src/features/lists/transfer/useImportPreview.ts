@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
 import { useDevice } from '@/src/device/device';
-import type { Entry } from '@/src/features/dictionary/entry';
 import type { SearchSource } from '@/src/features/search/searchEntries';
 import { useSearchSource } from '@/src/features/search/useSearchSource';
 
 import { checkByteCount, ImportRefusedError } from './importLimits';
-import { acceptSuggestion, type ImportPreview, type SkippedRow } from './importResults';
+import { acceptSuggestions, type ImportPreview, type Suggestions } from './importResults';
 import { previewImport } from './previewImport';
 
 type ImportState =
@@ -42,17 +41,17 @@ export function useImportPreview() {
     return previewImport(source, await file.readText(), file.name.replace(/\.\w+$/, ''));
   }
 
-  function acceptEntry(row: SkippedRow, entry: Entry): void {
+  function acceptEntries(suggestions: Suggestions): void {
     setState((current) =>
       current.phase === 'previewing'
-        ? { ...current, preview: acceptSuggestion(current.preview, row, entry) }
+        ? { ...current, preview: acceptSuggestions(current.preview, suggestions) }
         : current,
     );
   }
 
   return {
     state,
-    acceptEntry,
+    acceptEntries,
     previewText: (text: string) => loadPreview((source) => previewImport(source, text)),
     previewFile: () => loadPreview(previewPickedFile),
     discardPreview: () => setState({ phase: 'editing' }),
