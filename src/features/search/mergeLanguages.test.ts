@@ -33,3 +33,11 @@ test('a tone mark rules out English', () => {
 test('a romanized surname is not an English match', () => {
   expect(findHeadwords('hao').slice(0, 2)).toEqual(['好', '号']);
 });
+
+test.each([
+  ['shi', '东施效颦'],
+  ['wei', '渭'],
+  ['zi', '淄'],
+])('"%s" does not list the romanized name in %s among its first rows', (query, rareHeadword) => {
+  expect(findHeadwords(query).slice(0, 8)).not.toContain(rareHeadword);
+});

@@ -5,6 +5,8 @@ import { type Match, removeDuplicates } from './sortMatches';
 const PINYIN_LEAD_FACTOR = 3;
 /** Even a weak English match gets a row this early, which is still above the keyboard. */
 const WEAK_ENGLISH_INDEX = 3;
+/** In rarer entries, a weak English match is mostly a romanized name: "Wei River" for wei. */
+const MAX_WEAK_ENGLISH_RANK = 12_000;
 
 function interleave(leading: readonly Match[], trailing: readonly Match[]): Match[] {
   const merged: Match[] = [];
@@ -22,14 +24,15 @@ function mergeTier(chinese: readonly Match[], english: readonly Match[]): readon
   if (!bestChinese) return english;
   if (!bestEnglish) return chinese;
 
+  const englishRank = getCommonnessRank(bestEnglish.posting);
   const everydayEnglish = english.filter(({ posting }) => getGrade(posting) <= MAX_EVERYDAY_GRADE);
   if (everydayEnglish.length === 0) {
+    if (englishRank > MAX_WEAK_ENGLISH_RANK) return chinese.concat(english);
     return chinese
       .slice(0, WEAK_ENGLISH_INDEX)
       .concat(bestEnglish, chinese.slice(WEAK_ENGLISH_INDEX), english.slice(1));
   }
   const chineseRank = getCommonnessRank(bestChinese.posting);
-  const englishRank = getCommonnessRank(bestEnglish.posting);
   // Equal ranks are one entry whose English name is its Pinyin, such as Beijing.
   const isEnglishLikelier =
     englishRank !== chineseRank && englishRank < chineseRank * PINYIN_LEAD_FACTOR;
