@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +28,11 @@ interface StackScreenProps {
   /** For screens that the learner browses while a list plays. */
   showsMiniPlayer?: boolean;
   children?: ReactNode;
+}
+
+/** The second tap of a double tap that opened or uncovered the screen was not aimed at it. */
+function ScreenChangeGuard() {
+  return useIsFocused() && <DoubleTapGuard />;
 }
 
 /** The frame of a screen that covers the tabs. */
@@ -67,6 +72,7 @@ export function StackScreen({
         </View>
       )}
       {showsMiniPlayer && <MiniPlayer />}
+      <ScreenChangeGuard />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import {
   expectPlayback,
+  findButton,
   findByTestId,
   findRows,
   findText,
@@ -47,4 +48,15 @@ test("a phrase's tile opens its word", async ({ page }) => {
   await openEntry(page, '我对花生过敏:wo3dui4hua1sheng1guo4min3');
   await pressButton(page, /^过敏 guòmǐn/);
   await expect(findByTestId(page, 'headword')).toHaveText('过敏');
+});
+
+test('a double tap on a category does not open one of its phrases', async ({ page }) => {
+  await page.goto('/phrases');
+  await findButton(page, /^Transport/).hover();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await findButton(page, /^Transport/).dblclick({ delay: 60 });
+  await page.clock.resume();
+  await expect(findButton(page, 'Play all')).toBeVisible();
+  expect(page.url()).toContain('/phrases/');
 });

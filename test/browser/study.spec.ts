@@ -108,3 +108,15 @@ test('a double tap on "Show answer" does not grade the card', async ({ page }) =
   await expect(findButton(page, /^Knew it/)).toBeVisible();
   await expect(findText(page, 'New · 1 left')).toBeVisible();
 });
+
+test('Next works straight after a simple flashcard is flipped', async ({ page }) => {
+  await page.clock.install();
+  await openNewList(page, 'Food', FOOD_WORDS);
+  await pressButton(page, 'Flashcards');
+  await pressButton(page, /^Flashcards Simple/);
+  await findButton(page, 'Next').hover();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await pressButton(page, /Tap to flip/);
+  await pressButton(page, 'Next');
+  await expect(findText(page, '2 of 10')).toBeVisible();
+});

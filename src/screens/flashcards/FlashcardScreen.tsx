@@ -22,6 +22,8 @@ interface FlashcardScreenProps {
   cardKey: number;
   progress: { fraction: number; label: string };
   actions?: ReactNode;
+  /** Whether revealing the card puts other buttons under the finger. */
+  replacesFooterOnReveal?: boolean;
   renderFooter(card: { entry: UnlockedEntry; wasRevealed: boolean; flipCard(): void }): ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function FlashcardScreen({
   cardKey,
   progress,
   actions,
+  replacesFooterOnReveal,
   renderFooter,
 }: FlashcardScreenProps) {
   usePausePlayerOnFocus();
@@ -54,7 +57,7 @@ export function FlashcardScreen({
           title={title}
           leaveButton="close"
           actions={actions}
-          footerKey={wasRevealed ? 'back' : 'front'}
+          footerKey={replacesFooterOnReveal && wasRevealed ? 'back' : 'front'}
           footer={renderFooter({ entry, wasRevealed, flipCard })}
         >
           <View style={styles.content}>

@@ -108,6 +108,7 @@ function LeitnerReview({
         fraction: session.knownCount / (session.knownCount + session.queue.length),
         label: `${describeCard(card)} · ${formatNumber(session.queue.length)} left`,
       }}
+      replacesFooterOnReveal
       renderFooter={({ entry, wasRevealed, flipCard }) => (
         <>
           <DeferredUnmount style={layout.row}>

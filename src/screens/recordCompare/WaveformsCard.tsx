@@ -38,6 +38,7 @@ export function WaveformsCard({
   const [isSlow, setIsSlow] = useState(false);
   const rate = isSlow ? SLOW_RATE : 1;
   const { waveform, durationMs } = details.nativeProfile;
+  const noTakeText = isRecorderBusy ? '' : 'No take yet';
 
   async function playBoth() {
     if ((await playEntry(entry.id, rate)) === 'finished' && take) await playTake(take, rate);
@@ -56,7 +57,7 @@ export function WaveformsCard({
       />
       <WaveformRow
         title="You"
-        detail={take ? formatSeconds(take.durationMs) : 'No take yet'}
+        detail={take ? formatSeconds(take.durationMs) : noTakeText}
         playLabel="Play mine"
         soundKey={take?.id ?? ''}
         bars={takeWaveform ?? waveform.map(() => 0)}

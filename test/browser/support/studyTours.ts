@@ -97,7 +97,7 @@ export const STUDY_TOURS = {
       .first()
       .click();
     await pressButton(page, 'Back');
-    await pressButton(page, /^HSK 1/);
+    await pressButton(page, /^HSK 1 \d+ entries$/);
     await visit('detail-long');
     await typeQuery(page, 'shi');
     await expect(findText(page, /^\d+ of \d+ entries$/)).toBeVisible();
