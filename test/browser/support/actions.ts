@@ -48,8 +48,13 @@ export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }
 
+/**
+ * Resolves once the results have been swapped in, because Playwright counts the transparent back
+ * buffer as visible. The page's timers fire in order, so this one follows the app's 150 ms timer.
+ */
 export async function typeQuery(page, query) {
   await page.getByRole('searchbox').fill(query);
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 200)));
 }
 
 export async function openEntry(page, entryId) {
